@@ -1,0 +1,3 @@
+import type {reports as en} from '../en/reports';
+
+export const reports: typeof en = {};

@@ -1,0 +1,3 @@
+import type {serviceTypes as en} from '../en/serviceTypes';
+
+export const serviceTypes: typeof en = {};

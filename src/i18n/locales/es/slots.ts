@@ -1,0 +1,3 @@
+import type {slots as en} from '../en/slots';
+
+export const slots: typeof en = {};

@@ -1,0 +1,3 @@
+import type {extraCharges as en} from '../en/extraCharges';
+
+export const extraCharges: typeof en = {};

@@ -1,0 +1,3 @@
+import type {properties as en} from '../en/properties';
+
+export const properties: typeof en = {};

@@ -1,0 +1,15 @@
+export {
+  STATUS_TONES,
+  type ColorName,
+  type Tone,
+  type ToneColors,
+} from './colors';
+export {opacity, radius, sizes, spacing} from './metrics';
+export {fonts, typography, type TextVariant} from './typography';
+export {
+  createStyleHook,
+  darkTheme,
+  lightTheme,
+  useTheme,
+  type Theme,
+} from './useTheme';
