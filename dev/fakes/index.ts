@@ -1,0 +1,1 @@
+export {createFakeServices, type FakeServices} from './createFakeServices';

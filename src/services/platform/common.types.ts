@@ -1,0 +1,6 @@
+export type Unsubscribe = () => void;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}

@@ -1,0 +1,15 @@
+export {createEmitter} from './createEmitter';
+export {
+  PlatformServicesProvider,
+  usePlatformServices,
+} from './PlatformServicesProvider';
+export type * from './common.types';
+export type * from './device.types';
+export type * from './identity.types';
+export type * from './location.types';
+export type * from './map.types';
+export type * from './photos.types';
+export type * from './platformServices.types';
+export type * from './push.types';
+export type * from './storage.types';
+export type * from './webView.types';

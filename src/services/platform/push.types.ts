@@ -1,0 +1,44 @@
+import type {Unsubscribe} from './common.types';
+
+export interface PushMessage {
+  id: string;
+  title: string;
+  body: string;
+  requestId: string | null;
+  contractId: string | null;
+}
+
+/** The signed-in account's notifications on the server. */
+export interface PushSource {
+  /** Resolves to the unread notifications, newest first. */
+  fetchUnread(): Promise<PushMessage[]>;
+  /** Calls `listener` when the WebSocket announces a notification or reconnects. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface PushRegistration {
+  source: PushSource;
+  /** The translated name of the Android notification channel. */
+  channelName: string;
+}
+
+/** `blocked` can be changed in Settings only. */
+export type PushPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface PushService {
+  /**
+   * Displays each unread message of `source` once: when it is announced, on foreground and on
+   * background fetch. Resolves to this installation's push token.
+   */
+  register(registration: PushRegistration): Promise<string>;
+  /** Stops delivery and removes the displayed notifications. */
+  unregister(): Promise<void>;
+  /** Displays `message`, unless its `id` has been displayed before. */
+  display(message: PushMessage): Promise<void>;
+  /** Calls `listener` once for each displayed message. */
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+  /** Calls `listener` for each tapped notification, including the one that launched the app. */
+  onPress(listener: (message: PushMessage) => void): Unsubscribe;
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+}
