@@ -1,0 +1,7 @@
+export type * from './api.types';
+export {
+  getErrorCode,
+  getErrorStatus,
+  isNetworkError,
+  isTimeoutError,
+} from './errors';
