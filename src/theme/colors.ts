@@ -21,6 +21,7 @@ export const lightColors = {
   accentAmber: '#ffb648',
   accentGreen: '#2fc58a',
   star: '#d08400',
+  airflow: '#62b6f7',
   illustrationStroke: '#0b3b57',
   backdrop: '#06121c99',
 };

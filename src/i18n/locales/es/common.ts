@@ -1,3 +1,99 @@
 import type {common as en} from '../en/common';
 
-export const common: typeof en = {};
+export const common: typeof en = {
+  add: 'Añadir',
+  all: 'Todo',
+  back: 'Atrás',
+  call: 'Llamar',
+  cancel: 'Cancelar',
+  choose: 'Elegir',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  edit: 'Editar',
+  openSettings: 'Abrir Ajustes',
+  remove: 'Quitar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  seeAll: 'Ver todo',
+  clearSearch: 'Borrar búsqueda',
+  loading: 'Cargando',
+  optional: 'Opcional',
+  total: 'Total',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  yesterday: 'Ayer',
+  step: 'Paso {{current}} de {{total}}',
+  increase: 'Aumentar {{label}}',
+  decrease: 'Reducir {{label}}',
+  stars_one: '{{count}} estrella',
+  stars_other: '{{count}} estrellas',
+  unitCount_one: '{{count}} equipo',
+  unitCount_other: '{{count}} equipos',
+  status: {
+    pending_payment: 'Por pagar',
+    pending: 'Pendiente',
+    assigned: 'Asignada',
+    on_the_way: 'En camino',
+    in_progress: 'En curso',
+    completed: 'Terminada',
+    cancelled: 'Cancelada',
+  },
+  timeline: {
+    done: 'Paso completado',
+    current: 'Paso actual',
+    upcoming: 'Paso pendiente',
+    cancelled: 'Se detuvo aquí',
+  },
+  loadFailed: 'No pudimos cargar esto',
+  offline: {
+    label: 'Sin conexión',
+    lastUpdated: 'última actualización: {{time}}',
+    title: 'No hay conexión',
+    message: 'Se cargará en cuanto vuelvas a tener conexión.',
+    actionDisabled: 'Conéctate a internet para continuar',
+  },
+  accessDenied: {
+    title: 'Acceso denegado',
+    message:
+      'Tu cuenta no puede abrir esto. Si crees que es un error, consulta a la oficina.',
+  },
+  notFound: {
+    title: 'Ya no está disponible',
+    message:
+      'Puede que se haya eliminado. Vuelve atrás para ver lo más reciente.',
+  },
+  noResults: {
+    title: 'Sin resultados',
+    message: 'Prueba con otra búsqueda u otro filtro.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aquí no se guardará.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  picker: {
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    minutes: '{{minute}} minutos',
+    setTime: 'Elegir {{time}}',
+  },
+  validation: {
+    required: 'Completa este campo',
+    choice: 'Elige una opción para continuar',
+    tooShort: 'Escribe al menos {{min}} caracteres',
+    tooLong: 'Escribe como máximo {{max}} caracteres',
+    phone:
+      'Escribe un teléfono válido. Si es de otro país, empieza por + y su prefijo.',
+    price: {
+      invalid: 'Escribe un importe en cifras, como 500',
+      ambiguous:
+        '{{text}} puede indicar miles o decimales. Escribe {{digits}} o usa menos decimales.',
+      tooManyDecimals: 'Son demasiados decimales para esta moneda',
+      tooLow: 'Escribe {{min}} o más',
+      tooHigh: 'Escribe {{max}} o menos',
+    },
+  },
+};

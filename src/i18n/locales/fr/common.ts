@@ -1,3 +1,99 @@
 import type {common as en} from '../en/common';
 
-export const common: typeof en = {};
+export const common: typeof en = {
+  add: 'Ajouter',
+  all: 'Tout',
+  back: 'Retour',
+  call: 'Appeler',
+  cancel: 'Annuler',
+  choose: 'Choisir',
+  close: 'Fermer',
+  continue: 'Continuer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  edit: 'Modifier',
+  openSettings: 'Ouvrir les réglages',
+  remove: 'Retirer',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  seeAll: 'Tout voir',
+  clearSearch: 'Effacer la recherche',
+  loading: 'Chargement',
+  optional: 'Facultatif',
+  total: 'Total',
+  today: 'Aujourd’hui',
+  tomorrow: 'Demain',
+  yesterday: 'Hier',
+  step: 'Étape {{current}} sur {{total}}',
+  increase: 'Augmenter {{label}}',
+  decrease: 'Diminuer {{label}}',
+  stars_one: '{{count}} étoile',
+  stars_other: '{{count}} étoiles',
+  unitCount_one: '{{count}} appareil',
+  unitCount_other: '{{count}} appareils',
+  status: {
+    pending_payment: 'À payer',
+    pending: 'En attente',
+    assigned: 'Attribuée',
+    on_the_way: 'En route',
+    in_progress: 'En cours',
+    completed: 'Terminée',
+    cancelled: 'Annulée',
+  },
+  timeline: {
+    done: 'Étape terminée',
+    current: 'Étape en cours',
+    upcoming: 'Étape à venir',
+    cancelled: 'Arrêt à cette étape',
+  },
+  loadFailed: 'Chargement impossible',
+  offline: {
+    label: 'Hors ligne',
+    lastUpdated: 'dernière mise à jour : {{time}}',
+    title: 'Pas de connexion',
+    message: 'Le contenu s’affichera dès le retour de la connexion.',
+    actionDisabled: 'Connectez-vous à Internet pour continuer',
+  },
+  accessDenied: {
+    title: 'Accès refusé',
+    message:
+      'Votre compte n’y a pas accès. Contactez le bureau s’il s’agit d’une erreur.',
+  },
+  notFound: {
+    title: 'Introuvable',
+    message:
+      'Cet élément a peut-être été supprimé. Revenez à l’écran précédent.',
+  },
+  noResults: {
+    title: 'Aucun résultat',
+    message: 'Essayez une autre recherche ou un autre filtre.',
+  },
+  discard: {
+    title: 'Abandonner les modifications ?',
+    message: 'Ce que vous avez saisi ne sera pas enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  picker: {
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    minutes: '{{minute}} minutes',
+    setTime: 'Choisir {{time}}',
+  },
+  validation: {
+    required: 'Remplissez ce champ',
+    choice: 'Faites un choix pour continuer',
+    tooShort: 'Saisissez au moins {{min}} caractères',
+    tooLong: 'Saisissez au plus {{max}} caractères',
+    phone:
+      'Saisissez un numéro valide. Pour un autre pays, commencez par + et son indicatif.',
+    price: {
+      invalid: 'Saisissez un montant en chiffres, par exemple 500',
+      ambiguous:
+        '{{text}} peut désigner des milliers ou des décimales. Saisissez {{digits}} ou moins de décimales.',
+      tooManyDecimals: 'Il y a trop de décimales pour cette devise',
+      tooLow: 'Saisissez au moins {{min}}',
+      tooHigh: 'Saisissez au plus {{max}}',
+    },
+  },
+};

@@ -1,0 +1,15 @@
+import type {FieldValues} from 'react-hook-form';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {FormTextFieldProps} from './form.types';
+import {FormTextField} from './FormTextField';
+
+/** Holds text in major units; the `price` field schema converts it to minor units. */
+export function FormMoneyField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  const {currencySymbol} = useFormatters();
+
+  return (
+    <FormTextField inputMode="decimal" prefix={currencySymbol} {...props} />
+  );
+}

@@ -1,0 +1,16 @@
+import type {FieldValues} from 'react-hook-form';
+import type {FormTextFieldProps} from './form.types';
+import {FormTextField} from './FormTextField';
+
+export function FormPhoneField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return (
+    <FormTextField
+      inputMode="tel"
+      autoComplete="tel"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

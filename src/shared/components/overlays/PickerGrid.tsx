@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+interface PickerGridProps {
+  cells: readonly ReactNode[];
+  columnCount: number;
+}
+
+export function PickerGrid({cells, columnCount}: PickerGridProps) {
+  const rowCount = Math.ceil(cells.length / columnCount);
+
+  return (
+    <View>
+      {Array.from({length: rowCount}, (_row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {Array.from({length: columnCount}, (_column, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              {cells[rowIndex * columnCount + columnIndex]}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  cell: {flex: 1},
+});

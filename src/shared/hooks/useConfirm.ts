@@ -1,0 +1,21 @@
+import {createContext} from 'react';
+import type {IconName} from '../components/ui/Icon';
+import {useOverlayContext} from './useOverlayContext';
+
+export interface ConfirmOptions {
+  title: string;
+  /** Names the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  icon?: IconName;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+export function useConfirm(): Confirm {
+  return useOverlayContext(ConfirmContext);
+}
