@@ -1,4 +1,8 @@
 export {createEmitter} from './createEmitter';
+export {createTaskQueue} from './createTaskQueue';
+export {LocalPushService} from './LocalPushService';
+export {calculateMapRegion, type MapRegion} from './mapRegion.utils';
+export {subscribeToForeground} from './subscribeToForeground';
 export {
   PlatformServicesProvider,
   usePlatformServices,

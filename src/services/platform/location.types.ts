@@ -20,7 +20,7 @@ export interface LocationService {
   getCurrentPosition(): Promise<PositionResult>;
   /**
    * Requests permission if necessary, then reports the first fix and one every 30 s, also in
-   * the background. Replaces any active sharing.
+   * the background. Replaces any active sharing. Android requires the app to be visible at the call.
    */
   startSharing(
     options: LocationSharingOptions,

@@ -28,7 +28,8 @@ export type PushPermission = 'granted' | 'requestable' | 'blocked';
 export interface PushService {
   /**
    * Displays each unread message of `source` once: when it is announced, on foreground and on
-   * background fetch. Resolves to this installation's push token.
+   * background fetch. Messages that exist at the first registration after sign-in are skipped.
+   * Resolves to this installation's push token.
    */
   register(registration: PushRegistration): Promise<string>;
   /** Stops delivery and removes the displayed notifications. */
@@ -41,4 +42,15 @@ export interface PushService {
   onPress(listener: (message: PushMessage) => void): Unsubscribe;
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
+}
+
+/** The device functions on which `LocalPushService` is built. */
+export interface PushDevice extends Pick<
+  PushService,
+  'onPress' | 'getPermission' | 'requestPermission'
+> {
+  showNotification(message: PushMessage, channelName: string): Promise<void>;
+  removeNotifications(): Promise<void>;
+  startBackgroundFetch(task: () => Promise<void>): Promise<void>;
+  stopBackgroundFetch(): Promise<void>;
 }

@@ -1,0 +1,2 @@
+export const PHOTO_MAX_EDGE_PX = 1600;
+export const PHOTO_JPEG_QUALITY_PERCENT = 70;
