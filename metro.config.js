@@ -1,11 +1,18 @@
+const path = require('path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directoryName) {
+  const directory = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directory.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // Metro would otherwise crawl and watch the server's virtual environment and the build output.
+    blockList: ['server', 'build']
+      .map(createDirectoryPattern)
+      .concat(defaultConfig.resolver.blockList),
+  },
+});
