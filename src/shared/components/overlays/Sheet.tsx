@@ -32,12 +32,16 @@ export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {modalRef, handleDismiss} = useSheetModal(isOpen, onClose);
+  const {modalRef, handleDismiss, handleIndexChange} = useSheetModal(
+    isOpen,
+    onClose,
+  );
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleIndexChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}

@@ -6,6 +6,8 @@ import {useBackHandler} from '../../hooks/useBackHandler';
 import {useOverlayContext} from '../../hooks/useOverlayContext';
 import {SheetContext} from './SheetProvider';
 
+const OPEN_INDEX = 0;
+
 /** Drives the imperative BottomSheetModal from an `isOpen` prop. */
 export function useSheetModal(isOpen: boolean, onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
@@ -44,5 +46,17 @@ export function useSheetModal(isOpen: boolean, onClose: () => void) {
     }
   }
 
-  return {modalRef, handleDismiss};
+  // The library ignores a content resize during the opening animation, and a dismiss before it.
+  function handleIndexChange(index: number) {
+    if (index !== OPEN_INDEX) {
+      return;
+    }
+    if (isOpenRef.current) {
+      modalRef.current?.snapToIndex(OPEN_INDEX);
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }
+
+  return {modalRef, handleDismiss, handleIndexChange};
 }
