@@ -1,0 +1,45 @@
+"""Text for users, from `coolside/locales/<locale>/<domain>.toml`, and its value formats."""
+
+import tomllib
+from datetime import date, time
+from decimal import Decimal
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+from babel.dates import format_skeleton, format_time
+from babel.numbers import format_currency, get_currency_precision
+
+LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
+
+
+class Locale(StrEnum):
+    EN = "en"
+    ES = "es"
+    FR = "fr"
+
+
+@cache
+def load_catalog(locale: Locale, domain: str) -> dict[str, Any]:
+    path = LOCALES_DIRECTORY / locale / f"{domain}.toml"
+    return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+def convert_to_major_units(amount: int, currency: str) -> Decimal:
+    return Decimal(amount).scaleb(-get_currency_precision(currency))
+
+
+def format_money(amount: int, currency: str, locale: Locale) -> str:
+    return format_currency(convert_to_major_units(amount, currency), currency, locale=locale)
+
+
+def format_day(day: date, locale: Locale) -> str:
+    # Like the app, English text puts the day before the month.
+    return format_skeleton("MMMEd", day, locale="en_GB" if locale is Locale.EN else locale)
+
+
+def format_time_range(start_time: time, end_time: time, locale: Locale) -> str:
+    return " – ".join(
+        format_time(value, "short", locale=locale) for value in (start_time, end_time)
+    )

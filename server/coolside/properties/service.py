@@ -1,0 +1,149 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from coolside.auth.actor import Actor
+from coolside.auth.customers import lock_customer
+from coolside.core.clock import get_current_time
+from coolside.core.database import count_rows, get_record, lock_record
+from coolside.core.errors import ConflictError, NotFoundError
+from coolside.core.settings import Settings
+from coolside.models.contract import Contract, build_active_condition
+from coolside.models.property import Property, Unit
+from coolside.models.service_request import OPEN_STATUSES, UNDERWAY_STATUSES, ServiceRequest
+from coolside.properties.schemas import PropertyCreate, PropertyUpdate, UnitCreate, UnitUpdate
+from coolside.realtime.publishing import publish_request_change
+
+MAX_PROPERTY_COUNT = 200
+MAX_UNIT_COUNT = 200
+
+
+class HasOpenRequestsError(ConflictError):
+    code = "has_open_requests"
+
+
+class UnderContractError(ConflictError):
+    code = "under_contract"
+
+
+class AddressLockedError(ConflictError):
+    code = "address_locked"
+
+
+class RecordLimitError(ConflictError):
+    code = "record_limit"
+
+
+async def lock_property(session: AsyncSession, *, property_id: UUID, actor: Actor) -> Property:
+    site = await get_record(session, Property, property_id)
+    await lock_customer(session, customer_id=site.owner_id, actor=actor)
+    site = await lock_record(session, Property, property_id)
+    if site.deleted_at is not None:
+        raise NotFoundError(f"property_id={property_id} is deleted")
+    return site
+
+
+async def lock_unit(session: AsyncSession, *, unit_id: UUID, actor: Actor) -> Unit:
+    unit = await get_record(session, Unit, unit_id)
+    await lock_property(session, property_id=unit.property_id, actor=actor)
+    unit = await lock_record(session, Unit, unit_id)
+    if unit.deleted_at is not None:
+        raise NotFoundError(f"unit_id={unit_id} is deleted")
+    return unit
+
+
+async def create_property(session: AsyncSession, *, body: PropertyCreate, actor: Actor) -> UUID:
+    owner = await lock_customer(session, customer_id=body.owner_id or actor.id, actor=actor)
+    property_count = await count_rows(
+        session, Property.owner_id == owner.id, Property.deleted_at.is_(None)
+    )
+    if property_count >= MAX_PROPERTY_COUNT:
+        raise RecordLimitError(f"owner_id={owner.id} has property_count={property_count}")
+    site = Property(**dict(body) | {"owner_id": owner.id})
+    session.add(site)
+    await session.commit()
+    return site.id
+
+
+async def update_property(
+    session: AsyncSession, *, property_id: UUID, body: PropertyUpdate, actor: Actor
+) -> None:
+    site = await lock_property(session, property_id=property_id, actor=actor)
+    previous_address = (site.address_text, site.lat, site.lng)
+    body.apply_to(site)
+    is_moved = (site.address_text, site.lat, site.lng) != previous_address
+
+    open_requests = await session.scalars(
+        select(ServiceRequest)
+        .where(ServiceRequest.property_id == site.id, ServiceRequest.status.in_(OPEN_STATUSES))
+        .order_by(ServiceRequest.id)
+        .with_for_update(key_share=True)
+    )
+    for service_request in open_requests.all():
+        if is_moved and not actor.is_office and service_request.status in UNDERWAY_STATUSES:
+            raise AddressLockedError(
+                f"request_id={service_request.id} has status={service_request.status}"
+            )
+        await publish_request_change(session, service_request)
+    await session.commit()
+
+
+async def delete_property(
+    session: AsyncSession, settings: Settings, *, property_id: UUID, actor: Actor
+) -> None:
+    site = await lock_property(session, property_id=property_id, actor=actor)
+    units = await session.scalars(
+        select(Unit).where(Unit.property_id == site.id, Unit.deleted_at.is_(None))
+    )
+    for unit in units.all():
+        await remove_unit(session, settings, unit)
+    if await count_rows(session, Unit.property_id == site.id):
+        site.deleted_at = get_current_time()
+    else:
+        await session.delete(site)
+    await session.commit()
+
+
+async def create_unit(session: AsyncSession, *, body: UnitCreate, actor: Actor) -> UUID:
+    site = await lock_property(session, property_id=body.property_id, actor=actor)
+    unit_count = await count_rows(session, Unit.property_id == site.id, Unit.deleted_at.is_(None))
+    if unit_count >= MAX_UNIT_COUNT:
+        raise RecordLimitError(f"property_id={site.id} has unit_count={unit_count}")
+    unit = Unit(**dict(body))
+    session.add(unit)
+    await session.commit()
+    return unit.id
+
+
+async def update_unit(
+    session: AsyncSession, *, unit_id: UUID, body: UnitUpdate, actor: Actor
+) -> None:
+    body.apply_to(await lock_unit(session, unit_id=unit_id, actor=actor))
+    await session.commit()
+
+
+async def delete_unit(
+    session: AsyncSession, settings: Settings, *, unit_id: UUID, actor: Actor
+) -> None:
+    await remove_unit(session, settings, await lock_unit(session, unit_id=unit_id, actor=actor))
+    await session.commit()
+
+
+async def remove_unit(session: AsyncSession, settings: Settings, unit: Unit) -> None:
+    """Delete `unit`, or soft-delete it when a past request or contract refers to it."""
+    site = await get_record(session, Property, unit.property_id)
+    is_requested = (ServiceRequest.property_id == site.id) & ServiceRequest.unit_ids.contains(
+        [unit.id]
+    )
+    is_covered = (Contract.customer_id == site.owner_id) & Contract.unit_ids.contains([unit.id])
+
+    if await count_rows(session, is_requested, ServiceRequest.status.in_(OPEN_STATUSES)):
+        raise HasOpenRequestsError(f"unit_id={unit.id} has open requests")
+    if await count_rows(session, is_covered, build_active_condition(settings.get_local_date())):
+        raise UnderContractError(f"unit_id={unit.id} is under an active contract")
+
+    if await count_rows(session, is_requested) or await count_rows(session, is_covered):
+        unit.deleted_at = get_current_time()
+    else:
+        await session.delete(unit)

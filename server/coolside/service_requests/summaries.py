@@ -1,0 +1,127 @@
+"""Lists of service requests."""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    true,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from coolside.auth.actor import Actor
+from coolside.core.pagination import AnySelect, Keyset, Page
+from coolside.core.sql import build_json_object, get_schema_columns
+from coolside.models.payment import Refund
+from coolside.models.property import Property, Unit
+from coolside.models.service_request import ServiceRequest
+from coolside.models.service_type import ServiceType
+from coolside.models.user import Role, User
+from coolside.service_requests.schemas import (
+    PropertySummary,
+    RefundSummary,
+    RequestedService,
+    RequestOrder,
+    ServiceRequestQuery,
+    ServiceRequestSummary,
+)
+
+Customer = aliased(User, name="customer")
+Engineer = aliased(User, name="engineer")
+
+REQUEST_ORDERS = {
+    RequestOrder.NEWEST: Keyset(ServiceRequest.number, is_descending=True),
+    RequestOrder.SCHEDULE: Keyset(
+        ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number
+    ),
+}
+
+UNIT_ID = bindparam("unit_id", type_=Uuid)
+UNIT_PROPERTY_ID = select(Unit.property_id).where(Unit.id == UNIT_ID).scalar_subquery()
+
+# Each key is a field of ServiceRequestQuery and the name of the condition's parameter.
+FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "status": ServiceRequest.status.in_(bindparam("status", expanding=True)),
+    "from_date": ServiceRequest.date >= bindparam("from_date"),
+    "to_date": ServiceRequest.date <= bindparam("to_date"),
+    "customer_id": ServiceRequest.customer_id == bindparam("customer_id"),
+    "contract_id": ServiceRequest.contract_id == bindparam("contract_id"),
+    "unit_id": (ServiceRequest.property_id == UNIT_PROPERTY_ID)
+    & (any_(ServiceRequest.unit_ids) == UNIT_ID),
+}
+
+# An unsettled refund comes first, because a customer is waiting for it.
+LEADING_REFUND = (
+    select(build_json_object(**get_schema_columns(Refund, RefundSummary)))
+    .where(Refund.request_id == ServiceRequest.id)
+    .order_by(Refund.refunded_at.desc().nulls_first())
+    .limit(1)
+    .scalar_subquery()
+)
+
+
+def build_visibility_condition(role: Role) -> ColumnElement[bool]:
+    """The condition takes the parameter `actor_id`."""
+    if role is Role.CUSTOMER:
+        return ServiceRequest.customer_id == bindparam("actor_id")
+    if role is Role.ENGINEER:
+        return ServiceRequest.engineer_id == bindparam("actor_id")
+    return true()
+
+
+def select_engineer_name(engineer_id: SQLColumnExpression[Any], role: Role) -> ColumnElement[str]:
+    name = func.split_part(Engineer.name, " ", 1) if role is Role.CUSTOMER else Engineer.name
+    return select(name).where(Engineer.id == engineer_id).scalar_subquery()
+
+
+@cache
+def select_summaries(role: Role) -> AnySelect:
+    """Select the fields of ServiceRequestSummary, for the requests that `role` may see."""
+    service = build_json_object(**get_schema_columns(ServiceType, RequestedService))
+    site = build_json_object(**get_schema_columns(Property, PropertySummary))
+    refund = case((ServiceRequest.cancellation_reason.is_not(None), LEADING_REFUND))
+    service_type_id = func.coalesce(
+        ServiceRequest.quoted_service_type_id, ServiceRequest.service_type_id
+    )
+    return (
+        select(
+            *get_schema_columns(ServiceRequest, ServiceRequestSummary).values(),
+            Customer.name.label("customer_name"),
+            select_engineer_name(ServiceRequest.engineer_id, role).label("engineer_name"),
+            service.label("service"),
+            site.label("property"),
+            refund.label("refund"),
+        )
+        .join_from(ServiceRequest, Property)
+        .join(Customer, Customer.id == ServiceRequest.customer_id)
+        .join(ServiceType, ServiceType.id == service_type_id)
+        .where(build_visibility_condition(role))
+    )
+
+
+@cache
+def build_list_statement(
+    role: Role, order: RequestOrder, filter_names: tuple[str, ...], *, has_cursor: bool
+) -> AnySelect:
+    statement = select_summaries(role).where(*(FILTER_CONDITIONS[name] for name in filter_names))
+    return REQUEST_ORDERS[order].build_page_statement(statement, has_cursor=has_cursor)
+
+
+async def list_requests(
+    session: AsyncSession, *, query: ServiceRequestQuery, actor: Actor
+) -> Page[ServiceRequestSummary]:
+    filters = {name: value for name in FILTER_CONDITIONS if (value := getattr(query, name))}
+    statement = build_list_statement(
+        actor.role, query.order, tuple(filters), has_cursor=bool(query.cursor)
+    )
+    return await REQUEST_ORDERS[query.order].execute_page_statement(
+        session, statement, ServiceRequestSummary, query, {"actor_id": actor.id, **filters}
+    )

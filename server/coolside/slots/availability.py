@@ -1,0 +1,88 @@
+"""Which slots can be booked, and the only writers of `Slot.booked`."""
+
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Boolean, Date, DateTime, and_, bindparam, case, exists, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from coolside.auth.actor import Actor
+from coolside.core.database import lock_record
+from coolside.core.errors import ConflictError
+from coolside.core.settings import Settings
+from coolside.models.slot import ClosedDate, Slot
+
+BOOKING_WINDOW_DAYS = 30
+
+# A customer books a slot until shortly before its start, and the office until its end.
+BOOKING_DEADLINE = Slot.date + case(
+    (bindparam("is_office", type_=Boolean), Slot.end_time), else_=Slot.start_time
+)
+
+# Takes its parameters from `build_bookable_parameters`.
+IS_BOOKABLE = and_(
+    Slot.deleted_at.is_(None),
+    Slot.booked < Slot.capacity,
+    Slot.date <= bindparam("last_bookable_date", type_=Date),
+    bindparam("earliest_deadline", type_=DateTime) <= BOOKING_DEADLINE,
+    ~exists().where(ClosedDate.date == Slot.date),
+)
+
+RESERVE_STATEMENT = (
+    update(Slot)
+    .where(Slot.id == bindparam("slot_id"), IS_BOOKABLE)
+    .values(booked=Slot.booked + 1)
+    .returning(Slot)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
+
+
+class SlotFullError(ConflictError):
+    code = "slot_full"
+
+
+class SlotUnavailableError(ConflictError):
+    code = "slot_unavailable"
+
+
+def build_bookable_parameters(settings: Settings, actor: Actor) -> dict[str, Any]:
+    now = settings.get_local_time().replace(tzinfo=None)
+    lead_time = timedelta(minutes=0 if actor.is_office else settings.minimum_lead_minutes)
+    return {
+        "is_office": actor.is_office,
+        "earliest_deadline": now + lead_time,
+        "last_bookable_date": now.date() + timedelta(days=BOOKING_WINDOW_DAYS),
+    }
+
+
+async def reserve_slot(
+    session: AsyncSession, settings: Settings, *, slot_id: UUID, actor: Actor
+) -> Slot:
+    parameters = {"slot_id": slot_id, **build_bookable_parameters(settings, actor)}
+    if reserved_slot := await session.scalar(RESERVE_STATEMENT, parameters):
+        return reserved_slot
+    slot = await lock_record(session, Slot, slot_id)
+    if slot.booked >= slot.capacity:
+        raise SlotFullError(
+            f"slot_id={slot_id} is full: booked={slot.booked}, capacity={slot.capacity}"
+        )
+    raise SlotUnavailableError(f"slot_id={slot_id} is closed or outside the booking window")
+
+
+async def release_slot(session: AsyncSession, *, slot_id: UUID) -> None:
+    await session.execute(update(Slot).where(Slot.id == slot_id).values(booked=Slot.booked - 1))
+
+
+async def swap_slots(
+    session: AsyncSession, settings: Settings, *, old_slot_id: UUID, new_slot_id: UUID, actor: Actor
+) -> Slot:
+    # Locking in id order keeps two opposite swaps from deadlocking.
+    await session.execute(
+        select(Slot.id)
+        .where(Slot.id.in_([old_slot_id, new_slot_id]))
+        .order_by(Slot.id)
+        .with_for_update(key_share=True)
+    )
+    await release_slot(session, slot_id=old_slot_id)
+    return await reserve_slot(session, settings, slot_id=new_slot_id, actor=actor)

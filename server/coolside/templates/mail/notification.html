@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="{{ recipient.locale }}">
+<head><meta charset="utf-8"><title>{{ title }}</title></head>
+<body style="margin:0;padding:24px 16px;background:#f4f7fa;font-family:Inter,Helvetica,Arial,sans-serif">
+  <div style="max-width:520px;margin:0 auto;overflow:hidden;border:1px solid #e0e7ee;border-radius:14px;background:#ffffff">
+    <div style="padding:20px 24px;background:#0b3b57;color:#ffffff;font-size:18px;font-weight:700">{{ settings.firm_name }}</div>
+    <div style="padding:24px;color:#10202e">
+      <h1 style="margin:0 0 8px;font-size:20px;line-height:26px">{{ title }}</h1>
+      <p style="margin:0;font-size:15px;line-height:21px">{{ body }}</p>
+    </div>
+    <div style="padding:16px 24px;border-top:1px solid #e0e7ee;color:#53667a;font-size:13px;line-height:18px">
+      {{ settings.firm_address }}<br>{{ settings.firm_phone }} · {{ settings.firm_email }}
+    </div>
+  </div>
+</body>
+</html>

@@ -1,0 +1,141 @@
+"""Each factory commits its record and creates the related ones that the test does not pass."""
+
+from datetime import datetime, time, timedelta
+from uuid import uuid4
+from zoneinfo import ZoneInfo
+
+from coolside.auth.actor import Actor
+from coolside.auth.service import issue_session_token
+from coolside.core.clock import get_current_time
+from coolside.models.contract import Contract
+from coolside.models.property import Property, Unit, UnitType
+from coolside.models.service_request import (
+    CancellationReason,
+    Outcome,
+    RequestStatus,
+    ServiceRequest,
+)
+from coolside.models.service_type import ServiceType
+from coolside.models.slot import Slot
+from coolside.models.user import Role, User
+from coolside.service_types.pricing import calculate_price, dump_price_lines
+
+FIRM_TIME_ZONE = ZoneInfo("Asia/Kolkata")
+UNASSIGNED_STATUSES = ("pending_payment", "pending", "cancelled")
+
+
+def get_firm_date(day_offset=0):
+    return datetime.now(FIRM_TIME_ZONE).date() + timedelta(days=day_offset)
+
+
+def build_actor(user):
+    return Actor(id=user.id, role=user.role, session_id=uuid4())
+
+
+async def save_record(session, record):
+    session.add(record)
+    await session.commit()
+    return record
+
+
+async def create_session_token(session, settings, user):
+    token = await issue_session_token(session, settings, user_id=user.id)
+    await session.commit()
+    return token
+
+
+async def create_user(session, **fields):
+    subject = uuid4().hex
+    defaults = {
+        "auth_subject": f"test:{subject}",
+        "name": "Ravi Iyer",
+        "phone": "+919845012345",
+        "email": f"{subject}@example.com",
+    }
+    return await save_record(session, User(**defaults | fields))
+
+
+async def create_property(session, *, owner=None, **fields):
+    owner = owner or await create_user(session)
+    defaults = {"label": "Home", "address_text": "14 Lake View Road", "lat": 12.97, "lng": 77.64}
+    return await save_record(session, Property(owner_id=owner.id, **defaults | fields))
+
+
+async def create_unit(session, *, owner=None, site=None, **fields):
+    site = site or await create_property(session, owner=owner)
+    defaults = {"brand": "Daikin", "unit_type": UnitType.SPLIT, "room_label": "Living room"}
+    return await save_record(session, Unit(property_id=site.id, **defaults | fields))
+
+
+async def create_service_type(session, **fields):
+    defaults = {"name": "AC repair", "base_price": 500, "visit_charge": 200}
+    return await save_record(session, ServiceType(**defaults | fields))
+
+
+async def create_slot(session, **fields):
+    defaults = {
+        "date": get_firm_date(2),
+        "start_time": time(9),
+        "end_time": time(11),
+        "capacity": 5,
+    }
+    return await save_record(session, Slot(**defaults | fields))
+
+
+async def create_contract(session, *, customer, units, **fields):
+    defaults = {
+        "customer_id": customer.id,
+        "unit_ids": [unit.id for unit in units],
+        "start_date": get_firm_date(-30),
+        "end_date": get_firm_date(334),
+        "visits_included": 4,
+    }
+    return await save_record(session, Contract(**defaults | fields))
+
+
+async def create_service_request(
+    session, *, status="pending", customer=None, unit=None, slot=None, engineer=None, **fields
+):
+    """Insert a request with a total of 700, and with no events, notifications or payments."""
+    unit = unit or await create_unit(session, owner=customer)
+    site = await session.get_one(Property, unit.property_id)
+    service_type = await create_service_type(session)
+    slot = slot or await create_slot(session)
+    if engineer is None and status not in UNASSIGNED_STATUSES:
+        engineer = await create_user(session, name="Divya Nair", role=Role.ENGINEER)
+    quote = calculate_price(service_type, unit_count=1, is_under_contract=False, currency="INR")
+    defaults = {
+        "customer_id": site.owner_id,
+        "property_id": site.id,
+        "unit_ids": [unit.id],
+        "service_type_id": service_type.id,
+        "description": "The unit is leaking water.",
+        "status": RequestStatus(status),
+        "engineer_id": engineer.id if engineer else None,
+        "price_lines": dump_price_lines(quote.price_lines),
+        "total": quote.total,
+        "currency": quote.currency,
+    }
+    service_request = ServiceRequest(**defaults | build_status_fields(status) | fields)
+    service_request.set_slot(slot)
+    if status != "cancelled":
+        slot = await session.get_one(Slot, slot.id, populate_existing=True)
+        slot.booked += 1
+    return await save_record(session, service_request)
+
+
+def build_status_fields(status):
+    now = get_current_time()
+    deadline = now + timedelta(minutes=30)
+    fields_by_status = {
+        "pending_payment": {"payment_expires_at": deadline, "expiry_due_at": deadline},
+        "in_progress": {"started_at": now},
+        "completed": {
+            "started_at": now,
+            "completed_at": now,
+            "outcome": Outcome.RESOLVED,
+            "work_notes": "Cleared the drain line.",
+        },
+        "cancelled": {"cancellation_reason": CancellationReason.CUSTOMER},
+    }
+    return fields_by_status.get(status, {})
