@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from coolside.adapters import Adapters
 from coolside.auth.rate_limit import delete_expired_counters
 from coolside.auth.service import delete_expired_sessions
+from coolside.contracts.reminders import send_contract_reminders
 from coolside.core.settings import Settings
 from coolside.media.service import delete_due_media
 from coolside.notifications.mail import send_due_mail
@@ -37,6 +38,7 @@ def build_periodic_tasks(settings: Settings, adapters: Adapters) -> list[Periodi
         PeriodicTask(send_due_mail, [settings, adapters.mail_sender], SHORT_INTERVAL_SECONDS),
         PeriodicTask(fill_booking_window, [settings], LONG_INTERVAL_SECONDS),
         PeriodicTask(send_visit_reminders, [settings], LONG_INTERVAL_SECONDS),
+        PeriodicTask(send_contract_reminders, [settings], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_due_media, [adapters.media_store], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_expired_sessions, [], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_expired_counters, [], LONG_INTERVAL_SECONDS),
