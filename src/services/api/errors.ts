@@ -1,5 +1,5 @@
 import {AxiosError, isAxiosError} from 'axios';
-import type {ErrorBody, ErrorCode} from './api.types';
+import type {ErrorCode, ErrorResponse} from './generated';
 
 /** Returns the HTTP status, or undefined when there was no response. */
 export function getErrorStatus(error: unknown): number | undefined {
@@ -8,7 +8,7 @@ export function getErrorStatus(error: unknown): number | undefined {
 
 /** Returns undefined when the response did not come from the API, such as a proxy's error page. */
 export function getErrorCode(error: unknown): ErrorCode | undefined {
-  return isAxiosError<ErrorBody | null>(error)
+  return isAxiosError<ErrorResponse | null>(error)
     ? error.response?.data?.code
     : undefined;
 }
@@ -19,4 +19,16 @@ export function isTimeoutError(error: unknown): boolean {
 
 export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && error.code === AxiosError.ERR_NETWORK;
+}
+
+/** True for a 4xx response, which a retry would only repeat. */
+export function isClientError(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status !== undefined && status < 500;
+}
+
+/** True for the statuses with which a proxy or the API reports an outage. */
+export function isUnavailableError(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status === 502 || status === 503 || status === 504;
 }

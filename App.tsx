@@ -1,0 +1,23 @@
+import {ErrorBoundary} from './src/app/components/ErrorBoundary';
+import {RootNavigator} from './src/app/navigation/RootNavigator';
+import {RootProviders} from './src/app/providers/RootProviders';
+import {
+  PlatformServicesProvider,
+  type PlatformServices,
+} from './src/services/platform';
+
+interface AppProps {
+  services: PlatformServices;
+}
+
+export function App({services}: AppProps) {
+  return (
+    <PlatformServicesProvider services={services}>
+      <ErrorBoundary onError={services.crashReports.recordError}>
+        <RootProviders>
+          <RootNavigator />
+        </RootProviders>
+      </ErrorBoundary>
+    </PlatformServicesProvider>
+  );
+}

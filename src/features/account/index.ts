@@ -1,0 +1,2 @@
+export {accountRoutes, type AccountParamList} from './routes';
+export {AccountScreen} from './screens/AccountScreen';

@@ -1,0 +1,7 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type AccountParamList = {
+  DeletionRequests: undefined;
+};
+
+export const accountRoutes: FeatureRoute[] = [];

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from '../../../shared/components';
+import {spacing} from '../../../theme';
+
+const BENEFITS = [
+  {key: 'price', icon: 'pricetag-outline'},
+  {key: 'tracking', icon: 'navigate-outline'},
+  {key: 'contracts', icon: 'shield-checkmark-outline'},
+] as const;
+
+export function SignInIntroSection() {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.section}>
+      <Text
+        role="heading"
+        variant="hero"
+        color="onHeader"
+        maxFontSizeMultiplier={1.3}
+        style={styles.headline}>
+        {t('auth.signIn.headline')}
+      </Text>
+      {BENEFITS.map(({key, icon}) => (
+        <View key={key} style={styles.benefit}>
+          <Icon name={icon} color="headerAccent" />
+          <Text color="onHeader" style={styles.benefitText}>
+            {t(`auth.signIn.benefits.${key}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.md},
+  headline: {
+    fontSize: 32,
+    lineHeight: 38,
+    letterSpacing: -0.7,
+    marginBottom: spacing.sm,
+  },
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  benefitText: {flex: 1},
+});

@@ -1,0 +1,12 @@
+export {ProfileForm} from './components/ProfileForm';
+export {SignOutButton} from './components/SignOutButton';
+export {CurrentUserContext, useCurrentUser} from './hooks/useCurrentUser';
+export {useOpenPublicPage} from './hooks/useOpenPublicPage';
+export {useProfileForm} from './hooks/useProfileForm';
+export {useUpdateProfile} from './hooks/useProfileMutations';
+export {useSignOut} from './hooks/useSignOut';
+export {DeletionPendingScreen} from './screens/DeletionPendingScreen';
+export {ProfileSetupScreen} from './screens/ProfileSetupScreen';
+export {SignInScreen} from './screens/SignInScreen';
+export type {Session} from './session/session';
+export {SessionProvider, useSession} from './session/SessionProvider';

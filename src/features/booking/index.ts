@@ -1,0 +1,1 @@
+export {bookingRoutes, type BookingParamList} from './routes';

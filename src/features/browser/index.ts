@@ -1,0 +1,2 @@
+export {browserRoutes, type BrowserParamList} from './routes';
+export {BrowserScreen} from './screens/BrowserScreen';

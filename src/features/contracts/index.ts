@@ -1,0 +1,2 @@
+export {contractsRoutes, type ContractsParamList} from './routes';
+export {ContractsScreen} from './screens/ContractsScreen';

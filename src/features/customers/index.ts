@@ -1,0 +1,1 @@
+export {customersRoutes, type CustomersParamList} from './routes';

@@ -1,0 +1,2 @@
+export {dispatchRoutes, type DispatchParamList} from './routes';
+export {DispatchBoardScreen} from './screens/DispatchBoardScreen';

@@ -1,0 +1,1 @@
+export {extraChargesRoutes, type ExtraChargesParamList} from './routes';

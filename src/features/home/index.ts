@@ -1,0 +1,2 @@
+export {homeRoutes, type HomeParamList} from './routes';
+export {HomeScreen} from './screens/HomeScreen';

@@ -1,0 +1,5 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type HomeParamList = {};
+
+export const homeRoutes: FeatureRoute[] = [];

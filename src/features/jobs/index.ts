@@ -1,0 +1,2 @@
+export {jobsRoutes, type JobsParamList} from './routes';
+export {MyJobsScreen} from './screens/MyJobsScreen';

@@ -1,0 +1,5 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type JobsParamList = {};
+
+export const jobsRoutes: FeatureRoute[] = [];

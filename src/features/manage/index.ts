@@ -1,0 +1,2 @@
+export {manageRoutes, type ManageParamList} from './routes';
+export {ManageScreen} from './screens/ManageScreen';

@@ -1,0 +1,11 @@
+import {useTranslation} from 'react-i18next';
+import {Screen, TitleHeader} from '../../../shared/components';
+
+export function ManageScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen header={<TitleHeader title={t('navigation.tabs.Manage')} />}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export {PushListener} from './components/PushListener';
+export {notificationsRoutes, type NotificationsParamList} from './routes';

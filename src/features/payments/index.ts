@@ -1,0 +1,1 @@
+export {paymentsRoutes, type PaymentsParamList} from './routes';

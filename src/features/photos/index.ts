@@ -1,0 +1,1 @@
+export {photosRoutes, type PhotosParamList} from './routes';

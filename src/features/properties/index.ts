@@ -1,0 +1,1 @@
+export {propertiesRoutes, type PropertiesParamList} from './routes';

@@ -1,0 +1,1 @@
+export {reportsRoutes, type ReportsParamList} from './routes';

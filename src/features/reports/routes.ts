@@ -1,0 +1,7 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type ReportsParamList = {
+  Reports: undefined;
+};
+
+export const reportsRoutes: FeatureRoute[] = [];

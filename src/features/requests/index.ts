@@ -1,0 +1,2 @@
+export {requestsRoutes, type RequestsParamList} from './routes';
+export {RequestsScreen} from './screens/RequestsScreen';

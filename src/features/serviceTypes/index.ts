@@ -1,0 +1,1 @@
+export {serviceTypesRoutes, type ServiceTypesParamList} from './routes';

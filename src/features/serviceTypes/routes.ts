@@ -1,0 +1,7 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type ServiceTypesParamList = {
+  ServiceTypes: undefined;
+};
+
+export const serviceTypesRoutes: FeatureRoute[] = [];

@@ -1,0 +1,1 @@
+export {slotsRoutes, type SlotsParamList} from './routes';

@@ -1,0 +1,1 @@
+export {staffRoutes, type StaffParamList} from './routes';

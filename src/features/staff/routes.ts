@@ -1,0 +1,8 @@
+import type {FeatureRoute} from '../../shared/navigation';
+
+export type StaffParamList = {
+  StaffRoles: undefined;
+  TimeOff: undefined;
+};
+
+export const staffRoutes: FeatureRoute[] = [];

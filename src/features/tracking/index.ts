@@ -1,0 +1,3 @@
+export {LocationSharingProvider} from './components/LocationSharingProvider';
+export {trackingRoutes, type TrackingParamList} from './routes';
+export {StaffMapScreen} from './screens/StaffMapScreen';

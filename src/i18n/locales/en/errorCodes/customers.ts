@@ -1,0 +1,3 @@
+export const customersErrorCodes = {
+  not_a_customer: 'This person is a member of staff. Choose a customer.',
+};

@@ -1,0 +1,3 @@
+import type {extraChargesErrorCodes as en} from '../../en/errorCodes/extraCharges';
+
+export const extraChargesErrorCodes: typeof en = {};

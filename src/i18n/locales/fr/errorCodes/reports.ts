@@ -1,0 +1,3 @@
+import type {reportsErrorCodes as en} from '../../en/errorCodes/reports';
+
+export const reportsErrorCodes: typeof en = {};

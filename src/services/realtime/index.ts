@@ -1,0 +1,6 @@
+export {
+  connectRealtime,
+  subscribeToRealtime,
+  type RealtimeEvent,
+} from './connection';
+export {invalidateOnRealtimeEvents} from './eventInvalidation';
