@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from pydantic import ImportString
 
 from coolside.auth.identity import (
-    IdentitySettings,
     IdentityVerifier,
     OidcIdentityVerifier,
     create_platform_providers,
@@ -31,7 +30,7 @@ class GatewaySettings(EnvironmentSettings):
 
 def create_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
-        identity_verifier=OidcIdentityVerifier(create_platform_providers(IdentitySettings())),
+        identity_verifier=OidcIdentityVerifier(create_platform_providers(settings)),
         payment_gateway=GatewaySettings().payment_gateway(),
         mail_sender=SmtpMailSender(SmtpSettings()),
         media_store=DirectoryMediaStore(settings.media_directory),

@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
+from coolside.account_deletion.erasure import clear_provider_references
 from coolside.adapters import Adapters
 from coolside.auth.rate_limit import delete_expired_counters
 from coolside.auth.service import delete_expired_sessions
@@ -40,6 +41,7 @@ def build_periodic_tasks(settings: Settings, adapters: Adapters) -> list[Periodi
         PeriodicTask(send_visit_reminders, [settings], LONG_INTERVAL_SECONDS),
         PeriodicTask(send_contract_reminders, [settings], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_due_media, [adapters.media_store], LONG_INTERVAL_SECONDS),
+        PeriodicTask(clear_provider_references, [], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_expired_sessions, [], LONG_INTERVAL_SECONDS),
         PeriodicTask(delete_expired_counters, [], LONG_INTERVAL_SECONDS),
     ]

@@ -1,17 +1,63 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from coolside.account_deletion import service
-from coolside.auth.dependencies import AnyActor
-from coolside.core.dependencies import DatabaseSession
+from fastapi import APIRouter, Path, Query, Request
+
+from coolside.account_deletion import queries, service
+from coolside.account_deletion.schemas import DeletionCreate, DeletionRequest
+from coolside.auth.dependencies import AnyActor, ManagerActor
+from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.pagination import Page, PageQuery
+
+UserId = Annotated[UUID, Path(alias="userId")]
 
 router = APIRouter(tags=["account-deletion"])
 
 
 @router.post("/me/deletion", status_code=204)
-async def request_deletion(actor: AnyActor, session: DatabaseSession) -> None:
-    await service.request_deletion(session, actor=actor)
+async def request_deletion(
+    actor: AnyActor,
+    session: DatabaseSession,
+    settings: AppSettings,
+    body: DeletionCreate | None = None,
+) -> None:
+    apple_code = body.apple_authorization_code if body else None
+    await service.request_deletion(session, settings, user_id=actor.id, apple_code=apple_code)
 
 
 @router.delete("/me/deletion", status_code=204)
 async def withdraw_deletion(actor: AnyActor, session: DatabaseSession) -> None:
-    await service.withdraw_deletion(session, actor=actor)
+    await service.withdraw_deletion(session, user_id=actor.id)
+
+
+@router.get("/deletion-requests")
+async def list_deletion_requests(
+    query: Annotated[PageQuery, Query()], actor: ManagerActor, session: DatabaseSession
+) -> Page[DeletionRequest]:
+    return await queries.list_deletion_requests(session, query=query)
+
+
+@router.put("/deletion-requests/{userId}", status_code=204)
+async def queue_deletion(
+    user_id: UserId, actor: ManagerActor, session: DatabaseSession, settings: AppSettings
+) -> None:
+    """Queue a deletion that someone asked for by mail or phone."""
+    await service.request_deletion(session, settings, user_id=user_id)
+
+
+@router.delete("/deletion-requests/{userId}", status_code=204)
+async def dequeue_deletion(user_id: UserId, actor: ManagerActor, session: DatabaseSession) -> None:
+    """Withdraw a deletion for someone who asks for that by mail or phone."""
+    await service.withdraw_deletion(session, user_id=user_id)
+
+
+@router.post("/deletion-requests/{userId}/process", status_code=204)
+async def process_deletion(
+    user_id: UserId,
+    request: Request,
+    actor: ManagerActor,
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> None:
+    adapters = request.app.state.adapters
+    await service.process_deletion(session, settings, adapters, user_id=user_id, actor=actor)

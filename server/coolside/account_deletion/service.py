@@ -1,23 +1,139 @@
+from email.message import EmailMessage
+from uuid import UUID
+
+import structlog
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from coolside.account_deletion.apple import revoke_apple_token
+from coolside.account_deletion.erasure import (
+    clear_provider_references,
+    erase_user,
+    select_request_ids,
+)
+from coolside.account_deletion.queries import BLOCKING_STATUSES, CANCELLABLE_STATUSES
+from coolside.adapters import Adapters
 from coolside.auth.actor import Actor
 from coolside.auth.service import revoke_sessions
 from coolside.core.clock import get_current_time
-from coolside.core.database import lock_record
+from coolside.core.database import lock_record, release_connection
+from coolside.core.errors import ConflictError
+from coolside.core.settings import Settings
+from coolside.core.translations import load_catalog
+from coolside.media.service import delete_due_media
+from coolside.models.contract import Contract, build_active_condition
+from coolside.models.extra_charge import PAYABLE_CHARGE_STATUSES, ExtraCharge, ExtraChargeStatus
+from coolside.models.service_request import ServiceRequest
 from coolside.models.user import User
+from coolside.notifications.mail import build_message
+from coolside.payments.amounts_due import expire_checkouts
+from coolside.payments.queries import IS_CHARGE_PAID
+from coolside.payments.service import run_due_gateway_calls
+from coolside.service_requests.cancellation import cancel_request
 from coolside.users.service import check_role_removable
 
+logger = structlog.get_logger()
 
-async def request_deletion(session: AsyncSession, *, actor: Actor) -> None:
-    user = await lock_record(session, User, actor.id)
+
+class DeletionNotRequestedError(ConflictError):
+    code = "deletion_not_requested"
+
+
+class DeletionBlockedError(ConflictError):
+    code = "deletion_blocked"
+
+
+async def request_deletion(
+    session: AsyncSession, settings: Settings, *, user_id: UUID, apple_code: str | None = None
+) -> None:
+    user = await lock_record(session, User, user_id)
     await check_role_removable(session, user)
     user.deletion_requested_at = user.deletion_requested_at or get_current_time()
     await revoke_sessions(session, user_id=user.id)
     await session.commit()
+    if apple_code:
+        async with release_connection(session):
+            await revoke_apple_token(settings, authorization_code=apple_code)
 
 
-async def withdraw_deletion(session: AsyncSession, *, actor: Actor) -> None:
-    user = await lock_record(session, User, actor.id)
+async def withdraw_deletion(session: AsyncSession, *, user_id: UUID) -> None:
+    user = await lock_record(session, User, user_id)
     if user.erased_at is None:
         user.deletion_requested_at = None
     await session.commit()
+
+
+async def process_deletion(
+    session: AsyncSession, settings: Settings, adapters: Adapters, *, user_id: UUID, actor: Actor
+) -> None:
+    user = await lock_record(session, User, user_id)
+    if user.deletion_requested_at is None:
+        raise DeletionNotRequestedError(f"user_id={user_id} has not requested deletion")
+    if user.erased_at is not None:
+        return
+    confirmation = build_confirmation(settings, user) if user.email else None
+    cancelled_request_ids = await close_requests(session, customer_id=user_id, actor=actor)
+    await session.execute(
+        update(Contract)
+        .where(Contract.customer_id == user_id, build_active_condition(settings.get_local_date()))
+        .values(cancelled_at=get_current_time())
+    )
+    await revoke_sessions(session, user_id=user_id)
+    await erase_user(session, user)
+    await session.commit()
+
+    await delete_due_media(session, adapters.media_store)
+    for request_id in cancelled_request_ids:
+        await run_due_gateway_calls(session, adapters.payment_gateway, request_id=request_id)
+    await clear_provider_references(session)
+    if confirmation is not None:
+        await send_confirmation(session, adapters, confirmation)
+
+
+async def close_requests(session: AsyncSession, *, customer_id: UUID, actor: Actor) -> list[UUID]:
+    """Cancel the upcoming requests and stop asking for money. Return the cancelled ids."""
+    service_requests = await session.scalars(
+        select(ServiceRequest)
+        .where(ServiceRequest.customer_id == customer_id)
+        .order_by(ServiceRequest.number.desc())
+        .with_for_update(key_share=True)
+    )
+    cancelled_request_ids = []
+    for service_request in service_requests.all():
+        if service_request.status in BLOCKING_STATUSES:
+            raise DeletionBlockedError(
+                f"request_id={service_request.id} has status={service_request.status}"
+            )
+        if service_request.status in CANCELLABLE_STATUSES:
+            await cancel_request(session, service_request, actor=actor)
+            cancelled_request_ids.append(service_request.id)
+        else:
+            await expire_checkouts(session, service_request)
+    await session.execute(
+        update(ExtraCharge)
+        .where(
+            ExtraCharge.request_id.in_(select_request_ids(customer_id)),
+            ExtraCharge.status.in_(PAYABLE_CHARGE_STATUSES),
+            ~IS_CHARGE_PAID,
+        )
+        .values(status=ExtraChargeStatus.WITHDRAWN)
+    )
+    return cancelled_request_ids
+
+
+def build_confirmation(settings: Settings, user: User) -> EmailMessage:
+    texts = load_catalog(user.locale, "common")["account_erased"]
+    return build_message(
+        settings, message_id=user.id, recipient=user, title=texts["title"], body=texts["body"]
+    )
+
+
+async def send_confirmation(
+    session: AsyncSession, adapters: Adapters, message: EmailMessage
+) -> None:
+    """The address is no longer stored, so a failed message cannot be retried."""
+    try:
+        async with release_connection(session):
+            await adapters.mail_sender.send_message(message)
+    except OSError:
+        logger.exception("deletion_confirmation_failed")

@@ -4,18 +4,16 @@ import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from hashlib import sha256
-from typing import Annotated, Any, Protocol
+from typing import Any, Protocol
 
 import jwt
 from authlib.oidc.core import CodeIDToken
 from joserfc import jwt as jose_jwt
 from joserfc.errors import JoseError
 from joserfc.jwk import RSAKey
-from pydantic import BeforeValidator
-from pydantic_settings import NoDecode
 
 from coolside.core.errors import UnauthorizedError, UnavailableError
-from coolside.core.settings import EnvironmentSettings
+from coolside.core.settings import Settings
 
 APPLE_ISSUER = "https://appleid.apple.com"
 CLOCK_LEEWAY_SECONDS = 60
@@ -26,13 +24,6 @@ KeyLoader = Callable[[str], Awaitable[RSAKey]]
 
 class InvalidIdentityTokenError(UnauthorizedError):
     code = "invalid_identity_token"
-
-
-class IdentitySettings(EnvironmentSettings):
-    apple_client_id: str = "app.coolside.mobile"
-    google_client_ids: Annotated[
-        Sequence[str], NoDecode, BeforeValidator(lambda value: value.replace(",", " ").split())
-    ]
 
 
 @dataclass(frozen=True)
@@ -111,7 +102,7 @@ def create_jwks_key_loader(jwks_url: str) -> KeyLoader:
     return load_key
 
 
-def create_platform_providers(settings: IdentitySettings) -> list[IdentityProvider]:
+def create_platform_providers(settings: Settings) -> list[IdentityProvider]:
     return [
         IdentityProvider(
             name="apple",
@@ -122,7 +113,7 @@ def create_platform_providers(settings: IdentitySettings) -> list[IdentityProvid
         IdentityProvider(
             name="google",
             issuers=["https://accounts.google.com", "accounts.google.com"],
-            audiences=settings.google_client_ids,
+            audiences=settings.google_client_ids.replace(",", " ").split(),
             load_key=create_jwks_key_loader("https://www.googleapis.com/oauth2/v3/certs"),
         ),
     ]

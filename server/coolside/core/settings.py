@@ -42,6 +42,13 @@ class Settings(DatabaseSettings):
     firm_lat: Annotated[float, Field(ge=-90, le=90)]
     firm_lng: Annotated[float, Field(ge=-180, le=180)]
 
+    apple_client_id: str = "app.coolside.mobile"
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: SecretStr = SecretStr("")
+    # Separated by commas. With none, Google's tokens are refused.
+    google_client_ids: str = ""
+
     @field_validator("currency")
     @classmethod
     def validate_currency(cls, currency: str) -> str:

@@ -23,9 +23,10 @@ def create_signer(settings: Settings) -> Signer:
 
 
 def build_signed_url(settings: Settings, *, path: str, min_lifetime: timedelta) -> str:
-    # The expiry is rounded up to a whole day, so the URL is stable and phones can cache it.
+    # The expiry is rounded up, so the URL is stable for a while and phones can cache it.
+    step_seconds = min(int(min_lifetime.total_seconds()), SECONDS_PER_DAY)
     earliest_expiry = int((get_current_time() + min_lifetime).timestamp())
-    expires = (earliest_expiry // SECONDS_PER_DAY + 1) * SECONDS_PER_DAY
+    expires = (earliest_expiry // step_seconds + 1) * step_seconds
     signature = create_signer(settings).get_signature(f"{path}:{expires}").decode()
     return f"{settings.public_base_url}{path}?expires={expires}&signature={signature}"
 

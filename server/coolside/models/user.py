@@ -56,6 +56,9 @@ class User(Record):
     erased_at: Mapped[dt.datetime | None]
 
 
+IS_DELETION_PENDING = User.deletion_requested_at.is_not(None) & User.erased_at.is_(None)
+
+
 class UserSession(Record):
     __tablename__ = "user_sessions"
 
