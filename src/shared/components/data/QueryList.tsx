@@ -92,7 +92,8 @@ export function QueryList<Item>({
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}
       renderItem={renderEntry}
-      onEndReached={loadNextPage}
+      // FlashList repeats this after each data change, which would retry a failed page in a loop.
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       refreshControl={refreshControl}
       // The default keeps the first visible row fixed, which hides items inserted above it.
       maintainVisibleContentPosition={{disabled: true}}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {createStyleHook, radius, spacing} from '../../../theme';
+import {createStyleHook, radius} from '../../../theme';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
@@ -81,8 +81,8 @@ const useStyles = createStyleHook(({colors}) =>
     contentSizedCell: {flexGrow: 1},
     tile: {
       flexGrow: 1,
-      paddingLeft: spacing.md,
-      paddingRight: spacing.xs,
+      paddingLeft: 10,
+      paddingRight: 3,
       paddingVertical: 10,
       borderRadius: radius.control,
       backgroundColor: colors.headerTile,
