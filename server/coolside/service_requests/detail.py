@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, bindparam, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -94,7 +94,7 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
 
 
 @cache
-def build_detail_statement(role: Role) -> AnySelect:
+def select_details(role: Role) -> AnySelect:
     summaries = select_summaries(role)
     own_columns = get_schema_columns(ServiceRequest, ServiceRequestDetail)
     return summaries.add_columns(
@@ -107,7 +107,12 @@ def build_detail_statement(role: Role) -> AnySelect:
         Property.contact_phone,
         ServiceRequest.quoted_service_type_id.is_not(None).label("is_paid_on_site"),
         FOLLOW_UP_ID.label("follow_up_id"),
-    ).where(ServiceRequest.id == bindparam("request_id"))
+    )
+
+
+@cache
+def build_detail_statement(role: Role) -> AnySelect:
+    return select_details(role).where(ServiceRequest.id == bindparam("request_id"))
 
 
 async def get_request_detail(
@@ -120,14 +125,19 @@ async def get_request_detail(
     if row is None:
         await get_record(session, ServiceRequest, request_id)
         raise ForbiddenError(f"user_id={actor.id} may not access request_id={request_id}")
+    return build_detail(row, settings, actor)
 
+
+def build_detail(
+    row: Row[*tuple[Any, ...]], settings: Settings, actor: Actor
+) -> ServiceRequestDetail:
     starts_at = datetime.combine(row.date, row.start_time, settings.time_zone)
     is_completed = row.status is RequestStatus.COMPLETED
     has_receipt = is_completed or any(payment["paid_at"] for payment in row.payments)
     fields = row._asdict() | {
         "photos": [build_photo(settings, key) for key in row.photo_keys],
         "after_photos": [build_photo(settings, key) for key in row.after_photo_keys],
-        "receipt_url": build_receipt_url(settings, request_id) if has_receipt else None,
+        "receipt_url": build_receipt_url(settings, row.id) if has_receipt else None,
         "allowed_transitions": list_allowed_transitions(row.status, actor.role),
         "can_reschedule": can_reschedule(row.status, starts_at=starts_at, actor=actor),
         "can_reassign": actor.is_office and row.status in REASSIGNABLE_STATUSES,
