@@ -7,6 +7,8 @@ import {
 import openApiDocument from '../../../server/openapi.json';
 import type * as sdk from '../../../src/services/api/generated/sdk.gen';
 import {createCollection} from './collection';
+import {createNetworkError} from './responses';
+import {store} from './store';
 
 type Sdk = typeof sdk;
 export type OperationName = keyof Sdk;
@@ -63,6 +65,9 @@ export function createHandler<Name extends OperationName>(
   return http[method](
     API_BASE_URL + path,
     async ({request, params}) => {
+      if (!store.isReachable) {
+        return createNetworkError();
+      }
       const hasJsonBody =
         request.headers.get('Content-Type') === 'application/json';
       const call = {
