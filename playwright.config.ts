@@ -1,0 +1,36 @@
+import {execFileSync} from 'node:child_process';
+import {defineConfig} from '@playwright/test';
+import {getServerCommands, SHARED_DEPLOYMENT} from './e2e/support/deployment';
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim();
+
+export default defineConfig({
+  outputDir: 'build/playwright',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  webServer: getServerCommands(SHARED_DEPLOYMENT),
+  use: {
+    baseURL: SHARED_DEPLOYMENT.previewUrl,
+    launchOptions: {executablePath: chromiumPath},
+    actionTimeout: 20_000,
+    viewport: {width: 390, height: 844},
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    contextOptions: {reducedMotion: 'reduce'},
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**'},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+});
