@@ -1,0 +1,27 @@
+from sqlalchemy import and_, or_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from coolside.auth.actor import Actor
+from coolside.core.pagination import FullPageQuery, Page
+from coolside.core.settings import Settings
+from coolside.models.service_request import UNDERWAY_STATUSES, RequestStatus, ServiceRequest
+from coolside.service_requests.schemas import RequestOrder, ServiceRequestSummary
+from coolside.service_requests.summaries import REQUEST_ORDERS, select_summaries
+
+WAITING_STATUSES = (RequestStatus.PENDING, RequestStatus.ASSIGNED)
+
+
+async def list_map_jobs(
+    session: AsyncSession, settings: Settings, *, query: FullPageQuery, actor: Actor
+) -> Page[ServiceRequestSummary]:
+    today = settings.get_local_date()
+    statement = select_summaries(actor.role).where(
+        or_(
+            ServiceRequest.status.in_(UNDERWAY_STATUSES),
+            and_(ServiceRequest.status.in_(WAITING_STATUSES), ServiceRequest.date <= today),
+            and_(ServiceRequest.status == RequestStatus.COMPLETED, ServiceRequest.date == today),
+        )
+    )
+    return await REQUEST_ORDERS[RequestOrder.SCHEDULE].fetch_page(
+        session, statement, ServiceRequestSummary, query
+    )
