@@ -1,4 +1,5 @@
 from datetime import timedelta
+from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
 from functools import partial
@@ -13,11 +14,14 @@ from coolside.core.clock import get_current_time
 from coolside.core.database import get_record, release_connection
 from coolside.core.settings import Settings
 from coolside.core.templates import render_template
+from coolside.core.translations import load_catalog
 from coolside.models.notification import Notification
 from coolside.models.user import User
 from coolside.notifications.mail_sender import MailSender
 
 MAIL_RETRY_DURATION = timedelta(days=2)
+# smtplib does not negotiate 8BITMIME, so text in other scripts is encoded as ASCII.
+MAIL_POLICY = policy.default.clone(cte_type="7bit")
 
 logger = structlog.get_logger()
 
@@ -25,18 +29,32 @@ logger = structlog.get_logger()
 def build_message(
     settings: Settings, *, message_id: UUID, recipient: User, title: str, body: str
 ) -> EmailMessage:
+    texts = load_catalog(recipient.locale, "mail")
     sender = Address(settings.firm_name, addr_spec=settings.firm_email)
-    message = EmailMessage()
-    message["Subject"] = title
+    message = EmailMessage(MAIL_POLICY)
+    message["Subject"] = escape_encoded_words(title)
     message["From"] = sender
-    message["To"] = Address(recipient.name, addr_spec=recipient.email)
+    message["To"] = recipient.email
     message["Date"] = get_current_time()
     # A retry has the same id, so mail clients show one copy.
     message["Message-ID"] = f"<{message_id}@{sender.domain}>"
-    context = {"settings": settings, "recipient": recipient, "title": title, "body": body}
+    message["Auto-Submitted"] = "auto-generated"
+    context = {
+        "settings": settings,
+        "locale": recipient.locale,
+        "greeting": recipient.name and texts["greeting"].format(name=recipient.name),
+        "title": title,
+        "body": body,
+        "help": texts["help"],
+    }
     message.set_content(render_template("mail/notification.txt", **context))
     message.add_alternative(render_template("mail/notification.html", **context), subtype="html")
     return message
+
+
+def escape_encoded_words(header_text: str) -> str:
+    """Keep a name such as `=?utf-8?q?=0A?=` literal. Decoded, it could add a header."""
+    return header_text.replace("=?", "=\N{WORD JOINER}?")
 
 
 async def send_due_mail(session: AsyncSession, settings: Settings, sender: MailSender) -> None:
