@@ -16,7 +16,6 @@ from coolside.engineer_locations.schemas import (
 from coolside.models.engineer_location import EngineerLocation
 from coolside.models.property import Property
 from coolside.models.service_request import ServiceRequest
-from coolside.models.user import User
 
 ENGINEER_ORDER = Keyset(EngineerLocation.engineer_id)
 MAX_LOCATION_AGE = timedelta(seconds=120)
@@ -53,9 +52,5 @@ async def list_engineer_locations(
     session: AsyncSession, *, query: FullPageQuery
 ) -> Page[EngineerLocationRead]:
     columns = get_schema_columns(EngineerLocation, EngineerLocationRead)
-    statement = (
-        select(*columns.values(), User.name.label("engineer_name"))
-        .join_from(EngineerLocation, User)
-        .where(build_recent_condition())
-    )
+    statement = select(*columns.values()).where(build_recent_condition())
     return await ENGINEER_ORDER.fetch_page(session, statement, EngineerLocationRead, query)

@@ -23,5 +23,4 @@ class LocationSharingUpdate(ApiModel):
 
 class EngineerLocationRead(Location):
     engineer_id: UUID
-    engineer_name: str
     request_id: UUID

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +11,7 @@ from coolside.core.schemas import Coordinates
 from coolside.core.settings import Settings
 from coolside.models.engineer_location import EngineerLocation
 from coolside.models.service_request import RequestStatus, ServiceRequest
+from coolside.realtime.publishing import publish_request_change
 
 
 class NotSharingLocationError(ConflictError):
@@ -24,11 +25,21 @@ async def share_location(session: AsyncSession, *, request_id: UUID, actor: Acto
             f"request_id={request_id} has status={service_request.status}"
         )
     await start_sharing(session, service_request)
+    await publish_request_change(session, service_request)
     await session.commit()
 
 
 async def start_sharing(session: AsyncSession, service_request: ServiceRequest) -> None:
     """Make `service_request` the one job that its engineer's position is served for."""
+    previous_request = await session.scalar(
+        select(ServiceRequest)
+        .join(EngineerLocation)
+        .where(EngineerLocation.engineer_id == service_request.engineer_id)
+    )
+    if previous_request is service_request:
+        return
+    if previous_request is not None:
+        await publish_request_change(session, previous_request)
     values = {"request_id": service_request.id, "lat": None, "lng": None, "at": None}
     await session.execute(
         insert(EngineerLocation)

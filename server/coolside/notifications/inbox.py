@@ -6,22 +6,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor
 from coolside.core.database import get_record
 from coolside.core.errors import ForbiddenError
-from coolside.core.pagination import Keyset, Page
+from coolside.core.pagination import Keyset, Page, PageQuery
 from coolside.core.sql import get_schema_columns
 from coolside.models.notification import Notification
-from coolside.notifications.schemas import NotificationQuery, NotificationRead, UnreadCount
+from coolside.notifications.schemas import NotificationRead, UnreadCount
 
 MAX_UNREAD_COUNT = 100
 NEWEST_FIRST = Keyset(Notification.sent_at, Notification.id, is_descending=True)
 
 
 async def list_notifications(
-    session: AsyncSession, *, query: NotificationQuery, actor: Actor
+    session: AsyncSession, *, query: PageQuery, actor: Actor
 ) -> Page[NotificationRead]:
     columns = get_schema_columns(Notification, NotificationRead)
     statement = select(*columns.values()).where(Notification.user_id == actor.id)
-    if query.is_unread:
-        statement = statement.where(~Notification.read)
     return await NEWEST_FIRST.fetch_page(session, statement, NotificationRead, query)
 
 

@@ -5,16 +5,16 @@ from fastapi import APIRouter, Query
 
 from coolside.auth.dependencies import AnyActor
 from coolside.core.dependencies import DatabaseSession
-from coolside.core.pagination import Page
+from coolside.core.pagination import Page, PageQuery
 from coolside.notifications import inbox
-from coolside.notifications.schemas import NotificationQuery, NotificationRead, UnreadCount
+from coolside.notifications.schemas import NotificationRead, UnreadCount
 
 router = APIRouter(tags=["notifications"])
 
 
 @router.get("/notifications")
 async def list_notifications(
-    query: Annotated[NotificationQuery, Query()], actor: AnyActor, session: DatabaseSession
+    query: Annotated[PageQuery, Query()], actor: AnyActor, session: DatabaseSession
 ) -> Page[NotificationRead]:
     return await inbox.list_notifications(session, query=query, actor=actor)
 

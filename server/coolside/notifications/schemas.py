@@ -1,13 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from coolside.core.pagination import PageQuery
 from coolside.core.schemas import ApiModel
 from coolside.models.notification import NotificationKind
-
-
-class NotificationQuery(PageQuery):
-    is_unread: bool = False
 
 
 class NotificationRead(ApiModel):

@@ -66,6 +66,8 @@ async def notify_about_request(
     if service_request.engineer_id is not None:
         engineer = await get_record(session, User, service_request.engineer_id)
         engineer_name = get_first_name(engineer.name)
+    # The previous engineer of a job may no longer open it.
+    request_id = None if kind is NotificationKind.JOB_REMOVED else service_request.id
 
     for user in recipients:
         locale = user.locale
@@ -77,7 +79,7 @@ async def notify_about_request(
             "time": format_time_range(service_request.start_time, service_request.end_time, locale),
             "amount": format_money(amount, service_request.currency, locale),
         }
-        await notify_user(session, user, kind, values, request_id=service_request.id)
+        await notify_user(session, user, kind, values, request_id=request_id)
 
 
 async def notify_customer(
