@@ -71,6 +71,10 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  links: {
+    noApp: 'No app on this phone can open this',
+    noDialer: 'This device cannot make calls. The number is {{phone}}.',
+  },
   picker: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

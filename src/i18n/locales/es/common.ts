@@ -74,6 +74,10 @@ export const common: typeof en = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  links: {
+    noApp: 'Ninguna aplicación de este teléfono puede abrir esto',
+    noDialer: 'Este dispositivo no puede llamar. El número es {{phone}}.',
+  },
   picker: {
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',

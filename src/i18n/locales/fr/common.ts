@@ -74,6 +74,10 @@ export const common: typeof en = {
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
   },
+  links: {
+    noApp: 'Aucune application de ce téléphone ne peut ouvrir ce lien',
+    noDialer: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
+  },
   picker: {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
