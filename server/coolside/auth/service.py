@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -63,7 +63,11 @@ async def issue_session_token(session: AsyncSession, settings: Settings, *, user
     user_session = UserSession(user_id=user_id, expires_at=get_current_time() + SESSION_DURATION)
     session.add(user_session)
     await session.flush()
-    claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
+    return encode_session_token(settings, user_session.id, user_session.expires_at)
+
+
+def encode_session_token(settings: Settings, session_id: UUID, expires_at: datetime) -> str:
+    claims = {"sid": str(session_id), "exp": expires_at}
     return jwt.encode(claims, settings.secret_key.get_secret_value(), SESSION_TOKEN_ALGORITHM)
 
 
