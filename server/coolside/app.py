@@ -16,6 +16,7 @@ from coolside.customers.router import router as customers_router
 from coolside.dispatch.router import router as dispatch_router
 from coolside.engineer_locations.router import router as engineer_locations_router
 from coolside.extra_charges.router import router as extra_charges_router
+from coolside.job_map.router import router as job_map_router
 from coolside.media.router import router as media_router
 from coolside.media.service import MAX_PHOTO_BYTES
 from coolside.notifications.router import router as notifications_router
@@ -39,6 +40,7 @@ ROUTERS = (
     engineer_locations_router,
     notifications_router,
     dispatch_router,
+    job_map_router,
     properties_router,
     service_types_router,
     contracts_router,

@@ -4,7 +4,7 @@ import asyncio
 from typing import Annotated
 
 import typer
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 
 from coolside.app import create_app
 from coolside.core.database import exit_on_connection_error
@@ -17,6 +17,7 @@ from dev.demo.loader import load_demo_data
 from dev.logging import configure_console_logging
 from dev.router import router
 from dev.settings import DevSettings, get_data_directory
+from dev.simulated_engineers import simulate_engineers
 
 
 def create_dev_app() -> FastAPI:
@@ -24,6 +25,7 @@ def create_dev_app() -> FastAPI:
     settings = DevSettings()
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(router)
+    app.include_router(APIRouter(lifespan=simulate_engineers))
     return app
 
 

@@ -11,8 +11,8 @@ from pydantic import Field
 from coolside.core.errors import NotFoundError
 from coolside.core.schemas import ApiModel
 from coolside.core.translations import Locale, format_money
+from coolside.models.payment import CheckoutStatus
 from coolside.payments.dependencies import get_payment_gateway
-from coolside.payments.gateway import CheckoutStatus
 from dev.identity import issue_identity_token
 from tests.fakes.payment_gateway import FakeCheckout, FakePaymentGateway
 

@@ -13,10 +13,10 @@ import httpx
 from coolside.auth.service import issue_session_token
 from coolside.core.database import Database
 from coolside.core.settings import Settings
+from coolside.models.payment import CheckoutStatus
 from coolside.models.service_type import ServiceType
 from coolside.models.slot import Slot
 from coolside.models.user import Role
-from coolside.payments.gateway import CheckoutStatus
 from dev.demo.firm import build_user, create_site
 from recovery.outages import TimingOutGateway
 

@@ -5,8 +5,8 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from coolside.models.notification import Notification
+from coolside.models.payment import CheckoutStatus
 from coolside.models.slot import Slot
-from coolside.payments.gateway import CheckoutStatus
 from tests.factories import create_service_type, create_slot, create_unit
 
 

@@ -22,12 +22,11 @@ from coolside.core.settings import Settings
 from coolside.core.translations import load_catalog
 from coolside.media.service import delete_due_media
 from coolside.models.contract import Contract, build_active_condition
-from coolside.models.extra_charge import PAYABLE_CHARGE_STATUSES, ExtraCharge, ExtraChargeStatus
+from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import User
 from coolside.notifications.mail import build_message
 from coolside.payments.amounts_due import expire_checkouts
-from coolside.payments.queries import IS_CHARGE_PAID
 from coolside.payments.service import run_due_gateway_calls
 from coolside.service_requests.cancellation import cancel_request
 from coolside.users.service import check_role_removable
@@ -111,12 +110,8 @@ async def close_requests(session: AsyncSession, *, customer_id: UUID, actor: Act
             await expire_checkouts(session, service_request)
     await session.execute(
         update(ExtraCharge)
-        .where(
-            ExtraCharge.request_id.in_(select_request_ids(customer_id)),
-            ExtraCharge.status.in_(PAYABLE_CHARGE_STATUSES),
-            ~IS_CHARGE_PAID,
-        )
-        .values(status=ExtraChargeStatus.WITHDRAWN)
+        .where(ExtraCharge.request_id.in_(select_request_ids(customer_id)), ExtraCharge.is_due)
+        .values(status=ExtraChargeStatus.WITHDRAWN, is_due=False)
     )
     return cancelled_request_ids
 

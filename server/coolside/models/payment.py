@@ -17,6 +17,15 @@ class PaymentStatus(StrEnum):
     REFUNDED = "refunded"
 
 
+class CheckoutStatus(StrEnum):
+    OPEN = "open"
+    AUTHENTICATING = "authenticating"
+    PROCESSING = "processing"
+    PAID = "paid"
+    FAILED = "failed"
+    EXPIRED = "expired"
+
+
 class PaymentMethod(StrEnum):
     ONLINE = "online"
     CASH = "cash"
@@ -71,6 +80,8 @@ class Payment(Record):
     provider_session_id: Mapped[str | None] = mapped_column(unique=True)
     provider_reference: Mapped[str | None]
     checkout_url: Mapped[str | None]
+    # What the provider last reported.
+    checkout_status: Mapped[CheckoutStatus | None]
     # From this time on, reconciliation closes the checkout at the provider.
     expires_at: Mapped[datetime] = mapped_column(default=get_current_time)
     reconcile_due_at: Mapped[datetime | None]

@@ -2,11 +2,17 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from coolside.core.translations import Locale
 from coolside.models.base import Base, Record
+
+# The name without case, accents or apostrophes, for searching and sorting.
+SEARCH_NAME_SQL = (
+    "lower(regexp_replace("
+    r"NORMALIZE(name, NFKD), '[\u0300-\u036f\u0027\u2019]'::text, ''::text, 'g'::text))"
+)
 
 
 class Role(StrEnum):
@@ -32,13 +38,13 @@ def build_trigram_index(column_name: str) -> Index:
 class User(Record):
     __tablename__ = "users"
     __table_args__ = (
-        Index(None, "role", "name", "id"),
+        Index(None, "role", "search_name", "id"),
         Index(
             "ix_users_deletion_queue",
             "deletion_requested_at",
             postgresql_where=text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
         ),
-        build_trigram_index("name"),
+        build_trigram_index("search_name"),
         build_trigram_index("phone"),
         build_trigram_index("email"),
     )
@@ -47,6 +53,7 @@ class User(Record):
     auth_subject: Mapped[str | None] = mapped_column(unique=True)
     # The name and the phone are empty until the user enters them, and after erasure.
     name: Mapped[str] = mapped_column(default="")
+    search_name: Mapped[str] = mapped_column(Computed(SEARCH_NAME_SQL, persisted=True))
     phone: Mapped[str] = mapped_column(default="")
     email: Mapped[str | None]
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
@@ -79,6 +86,8 @@ class TimeOff(Base):
 
     engineer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     date: Mapped[dt.date] = mapped_column(primary_key=True, index=True)
+    # The slots whose capacity was lowered for this absence, so each is lowered and restored once.
+    reduced_slot_ids: Mapped[list[UUID]] = mapped_column(default=list)
 
 
 class RateLimitCounter(Base):

@@ -3,12 +3,11 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
 from coolside.core.errors import UnauthorizedError, UnavailableError
-from coolside.models.payment import RefundStatus
+from coolside.models.payment import CheckoutStatus, RefundStatus
 
 
 class GatewayError(UnavailableError):
@@ -19,14 +18,6 @@ class GatewayError(UnavailableError):
 
 class InvalidWebhookError(UnauthorizedError):
     pass
-
-
-class CheckoutStatus(StrEnum):
-    OPEN = "open"
-    PROCESSING = "processing"
-    PAID = "paid"
-    FAILED = "failed"
-    EXPIRED = "expired"
 
 
 @dataclass(frozen=True)

@@ -12,11 +12,11 @@ from coolside.core.background import calculate_retry_time, process_due_rows
 from coolside.core.clock import get_current_time
 from coolside.core.database import get_record, lock_record, release_connection
 from coolside.models.notification import NotificationKind
-from coolside.models.payment import Payment, PaymentStatus, RefundReason
+from coolside.models.payment import CheckoutStatus, Payment, PaymentStatus, RefundReason
 from coolside.models.service_request import ServiceRequest
 from coolside.notifications.service import notify_customer
 from coolside.payments.amounts_due import AmountDue, apply_payment, get_amount_due
-from coolside.payments.gateway import CheckoutState, CheckoutStatus, GatewayError, PaymentGateway
+from coolside.payments.gateway import CheckoutState, GatewayError, PaymentGateway
 from coolside.payments.refunds import build_refund
 from coolside.realtime.publishing import publish_request_change
 

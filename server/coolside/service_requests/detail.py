@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 from coolside.auth.actor import Actor
 from coolside.core.database import get_record
 from coolside.core.errors import ForbiddenError
-from coolside.core.pagination import AnySelect
+from coolside.core.pagination import AnySelect, Page
 from coolside.core.settings import Settings
 from coolside.core.signed_urls import build_signed_url
 from coolside.core.sql import aggregate_json_array, build_json_object, get_schema_columns
@@ -36,9 +36,15 @@ from coolside.service_requests.rescheduling import can_reschedule
 from coolside.service_requests.schemas import (
     ScheduleEventRead,
     ServiceRequestDetail,
+    ServiceRequestQuery,
     StatusEventRead,
 )
-from coolside.service_requests.summaries import Customer, select_engineer_name, select_summaries
+from coolside.service_requests.summaries import (
+    Customer,
+    list_requests,
+    select_engineer_name,
+    select_summaries,
+)
 from coolside.transitions.table import list_allowed_transitions
 
 CONTACT_FIELDS = ("customer_phone", "access_notes", "contact_name", "contact_phone")
@@ -126,6 +132,18 @@ async def get_request_detail(
         await get_record(session, ServiceRequest, request_id)
         raise ForbiddenError(f"user_id={actor.id} may not access request_id={request_id}")
     return build_detail(row, settings, actor)
+
+
+async def list_request_details(
+    session: AsyncSession, settings: Settings, *, query: ServiceRequestQuery, actor: Actor
+) -> Page[ServiceRequestDetail]:
+    page = await list_requests(session, query=query, actor=actor)
+    request_ids = [summary.id for summary in page.items]
+    statement = select_details(actor.role).where(ServiceRequest.id.in_(request_ids))
+    result = await session.execute(statement, {"actor_id": actor.id})
+    rows = sorted(result, key=lambda row: request_ids.index(row.id))
+    details = [build_detail(row, settings, actor) for row in rows]
+    return Page(items=details, next_cursor=page.next_cursor)
 
 
 def build_detail(

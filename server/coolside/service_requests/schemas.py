@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from coolside.core.pagination import PageQuery
-from coolside.core.schemas import ApiModel, CalendarDate, Text, UnitIds
+from coolside.core.schemas import ApiModel, CalendarDate, Line, Text, UnitIds
 from coolside.media.schemas import Photo, PhotoKeys
 from coolside.models.payment import RefundStatus
 from coolside.models.service_request import (
@@ -67,6 +67,7 @@ class RatingCreate(ApiModel):
 class RequestOrder(StrEnum):
     NEWEST = "newest"
     SCHEDULE = "schedule"
+    LATEST = "latest"
 
 
 class ServiceRequestQuery(PageQuery):
@@ -77,6 +78,7 @@ class ServiceRequestQuery(PageQuery):
     customer_id: UUID | None = None
     contract_id: UUID | None = None
     unit_id: UUID | None = None
+    idempotency_key: Annotated[Line, Field(max_length=200)] | None = None
 
 
 class RequestedService(ApiModel):

@@ -18,6 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from coolside.auth.actor import Actor
+from coolside.core.idempotency import derive_record_id
 from coolside.core.pagination import AnySelect, Keyset, Page
 from coolside.core.sql import build_json_object, get_schema_columns
 from coolside.models.payment import Refund
@@ -37,23 +38,24 @@ from coolside.service_requests.schemas import (
 Customer = aliased(User, name="customer")
 Engineer = aliased(User, name="engineer")
 
+SCHEDULE_COLUMNS = (ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number)
 REQUEST_ORDERS = {
     RequestOrder.NEWEST: Keyset(ServiceRequest.number, is_descending=True),
-    RequestOrder.SCHEDULE: Keyset(
-        ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number
-    ),
+    RequestOrder.SCHEDULE: Keyset(*SCHEDULE_COLUMNS),
+    RequestOrder.LATEST: Keyset(*SCHEDULE_COLUMNS, is_descending=True),
 }
 
 UNIT_ID = bindparam("unit_id", type_=Uuid)
 UNIT_PROPERTY_ID = select(Unit.property_id).where(Unit.id == UNIT_ID).scalar_subquery()
 
-# Each key is a field of ServiceRequestQuery and the name of the condition's parameter.
+# The condition that each field of ServiceRequestQuery adds.
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "status": ServiceRequest.status.in_(bindparam("status", expanding=True)),
     "from_date": ServiceRequest.date >= bindparam("from_date"),
     "to_date": ServiceRequest.date <= bindparam("to_date"),
     "customer_id": ServiceRequest.customer_id == bindparam("customer_id"),
     "contract_id": ServiceRequest.contract_id == bindparam("contract_id"),
+    "idempotency_key": ServiceRequest.id == bindparam("request_id"),
     "unit_id": (ServiceRequest.property_id == UNIT_PROPERTY_ID)
     & (any_(ServiceRequest.unit_ids) == UNIT_ID),
 }
@@ -119,9 +121,12 @@ async def list_requests(
     session: AsyncSession, *, query: ServiceRequestQuery, actor: Actor
 ) -> Page[ServiceRequestSummary]:
     filters = {name: value for name in FILTER_CONDITIONS if (value := getattr(query, name))}
+    parameters = {"actor_id": actor.id, **filters}
+    if query.idempotency_key:
+        parameters["request_id"] = derive_record_id(actor.id, query.idempotency_key)
     statement = build_list_statement(
         actor.role, query.order, tuple(filters), has_cursor=bool(query.cursor)
     )
     return await REQUEST_ORDERS[query.order].execute_page_statement(
-        session, statement, ServiceRequestSummary, query, {"actor_id": actor.id, **filters}
+        session, statement, ServiceRequestSummary, query, parameters
     )

@@ -9,7 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract
-from coolside.models.payment import Payment, PaymentStatus, Refund, RefundReason, RefundStatus
+from coolside.models.payment import (
+    CheckoutStatus,
+    Payment,
+    PaymentStatus,
+    Refund,
+    RefundReason,
+    RefundStatus,
+)
 from coolside.models.service_request import (
     CancellationReason,
     Outcome,
@@ -19,7 +26,7 @@ from coolside.models.service_request import (
 )
 from coolside.models.service_type import Illustration
 from coolside.models.user import User
-from coolside.payments.gateway import CheckoutOrder, CheckoutStatus
+from coolside.payments.gateway import CheckoutOrder
 from coolside.service_types.pricing import calculate_price, dump_price_lines
 from dev.adapters import create_fake_gateway
 from dev.demo.content import FOLLOW_UP_NOTES, SERVICES

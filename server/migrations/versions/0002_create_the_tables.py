@@ -104,6 +104,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(name, NFKD), '[\\u0300-\\u036f\\u0027\\u2019]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column(
@@ -147,14 +156,6 @@ def upgrade() -> None:
         postgresql_ops={"email": "gin_trgm_ops"},
     )
     op.create_index(
-        "ix_users_name_trigram",
-        "users",
-        ["name"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"name": "gin_trgm_ops"},
-    )
-    op.create_index(
         "ix_users_phone_trigram",
         "users",
         ["phone"],
@@ -162,7 +163,17 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"phone": "gin_trgm_ops"},
     )
-    op.create_index(op.f("ix_users_role_name_id"), "users", ["role", "name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_role_search_name_id"), "users", ["role", "search_name", "id"], unique=False
+    )
+    op.create_index(
+        "ix_users_search_name_trigram",
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "contracts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -224,6 +235,7 @@ def upgrade() -> None:
         "time_off",
         sa.Column("engineer_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reduced_slot_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.ForeignKeyConstraint(
             ["engineer_id"], ["users.id"], name=op.f("fk_time_off_engineer_id")
         ),
@@ -495,6 +507,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("proposed_by_id", sa.Uuid(), nullable=False),
+        sa.Column("is_due", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("total > 0", name=op.f("ck_extra_charges_total")),
         sa.ForeignKeyConstraint(
@@ -506,7 +519,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_extra_charges")),
     )
     op.create_index(
-        op.f("ix_extra_charges_created_at_id"), "extra_charges", ["created_at", "id"], unique=False
+        op.f("ix_extra_charges_created_at_id"),
+        "extra_charges",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_due"),
     )
     op.create_index(
         op.f("ix_extra_charges_request_id"), "extra_charges", ["request_id"], unique=False
@@ -736,6 +753,21 @@ def upgrade() -> None:
         sa.Column("provider_session_id", sa.Text(), nullable=True),
         sa.Column("provider_reference", sa.Text(), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column(
+            "checkout_status",
+            sa.Enum(
+                "open",
+                "authenticating",
+                "processing",
+                "paid",
+                "failed",
+                "expired",
+                name="checkoutstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reconcile_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -900,7 +932,11 @@ def downgrade() -> None:
     )
     op.drop_table("media")
     op.drop_index(op.f("ix_extra_charges_request_id"), table_name="extra_charges")
-    op.drop_index(op.f("ix_extra_charges_created_at_id"), table_name="extra_charges")
+    op.drop_index(
+        op.f("ix_extra_charges_created_at_id"),
+        table_name="extra_charges",
+        postgresql_where=sa.text("is_due"),
+    )
     op.drop_table("extra_charges")
     op.drop_table("engineer_locations")
     op.drop_index(op.f("ix_units_property_id"), table_name="units")
@@ -951,18 +987,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contracts_end_date_id"), table_name="contracts")
     op.drop_index(op.f("ix_contracts_customer_id"), table_name="contracts")
     op.drop_table("contracts")
-    op.drop_index(op.f("ix_users_role_name_id"), table_name="users")
+    op.drop_index(
+        "ix_users_search_name_trigram",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_users_role_search_name_id"), table_name="users")
     op.drop_index(
         "ix_users_phone_trigram",
         table_name="users",
         postgresql_using="gin",
         postgresql_ops={"phone": "gin_trgm_ops"},
-    )
-    op.drop_index(
-        "ix_users_name_trigram",
-        table_name="users",
-        postgresql_using="gin",
-        postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.drop_index(
         "ix_users_email_trigram",

@@ -9,12 +9,11 @@ from uuid import UUID, uuid4
 
 from pydantic import BaseModel
 
-from coolside.models.payment import RefundStatus
+from coolside.models.payment import CheckoutStatus, RefundStatus
 from coolside.payments.gateway import (
     Checkout,
     CheckoutOrder,
     CheckoutState,
-    CheckoutStatus,
     GatewayError,
     InvalidWebhookError,
 )
