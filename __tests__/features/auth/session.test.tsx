@@ -1,7 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   advanceTime,
-  buildUser,
   createErrorResponse,
   emitLiveEvent,
   getApiCalls,
@@ -9,7 +8,6 @@ import {
   mockApi,
   renderApp,
   setOnline,
-  store,
   waitForSocket,
 } from '../../support';
 

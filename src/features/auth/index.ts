@@ -8,5 +8,5 @@ export {useSignOut} from './hooks/useSignOut';
 export {DeletionPendingScreen} from './screens/DeletionPendingScreen';
 export {ProfileSetupScreen} from './screens/ProfileSetupScreen';
 export {SignInScreen} from './screens/SignInScreen';
-export type {Session} from './session/session';
+export {restoreSession, type Session} from './session/session';
 export {SessionProvider, useSession} from './session/SessionProvider';

@@ -1,2 +1,3 @@
+export {WebPage} from './components/WebPage';
 export {browserRoutes, type BrowserParamList} from './routes';
 export {BrowserScreen} from './screens/BrowserScreen';

@@ -6,13 +6,17 @@ import {
   isNetworkError,
   isTimeoutError,
   isUnavailableError,
+  type ErrorCode,
 } from '../../services/api';
 
 function getErrorMessage(t: TFunction, error: unknown): string {
+  const messages: Record<ErrorCode, string> = t('errors.codes', {
+    returnObjects: true,
+  });
   const code = getErrorCode(error);
-  if (code) {
-    // The second key covers a code from a newer server.
-    return t([`errors.codes.${code}`, 'errors.codes.internal_error']);
+  // A newer server can send a code that has no message.
+  if (code && code in messages) {
+    return messages[code];
   }
   if (isTimeoutError(error)) {
     return t('errors.timeout');
@@ -21,8 +25,8 @@ function getErrorMessage(t: TFunction, error: unknown): string {
     return t('errors.network');
   }
   return isUnavailableError(error)
-    ? t('errors.codes.unavailable')
-    : t('errors.codes.internal_error');
+    ? messages.unavailable
+    : messages.internal_error;
 }
 
 /** Returns a function that translates any thrown value. The server's `message` is never displayed. */

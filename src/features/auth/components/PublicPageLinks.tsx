@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, TextLink} from '../../../shared/components';
+import {TextLink} from '../../../shared/components';
 import {spacing} from '../../../theme';
 import {useOpenPublicPage} from '../hooks/useOpenPublicPage';
 
@@ -15,9 +15,6 @@ export function PublicPageLinks() {
         color="onHeaderSecondary"
         onPress={() => openPublicPage('help')}
       />
-      <Text aria-hidden color="onHeaderSecondary">
-        ·
-      </Text>
       <TextLink
         label={t('auth.publicPages.privacy')}
         color="onHeaderSecondary"
@@ -33,7 +30,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.xxl,
     marginTop: spacing.sm,
     paddingVertical: spacing.md,
   },

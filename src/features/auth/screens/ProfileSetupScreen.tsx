@@ -30,11 +30,8 @@ export function ProfileSetupScreen() {
         <TitleHeader
           variant="brand"
           title={t('auth.profileSetup.title')}
-          accessory={<Logo />}>
-          <Text color="onHeaderSecondary">
-            {t('auth.profileSetup.message')}
-          </Text>
-        </TitleHeader>
+          accessory={<Logo />}
+        />
       }
       footer={
         <SubmitButton
@@ -45,6 +42,7 @@ export function ProfileSetupScreen() {
         />
       }
       contentStyle={styles.content}>
+      <Text color="secondaryText">{t('auth.profileSetup.message')}</Text>
       <ProfileForm control={form.control} onSubmit={handleSubmit} />
       <Note
         icon="lock-closed-outline"

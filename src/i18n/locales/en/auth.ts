@@ -27,7 +27,7 @@ export const auth = {
     title: 'Welcome to Coolside',
     message:
       'Tell us who to ask for, and how your engineer can reach you on the day.',
-    privacyNote: 'Engineers see your number only while your job is open.',
+    privacyNote: 'Engineers see your number only for open jobs.',
   },
   deletionPending: {
     title: 'Your account is waiting to be deleted',

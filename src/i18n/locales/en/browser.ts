@@ -1,6 +1,5 @@
 export const browser = {
   share: 'Share',
-  loading: 'Loading the page',
   errorTitle: 'This page did not load',
   errorMessage: 'Check your connection and try again.',
   linkFailed: 'No app on this phone can open that link.',

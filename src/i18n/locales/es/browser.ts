@@ -2,7 +2,6 @@ import type {browser as en} from '../en/browser';
 
 export const browser: typeof en = {
   share: 'Compartir',
-  loading: 'Cargando la página',
   errorTitle: 'No se pudo cargar la página',
   errorMessage: 'Revisa tu conexión e inténtalo de nuevo.',
   linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace.',

@@ -4,7 +4,7 @@ export const auth: typeof en = {
   appName: 'Coolside',
   signOut: 'Se déconnecter',
   signIn: {
-    headline: 'Votre technicien clim\nen une minute.',
+    headline: 'Un pro de la clim\nen une minute.',
     benefits: {
       price: 'Voyez le prix avant de réserver',
       tracking: 'Suivez l’arrivée de votre technicien',

@@ -2,7 +2,6 @@ import type {browser as en} from '../en/browser';
 
 export const browser: typeof en = {
   share: 'Partager',
-  loading: 'Chargement de la page',
   errorTitle: 'Impossible de charger la page',
   errorMessage: 'Vérifiez votre connexion et réessayez.',
   linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
