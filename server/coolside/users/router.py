@@ -3,12 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from coolside.auth.dependencies import AnyActor, ManagerActor
+from coolside.auth.dependencies import AnyActor, ManagerActor, OfficeActor
 from coolside.auth.schemas import UserRead
 from coolside.core.dependencies import DatabaseSession
-from coolside.core.pagination import Page
+from coolside.core.pagination import FullPageQuery, Page
 from coolside.users import queries, service
-from coolside.users.schemas import ProfileUpdate, RoleUpdate, UserQuery
+from coolside.users.schemas import EngineerRead, ProfileUpdate, RoleUpdate, UserQuery
 
 router = APIRouter()
 
@@ -28,6 +28,13 @@ async def list_users(
     query: Annotated[UserQuery, Query()], actor: ManagerActor, session: DatabaseSession
 ) -> Page[UserRead]:
     return await queries.list_users(session, query=query)
+
+
+@router.get("/engineers", tags=["users"])
+async def list_engineers(
+    query: Annotated[FullPageQuery, Query()], actor: OfficeActor, session: DatabaseSession
+) -> Page[EngineerRead]:
+    return await queries.list_engineers(session, query=query)
 
 
 @router.put("/users/{id}/role", tags=["users"])

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -30,3 +31,8 @@ class RoleUpdate(ApiModel):
 class UserQuery(PageQuery):
     search: SearchText = ""
     role: Annotated[list[Role], Field(default_factory=list, max_length=len(Role))]
+
+
+class EngineerRead(ApiModel):
+    id: UUID
+    name: str

@@ -44,6 +44,8 @@ async def change_role(session: AsyncSession, *, user_id: UUID, role: Role) -> Us
     user = await lock_record(session, User, user_id)
     if user.auth_subject is None:
         raise UserHasNoAccountError(f"user_id={user_id} has no auth_subject")
+    if role is not Role.CUSTOMER:
+        check_no_deletion_request(user)
     if user.role is not role:
         await check_role_removable(session, user)
         user.role = role

@@ -6,4 +6,5 @@ export const dispatchErrorCodes: typeof en = {
   not_an_engineer: 'Esta persona ya no es técnico. Elige a otra.',
   not_reassignable:
     'Solo se puede reasignar un trabajo asignado que siga abierto.',
+  time_off_in_past: 'Ese día ya pasó. Elige hoy o un día posterior.',
 };
