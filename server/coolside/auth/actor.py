@@ -17,7 +17,8 @@ class Actor:
 
     id: UUID
     role: Role
-    session_id: UUID
+    # None when a signed link stands in for the session.
+    session_id: UUID | None = None
 
     @property
     def is_office(self) -> bool:

@@ -8,7 +8,7 @@ from functools import cache
 from pathlib import Path
 from typing import Any
 
-from babel.dates import format_skeleton, format_time
+from babel.dates import format_date, format_skeleton, format_time
 from babel.numbers import format_currency, get_currency_precision
 
 LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
@@ -18,6 +18,10 @@ class Locale(StrEnum):
     EN = "en"
     ES = "es"
     FR = "fr"
+
+
+# Like the app, English text puts the day before the month.
+DATE_LOCALES = {Locale.EN: "en_GB", Locale.ES: "es", Locale.FR: "fr"}
 
 
 @cache
@@ -35,8 +39,11 @@ def format_money(amount: int, currency: str, locale: Locale) -> str:
 
 
 def format_day(day: date, locale: Locale) -> str:
-    # Like the app, English text puts the day before the month.
-    return format_skeleton("MMMEd", day, locale="en_GB" if locale is Locale.EN else locale)
+    return format_skeleton("MMMEd", day, locale=DATE_LOCALES[locale])
+
+
+def format_long_date(day: date, locale: Locale) -> str:
+    return format_date(day, "long", locale=DATE_LOCALES[locale])
 
 
 def format_time_range(start_time: time, end_time: time, locale: Locale) -> str:

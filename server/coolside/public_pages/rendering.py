@@ -9,10 +9,17 @@ from coolside.core.templates import render_template
 from coolside.core.translations import Locale, load_catalog
 
 
-async def get_page_locale(request: Request, locale: Locale | None = None) -> Locale:
-    """Use the `locale` parameter, which the app passes, or else the browser's language."""
-    languages = [item.strip()[:2] for item in request.headers.get("accept-language", "").split(",")]
-    return locale or Locale((negotiate_locale(languages, list(Locale)) or Locale.EN).lower())
+async def get_browser_locale(request: Request) -> Locale:
+    items = request.headers.get("accept-language", "").lower().split(",")
+    return Locale(negotiate_locale([item.strip()[:2] for item in items], list(Locale)) or Locale.EN)
+
+
+BrowserLocale = Annotated[Locale, Depends(get_browser_locale)]
+
+
+async def get_page_locale(browser_locale: BrowserLocale, locale: Locale | None = None) -> Locale:
+    """The app passes `locale`, because its language can differ from the phone's."""
+    return locale or browser_locale
 
 
 PageLocale = Annotated[Locale, Depends(get_page_locale)]
