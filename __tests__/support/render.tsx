@@ -41,7 +41,13 @@ const SAFE_AREA_METRICS = {
 const FIRST_RESYNC_MS = 200;
 const CACHE_WRITE_MS = 2_000;
 
+let launchedServices: FakeServices | undefined;
+
+// A push registration outlives the React tree, as it does on a phone.
+afterEach(() => launchedServices?.push.unregister());
+
 async function launchApp(app: ReactElement, services: FakeServices) {
+  launchedServices = services;
   services.splash.isVisible = true;
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>

@@ -1,4 +1,4 @@
-import {pressButton, test} from '../support';
+import {api, pressButton, test} from '../support';
 
 test('captures Sign-in', async ({captureScreen}) => {
   await captureScreen('sign-in');
@@ -19,5 +19,14 @@ test('captures Help', async ({captureScreen}) => {
 test('captures the first sign-in', async ({firm, captureScreen}) => {
   await captureScreen('profile-setup', {
     account: await firm.signIn('profile-setup'),
+  });
+});
+
+test('captures a pending deletion', async ({firm, captureScreen}) => {
+  const {client, subject} = await firm.createUser('customer');
+  await api.requestDeletion({client});
+
+  await captureScreen('deletion-pending', {
+    account: await firm.signIn(subject),
   });
 });

@@ -17,12 +17,9 @@ export function usePaginatedQuery<
   Key extends QueryKey,
   PageParam,
 >(
-  options: UseInfiniteQueryOptions<
-    Page,
-    Failure,
-    InfiniteData<Page>,
-    Key,
-    PageParam
+  options: Omit<
+    UseInfiniteQueryOptions<Page, Failure, InfiniteData<Page>, Key, PageParam>,
+    'select'
   >,
 ): UseInfiniteQueryResult<InfiniteData<Page>, Failure> {
   // A generated page parameter is either a cursor or an object of overrides.
