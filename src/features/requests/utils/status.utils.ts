@@ -1,0 +1,36 @@
+import type {
+  Outcome,
+  RequestStatus,
+  ServiceRequestSummary,
+} from '../../../services/api';
+import type {IconName} from '../../../shared/components';
+
+export const OPEN_STATUSES: RequestStatus[] = [
+  'pending_payment',
+  'pending',
+  'assigned',
+  'on_the_way',
+  'in_progress',
+];
+
+/** The statuses that a paid request passes through, in order. */
+export const PROGRESS_STATUSES: RequestStatus[] = [
+  'pending',
+  'assigned',
+  'on_the_way',
+  'in_progress',
+  'completed',
+];
+
+export const OUTCOME_ICONS: Record<Outcome, IconName> = {
+  resolved: 'checkmark-outline',
+  follow_up_required: 'repeat-outline',
+  no_access: 'lock-closed-outline',
+  customer_cancelled: 'hand-left-outline',
+};
+
+export function getUnresolvedOutcome({
+  outcome,
+}: ServiceRequestSummary): Exclude<Outcome, 'resolved'> | null {
+  return outcome === 'resolved' ? null : outcome;
+}
