@@ -1,8 +1,10 @@
 from datetime import time, timedelta
 
-from sqlalchemy import select
+import structlog
+from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from coolside.core.clock import get_current_time
 from coolside.core.settings import Settings
 from coolside.models.notification import NotificationKind
 from coolside.models.service_request import RequestStatus, ServiceRequest
@@ -10,23 +12,35 @@ from coolside.notifications.service import notify_customer
 
 REMINDER_TIME = time(18)
 
+logger = structlog.get_logger()
+
 
 async def send_visit_reminders(session: AsyncSession, settings: Settings) -> None:
     """From REMINDER_TIME on, remind each customer once of tomorrow's visit."""
     now = settings.get_local_time()
     if now.time() < REMINDER_TIME:
         return
-    next_request = (
-        select(ServiceRequest)
-        .where(
-            ServiceRequest.date == now.date() + timedelta(days=1),
-            ServiceRequest.status.in_([RequestStatus.PENDING, RequestStatus.ASSIGNED]),
-            ServiceRequest.reminded_at.is_(None),
-        )
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
+    is_due = and_(
+        ServiceRequest.date == now.date() + timedelta(days=1),
+        ServiceRequest.status.in_([RequestStatus.PENDING, RequestStatus.ASSIGNED]),
+        ServiceRequest.reminded_at.is_(None),
     )
-    while service_request := await session.scalar(next_request):
-        service_request.reminded_at = now
+    for request_id in list(await session.scalars(select(ServiceRequest.id).where(is_due))):
+        try:
+            await send_visit_reminder(session, is_due & (ServiceRequest.id == request_id))
+        except Exception:
+            logger.exception("visit_reminder_failed", request_id=str(request_id))
+            await session.close()
+
+
+async def send_visit_reminder(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    # The conditional UPDATE skips a request that another worker reminded, or that has moved.
+    service_request = await session.scalar(
+        update(ServiceRequest)
+        .where(condition)
+        .values(reminded_at=get_current_time())
+        .returning(ServiceRequest)
+    )
+    if service_request is not None:
         await notify_customer(session, service_request, NotificationKind.VISIT_REMINDER)
-        await session.commit()
+    await session.commit()
