@@ -3,14 +3,21 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from coolside.auth.dependencies import AnyActor, CustomerActor, CustomerOrOfficeActor, OfficeActor
+from coolside.auth.dependencies import (
+    AnyActor,
+    CustomerActor,
+    CustomerOrOfficeActor,
+    EngineerActor,
+    OfficeActor,
+)
 from coolside.core.dependencies import AppSettings, DatabaseSession
 from coolside.core.idempotency import IdempotencyKey
-from coolside.core.pagination import Page
+from coolside.core.pagination import Page, PageQuery
 from coolside.payments.dependencies import AppGateway
 from coolside.service_requests import (
     assignment,
     booking,
+    engineer_jobs,
     follow_ups,
     quotes,
     ratings,
@@ -21,6 +28,7 @@ from coolside.service_requests import (
 from coolside.service_requests.detail import get_request_detail
 from coolside.service_requests.schemas import (
     EngineerChange,
+    JobCounts,
     QuoteCreate,
     RatingCreate,
     ServiceRequestCreate,
@@ -121,3 +129,21 @@ async def rate_request(
 @router.post("/requests/{id}/follow-up-dismissal", status_code=204)
 async def dismiss_follow_up(id: UUID, actor: OfficeActor, session: DatabaseSession) -> None:
     await follow_ups.dismiss_follow_up(session, request_id=id)
+
+
+@router.get("/engineer/jobs")
+async def list_open_jobs(
+    query: Annotated[PageQuery, Query()],
+    actor: EngineerActor,
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> Page[ServiceRequestDetail]:
+    """In schedule order. Each item is a full detail, which the app caches for offline use."""
+    return await engineer_jobs.list_open_jobs(session, settings, query=query, actor=actor)
+
+
+@router.get("/engineer/job-counts")
+async def get_job_counts(
+    actor: EngineerActor, session: DatabaseSession, settings: AppSettings
+) -> JobCounts:
+    return await engineer_jobs.count_jobs(session, settings, actor=actor)

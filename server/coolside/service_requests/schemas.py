@@ -175,3 +175,9 @@ class ServiceRequestDetail(ServiceRequestSummary):
     allowed_transitions: list[RequestStatus]
     can_reschedule: bool
     can_reassign: bool
+
+
+class JobCounts(ApiModel):
+    due_count: Annotated[int, Field(description="Open jobs for today or an earlier date.")]
+    completed_today_count: int
+    upcoming_count: Annotated[int, Field(description="Open jobs after today.")]

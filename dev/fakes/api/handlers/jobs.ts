@@ -1,3 +1,25 @@
 import type {HttpHandler} from 'msw';
+import {createHandler} from '../createHandler';
+import {createPage} from '../responses';
+import {getCurrentConfig, store} from '../store';
 
-export const jobsHandlers: HttpHandler[] = [];
+function filterJobs(...statuses: string[]) {
+  return store.serviceRequests.filter(({status}) => statuses.includes(status));
+}
+
+function listOpenJobs() {
+  return filterJobs('assigned', 'on_the_way', 'in_progress');
+}
+
+export const jobsHandlers: HttpHandler[] = [
+  createHandler('listOpenJobs', ({query}) => createPage(listOpenJobs(), query)),
+  createHandler('getJobCounts', () => {
+    const {currentDate} = getCurrentConfig();
+    return {
+      dueCount: listOpenJobs().filter(job => job.date <= currentDate).length,
+      completedTodayCount: filterJobs('completed').length,
+      upcomingCount: listOpenJobs().filter(job => job.date > currentDate)
+        .length,
+    };
+  }),
+];
