@@ -1,0 +1,1 @@
+export {serverPushSource} from './serverPushSource';
