@@ -2,6 +2,8 @@ import {AppRegistry} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from './App';
 import {name as appName} from './app.json';
+import {displayMissedNotifications} from './src/app/displayMissedNotifications';
+import {registerHeadlessFetch} from './src/services/native/backgroundFetch.service';
 import {getBuildSetting} from './src/services/native/buildSettings.service';
 import {createCrashReportService} from './src/services/native/crashReports.service';
 import {createNativeServices} from './src/services/native/createNativeServices';
@@ -22,3 +24,4 @@ function ReleaseApp() {
 }
 
 AppRegistry.registerComponent(appName, () => ReleaseApp);
+registerHeadlessFetch(() => displayMissedNotifications(services));

@@ -3,6 +3,8 @@ import Config from 'react-native-config';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../App';
 import {name as appName} from '../app.json';
+import {displayMissedNotifications} from '../src/app/displayMissedNotifications';
+import {registerHeadlessFetch} from '../src/services/native/backgroundFetch.service';
 import {createNativeServices} from '../src/services/native/createNativeServices';
 import {createTestIdentityService} from './testLogins/createTestIdentityService';
 
@@ -24,3 +26,4 @@ function DebugApp() {
 }
 
 AppRegistry.registerComponent(appName, () => DebugApp);
+registerHeadlessFetch(() => displayMissedNotifications(services));

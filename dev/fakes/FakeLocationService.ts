@@ -12,6 +12,8 @@ export class FakeLocationService implements LocationService {
   /** The options of the active sharing, or null. */
   sharing: LocationSharingOptions | null = null;
 
+  hasPermission = async () => this.failure !== 'denied';
+
   getCurrentPosition = async (): Promise<PositionResult> =>
     this.failure
       ? {status: this.failure}

@@ -4,6 +4,7 @@ import {
   type PushPermission,
   type PushRegistration,
   type PushService,
+  type PushSource,
   type Unsubscribe,
 } from '../../src/services/platform';
 
@@ -14,17 +15,21 @@ export class FakePushService implements PushService {
   /** The user's answer to the permission prompt. */
   promptResult: PushPermission = 'granted';
   private readonly messages = createEmitter<PushMessage>();
-  private readonly presses = createEmitter<PushMessage>();
+  private readonly pendingPresses: PushMessage[] = [];
+  private pressListener?: (message: PushMessage) => void;
   private unsubscribeSource?: Unsubscribe;
 
   register = async ({source}: PushRegistration) => {
     this.unsubscribeSource?.();
-    this.unsubscribeSource = source.subscribe(async () => {
-      (await source.fetchUnread()).forEach(this.display);
-    });
+    this.unsubscribeSource = source.subscribe(() => this.displayMissed(source));
     const token = `push-token-${this.registeredTokens.length + 1}`;
     this.registeredTokens.push(token);
     return token;
+  };
+
+  displayMissed = async (source: PushSource) => {
+    const unread = await source.fetchUnread().catch(() => []);
+    unread.forEach(this.displayOnce);
   };
 
   unregister = async () => {
@@ -32,7 +37,7 @@ export class FakePushService implements PushService {
     this.displayedMessages = [];
   };
 
-  display = async (message: PushMessage) => {
+  private displayOnce = (message: PushMessage) => {
     if (!this.displayedMessages.some(({id}) => id === message.id)) {
       this.displayedMessages.push(message);
       this.messages.emit(message);
@@ -40,8 +45,25 @@ export class FakePushService implements PushService {
   };
 
   onMessage = this.messages.subscribe;
-  onPress = this.presses.subscribe;
-  pressNotification = this.presses.emit;
+
+  onPress = (listener: (message: PushMessage) => void) => {
+    this.pressListener = listener;
+    Promise.resolve().then(() =>
+      this.pendingPresses.splice(0).forEach(this.pressNotification),
+    );
+    return () => {
+      this.pressListener = undefined;
+    };
+  };
+
+  /** Without a listener, the press is kept like the one that launches the app. */
+  pressNotification = (message: PushMessage) => {
+    if (this.pressListener) {
+      this.pressListener(message);
+    } else {
+      this.pendingPresses.push(message);
+    }
+  };
 
   getPermission = async () => this.permission;
 

@@ -1,12 +1,16 @@
 import BackgroundFetch from 'react-native-background-fetch';
-import {startBackgroundFetch} from '../../../src/services/native/backgroundFetch.service';
+import {
+  registerHeadlessFetch,
+  startBackgroundFetch,
+} from '../../../src/services/native/backgroundFetch.service';
 
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(),
   finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
 }));
 
-const {configure, finish} = jest.mocked(BackgroundFetch);
+const {configure, finish, registerHeadlessTask} = jest.mocked(BackgroundFetch);
 
 async function startWithTask(task) {
   await startBackgroundFetch(task);
@@ -49,3 +53,19 @@ it('resolves when Background App Refresh is denied', async () => {
 
   await expect(startBackgroundFetch(async () => {})).resolves.toBeUndefined();
 });
+
+it.each([
+  {timeout: false, expectedRunCount: 1},
+  {timeout: true, expectedRunCount: 0},
+])(
+  'finishes a headless event after $expectedRunCount runs when timeout is $timeout',
+  async ({timeout, expectedRunCount}) => {
+    const task = jest.fn(async () => {});
+    registerHeadlessFetch(task);
+
+    await registerHeadlessTask.mock.lastCall[0]({taskId: 'fetch', timeout});
+
+    expect(task).toHaveBeenCalledTimes(expectedRunCount);
+    expect(finish).toHaveBeenCalledWith('fetch');
+  },
+);

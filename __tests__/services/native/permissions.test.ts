@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {
+  check,
   checkNotifications,
   openSettings,
   request,
@@ -8,6 +9,7 @@ import {
 } from 'react-native-permissions';
 import {
   getPushPermission,
+  hasLocationAccess,
   permissionService,
   requestCameraAccess,
   requestLocationAccess,
@@ -39,6 +41,19 @@ it('accepts approximate location on Android', async () => {
 
   expect(await requestLocationAccess()).toBe('granted');
 });
+
+it.each([
+  ['granted', true],
+  ['denied', false],
+  ['blocked', false],
+])(
+  'maps the checked location status %s to %s',
+  async (status, expectedHasAccess) => {
+    jest.mocked(check).mockResolvedValue(status);
+
+    expect(await hasLocationAccess()).toBe(expectedHasAccess);
+  },
+);
 
 it('needs no camera permission on Android', async () => {
   Platform.OS = 'android';

@@ -19,6 +19,7 @@ async function registerService({
   const shownIds = [];
   const device = {
     showNotification: async ({id}) => shownIds.push(id),
+    getPermission: jest.fn(async () => 'granted'),
     removeNotifications: jest.fn(),
     startBackgroundFetch: jest.fn(),
     stopBackgroundFetch: jest.fn(),
@@ -72,30 +73,27 @@ it('displays missed messages oldest first on background fetch', async () => {
   expect(shownIds).toEqual(['n1', 'n2']);
 });
 
-it('displays a message once when it arrives by several routes at the same time', async () => {
-  const {service, fetchUnread, runBackgroundFetch, shownIds} =
-    await registerService();
-  const [message] = buildMessages('n1');
-  fetchUnread.mockResolvedValue([message]);
+it('displays a message once when two catch-ups run at the same time', async () => {
+  const {fetchUnread, runBackgroundFetch, shownIds} = await registerService();
+  fetchUnread.mockResolvedValue(buildMessages('n1'));
 
-  await Promise.all([
-    runBackgroundFetch(),
-    runBackgroundFetch(),
-    service.display(message),
-  ]);
+  await Promise.all([runBackgroundFetch(), runBackgroundFetch()]);
 
   expect(shownIds).toEqual(['n1']);
 });
 
-it('passes each displayed message to onMessage listeners', async () => {
-  const {service} = await registerService();
-  const [message] = buildMessages('n1');
+it('passes a message only to onMessage listeners when notifications are blocked', async () => {
+  const {service, device, fetchUnread, runBackgroundFetch, shownIds} =
+    await registerService();
   const listener = jest.fn();
   service.onMessage(listener);
+  device.getPermission.mockResolvedValue('blocked');
+  fetchUnread.mockResolvedValue(buildMessages('n1'));
 
-  await service.display(message);
+  await runBackgroundFetch();
 
-  expect(listener.mock.calls).toEqual([[message]]);
+  expect(listener).toHaveBeenCalledWith(expect.objectContaining({id: 'n1'}));
+  expect(shownIds).toEqual([]);
 });
 
 it('does not display the messages that exist at sign-in', async () => {
@@ -109,8 +107,8 @@ it('does not display the messages that exist at sign-in', async () => {
 });
 
 it('displays only the new messages after a restart', async () => {
-  const {service, storage} = await registerService();
-  await service.display(buildMessages('n1')[0]);
+  const {storage} = await registerService();
+  await registerService({storage, unread: buildMessages('n1')});
 
   const {shownIds} = await registerService({
     storage,
@@ -167,6 +165,34 @@ describe('unregister', () => {
     await service.unregister();
 
     expect(device.removeNotifications).toHaveBeenCalledTimes(1);
+    expect(storage.items.size).toBe(0);
+  });
+});
+
+describe('displayMissed', () => {
+  const source = {fetchUnread: async () => buildMessages('n1')};
+
+  it('displays on the registered channel in a new process', async () => {
+    const {device, storage} = await registerService();
+    const showNotification = jest.fn();
+
+    await new LocalPushService(
+      {...device, showNotification},
+      storage,
+    ).displayMissed(source);
+
+    expect(showNotification).toHaveBeenCalledWith(
+      expect.objectContaining({id: 'n1'}),
+      'Updates',
+    );
+  });
+
+  it('stores nothing after sign-out', async () => {
+    const {service, storage} = await registerService();
+    await service.unregister();
+
+    await service.displayMissed(source);
+
     expect(storage.items.size).toBe(0);
   });
 });

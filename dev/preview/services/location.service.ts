@@ -14,6 +14,7 @@ export function createLocationService(): LocationService {
   let timer: number | undefined;
 
   return {
+    hasPermission: async () => true,
     getCurrentPosition: async () => ({status: 'located', coordinates}),
 
     async startSharing({destination, onPosition}) {

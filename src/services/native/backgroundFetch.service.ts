@@ -10,8 +10,11 @@ export async function startBackgroundFetch(
       {
         minimumFetchInterval: MINIMUM_FETCH_INTERVAL_MINUTES,
         requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+        enableHeadless: true,
+        startOnBoot: true,
+        stopOnTerminate: false,
       },
-      taskId => task().finally(() => BackgroundFetch.finish(taskId)),
+      taskId => runTask(task, taskId),
       timedOutTaskId => BackgroundFetch.finish(timedOutTaskId),
     );
   } catch {
@@ -21,4 +24,15 @@ export async function startBackgroundFetch(
 
 export async function stopBackgroundFetch(): Promise<void> {
   await BackgroundFetch.stop();
+}
+
+/** Android runs `task` for background fetch events after the app has been closed. */
+export function registerHeadlessFetch(task: () => Promise<void>): void {
+  BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
+    timeout ? BackgroundFetch.finish(taskId) : runTask(task, taskId),
+  );
+}
+
+function runTask(task: () => Promise<void>, taskId: string): Promise<void> {
+  return task().finally(() => BackgroundFetch.finish(taskId));
 }

@@ -16,7 +16,7 @@ import {
   startLocationForegroundService,
   stopLocationForegroundService,
 } from './notifications.service';
-import {requestLocationAccess} from './permissions.service';
+import {hasLocationAccess, requestLocationAccess} from './permissions.service';
 
 const LOCATION_INTERVAL_MS = 30_000;
 const POSITION_TIMEOUT_MS = 15_000;
@@ -59,6 +59,7 @@ export function createLocationService(): LocationService {
   }
 
   return {
+    hasPermission: hasLocationAccess,
     // On iOS, Geolocation.getCurrentPosition ends an active watch.
     getCurrentPosition: async () =>
       watch?.getLatestResult() ?? requestPosition(),

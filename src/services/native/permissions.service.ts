@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {
   PERMISSIONS,
+  check,
   checkNotifications,
   openSettings,
   request,
@@ -38,6 +39,15 @@ export async function requestCameraAccess(): Promise<AccessResult> {
     return 'granted';
   }
   return ACCESS_RESULTS[await request(PERMISSIONS.IOS.CAMERA)];
+}
+
+export async function hasLocationAccess(): Promise<boolean> {
+  const status = await check(
+    Platform.OS === 'ios'
+      ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE
+      : PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+  );
+  return ACCESS_RESULTS[status] === 'granted';
 }
 
 export async function requestLocationAccess(): Promise<AccessResult> {

@@ -6,11 +6,13 @@ import type {
   PushMessage,
   PushRegistration,
   PushService,
+  PushSource,
 } from './push.types';
 import type {KeyValueStorage} from './storage.types';
 import {subscribeToForeground} from './subscribeToForeground';
 
 const TOKEN_KEY = 'push.token';
+const CHANNEL_NAME_KEY = 'push.channelName';
 const SEEN_IDS_KEY = 'push.seenIds';
 const MAX_SEEN_ID_COUNT = 500;
 
@@ -35,8 +37,20 @@ export class LocalPushService implements PushService {
       registration.source.subscribe(catchUp),
       subscribeToForeground(catchUp),
     ];
-    await Promise.all([catchUp(), this.device.startBackgroundFetch(catchUp)]);
+    await Promise.all([
+      this.storage.setItem(CHANNEL_NAME_KEY, registration.channelName),
+      catchUp(),
+      this.device.startBackgroundFetch(catchUp),
+    ]);
     return this.getOrCreateToken();
+  };
+
+  displayMissed = async (source: PushSource) => {
+    const channelName = await this.storage.getItem(CHANNEL_NAME_KEY);
+    if (channelName !== null) {
+      this.registration ??= {source, channelName};
+      await this.catchUp(this.registration);
+    }
   };
 
   unregister = async () => {
@@ -45,16 +59,10 @@ export class LocalPushService implements PushService {
     await this.device.stopBackgroundFetch();
     await this.enqueue(async () => {
       await this.device.removeNotifications();
+      await this.storage.removeItem(CHANNEL_NAME_KEY);
       await this.storage.removeItem(SEEN_IDS_KEY);
       await this.storage.removeItem(TOKEN_KEY);
     });
-  };
-
-  display = async (message: PushMessage) => {
-    const {registration} = this;
-    if (registration) {
-      await this.enqueue(() => this.displayUnseen([message], registration));
-    }
   };
 
   onMessage = this.messages.subscribe;
@@ -82,8 +90,11 @@ export class LocalPushService implements PushService {
     {channelName}: PushRegistration,
   ): Promise<void> {
     const unseen = await this.markSeen(messages);
+    const canDisplay = (await this.getPermission()) === 'granted';
     for (const message of unseen.reverse()) {
-      await this.device.showNotification(message, channelName);
+      if (canDisplay) {
+        await this.device.showNotification(message, channelName);
+      }
       this.messages.emit(message);
     }
   }

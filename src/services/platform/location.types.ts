@@ -16,6 +16,8 @@ export interface LocationSharingOptions {
 }
 
 export interface LocationService {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   /** Requests permission if necessary. */
   getCurrentPosition(): Promise<PositionResult>;
   /**

@@ -2,6 +2,7 @@ import type {Unsubscribe} from './common.types';
 
 export interface PushMessage {
   id: string;
+  userId: string;
   title: string;
   body: string;
   requestId: string | null;
@@ -32,11 +33,11 @@ export interface PushService {
    * Resolves to this installation's push token.
    */
   register(registration: PushRegistration): Promise<string>;
+  /** Catches up once, in a process that has not mounted the app. Requires an earlier `register`. */
+  displayMissed(source: PushSource): Promise<void>;
   /** Stops delivery and removes the displayed notifications. */
   unregister(): Promise<void>;
-  /** Displays `message`, unless its `id` has been displayed before. */
-  display(message: PushMessage): Promise<void>;
-  /** Calls `listener` once for each displayed message. */
+  /** Calls `listener` once for each new message, with or without permission to display it. */
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
   /** Calls `listener` for each tapped notification, including the one that launched the app. */
   onPress(listener: (message: PushMessage) => void): Unsubscribe;

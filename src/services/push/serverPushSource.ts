@@ -4,11 +4,8 @@ import {subscribeToRealtime} from '../realtime';
 
 export const serverPushSource: PushSource = {
   async fetchUnread() {
-    const {data} = await listNotifications({
-      query: {isUnread: true},
-      throwOnError: true,
-    });
-    return data.items;
+    const {data} = await listNotifications({throwOnError: true});
+    return data.items.filter(notification => !notification.read);
   },
 
   subscribe: listener =>
