@@ -43,6 +43,7 @@ export {ButtonRow} from './ui/ButtonRow';
 export {Card} from './ui/Card';
 export {ContentSkeleton} from './ui/ContentSkeleton';
 export {Divider} from './ui/Divider';
+export {Grid} from './ui/Grid';
 export {Icon, type IconName} from './ui/Icon';
 export {IconButton} from './ui/IconButton';
 export {IconTile} from './ui/IconTile';
