@@ -12,13 +12,18 @@ from coolside.core.errors import NotFoundError
 from coolside.core.schemas import ApiModel
 from coolside.core.translations import Locale, format_money
 from coolside.models.payment import CheckoutStatus
-from coolside.payments.dependencies import get_payment_gateway
 from dev.identity import issue_identity_token
 from tests.fakes.payment_gateway import FakeCheckout, FakePaymentGateway
 
 TEMPLATES = Environment(loader=PackageLoader("dev"), autoescape=True)
 
-FakeGateway = Annotated[FakePaymentGateway, Depends(get_payment_gateway)]
+
+async def get_fake_gateway(request: Request) -> FakePaymentGateway:
+    gateway: FakePaymentGateway = request.app.state.adapters.payment_gateway
+    return gateway
+
+
+FakeGateway = Annotated[FakePaymentGateway, Depends(get_fake_gateway)]
 SessionId = Annotated[str, Path(pattern=r"^checkout_[0-9a-f]{32}$")]
 
 router = APIRouter(prefix="/dev", include_in_schema=False)

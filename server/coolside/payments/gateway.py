@@ -46,7 +46,10 @@ class CheckoutState:
 
 
 class PaymentGateway(Protocol):
-    """Every asynchronous method raises GatewayError when its result is unknown."""
+    """Every asynchronous method times out, and raises GatewayError when its result is unknown.
+
+    A Celery worker calls one instance from several threads, each with its own event loop.
+    """
 
     async def create_checkout(self, order: CheckoutOrder) -> Checkout:
         """Return the same checkout when `order.payment_id` is repeated."""
