@@ -107,7 +107,9 @@ export function buildPayment(
     amount: 70_000,
     currency: 'INR',
     status: 'created',
+    checkoutStatus: 'open',
     method: 'online',
+    recordedByName: null,
     paidAt: null,
     isApplied: false,
     updatedAt: START_TIME,
@@ -136,6 +138,8 @@ export function buildExtraCharge(
     note: null,
     status: 'proposed',
     isPaid: false,
+    proposedById: 'engineer',
+    proposedByName: 'Arun',
     createdAt: START_TIME,
     ...overrides,
   };

@@ -6,7 +6,7 @@ The request's lock guards all of its payments and refunds, so every caller here 
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.clock import get_current_time
@@ -93,11 +93,22 @@ async def apply_payment(session: AsyncSession, amount_due: AmountDue, payment: P
         await apply_transition(session, service_request, RequestStatus.PENDING, actor=None)
         return
     amount_due.extra_charge.status = ExtraChargeStatus.APPROVED
+    amount_due.extra_charge.is_due = False
     await notify_customer(session, service_request, NotificationKind.CHARGE_PAID, payment.amount)
     await notify_engineer(
         session, service_request, NotificationKind.JOB_CHARGE_PAID, payment.amount
     )
     await publish_request_change(session, service_request)
+
+
+async def withdraw_amounts_due(session: AsyncSession, service_request: ServiceRequest) -> None:
+    """Stop asking for money: expire every checkout and withdraw the unpaid extra charges."""
+    await expire_checkouts(session, service_request)
+    await session.execute(
+        update(ExtraCharge)
+        .where(ExtraCharge.request_id == service_request.id, ExtraCharge.is_due)
+        .values(status=ExtraChargeStatus.WITHDRAWN, is_due=False)
+    )
 
 
 async def expire_checkouts(

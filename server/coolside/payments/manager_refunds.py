@@ -67,6 +67,8 @@ async def retry_refund(session: AsyncSession, gateway: PaymentGateway, *, refund
     refund.status = RefundStatus.PENDING
     refund.provider_refund_id = uuid4()
     refund.attempt_due_at = get_current_time()
+    service_request = await get_record(session, ServiceRequest, refund.request_id)
+    await publish_request_change(session, service_request)
     await session.commit()
     await run_due_gateway_calls(session, gateway, request_id=refund.request_id)
 

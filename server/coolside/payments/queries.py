@@ -1,7 +1,9 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from coolside.core.pagination import Keyset, Page, PageQuery
 from coolside.core.sql import get_schema_columns
@@ -9,7 +11,15 @@ from coolside.models.extra_charge import ExtraCharge
 from coolside.models.payment import Payment, Refund, RefundStatus
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import User
-from coolside.payments.schemas import ExtraChargeRead, PaymentRead, UnsettledRefund
+from coolside.payments.schemas import ExtraChargeRead, PaymentRead, PaymentSummary, UnsettledRefund
+
+StaffMember = aliased(User, name="staff_member")
+
+
+def select_first_name(user_id: SQLColumnExpression[Any]) -> ColumnElement[str]:
+    first_name = func.split_part(StaffMember.name, " ", 1)
+    return select(first_name).where(StaffMember.id == user_id).scalar_subquery()
+
 
 REFUND_ORDER = Keyset(Refund.created_at, Refund.id)
 
@@ -18,12 +28,18 @@ IS_CHARGE_PAID = exists().where(Payment.amount_due_id == ExtraCharge.id, Payment
 EXTRA_CHARGE_COLUMNS = {
     **get_schema_columns(ExtraCharge, ExtraChargeRead),
     "is_paid": IS_CHARGE_PAID.label("is_paid"),
+    "proposed_by_name": select_first_name(ExtraCharge.proposed_by_id).label("proposed_by_name"),
+}
+PAYMENT_COLUMNS = {
+    **get_schema_columns(Payment, PaymentSummary),
+    "recorded_by_name": select_first_name(Payment.recorded_by_id).label("recorded_by_name"),
 }
 
 
 async def get_payment(session: AsyncSession, *, payment_id: UUID) -> PaymentRead:
-    payment = await session.get_one(Payment, payment_id, populate_existing=True)
-    return PaymentRead.model_validate(payment)
+    statement = select(*PAYMENT_COLUMNS.values(), Payment.provider_session_id, Payment.checkout_url)
+    result = await session.execute(statement.where(Payment.id == payment_id))
+    return PaymentRead.model_validate(result.one())
 
 
 async def list_unsettled_refunds(

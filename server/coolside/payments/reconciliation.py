@@ -23,6 +23,8 @@ from coolside.realtime.publishing import publish_request_change
 # A new checkout is polled without backoff for this long.
 ACTIVE_POLLING_DURATION = timedelta(minutes=30)
 LATE_PAYMENT_WINDOW = timedelta(hours=24)
+# Closing a checkout in these statuses may not stop the money, so it is polled instead.
+IN_PROGRESS_STATUSES = (CheckoutStatus.AUTHENTICATING, CheckoutStatus.PROCESSING)
 
 
 async def reconcile_payment(
@@ -51,6 +53,7 @@ async def record_capture(
 ) -> None:
     amount_due = await get_amount_due(session, service_request, payment.extra_charge_id)
     payment.status = PaymentStatus.PAID
+    payment.checkout_status = state.status
     payment.amount = state.amount
     payment.currency = state.currency
     payment.provider_reference = state.payment_reference
@@ -79,19 +82,20 @@ def find_refund_reason(amount_due: AmountDue, state: CheckoutState) -> RefundRea
 async def record_unpaid_state(
     session: AsyncSession, service_request: ServiceRequest, payment: Payment, state: CheckoutState
 ) -> None:
+    previous_statuses = (payment.status, payment.checkout_status)
+    payment.checkout_status = state.status
     payment.reconcile_due_at = calculate_next_reconciliation(payment, state)
-    if payment.status is not PaymentStatus.CREATED:
-        return
-    if state.status is CheckoutStatus.FAILED:
-        payment.status = PaymentStatus.FAILED
-    elif state.status is CheckoutStatus.EXPIRED or payment.expires_at <= get_current_time():
-        payment.status = PaymentStatus.EXPIRED
-    else:
-        return
-    await publish_request_change(session, service_request)
+    if payment.status is PaymentStatus.CREATED:
+        if state.status is CheckoutStatus.FAILED:
+            payment.status = PaymentStatus.FAILED
+        elif state.status is CheckoutStatus.EXPIRED or payment.expires_at <= get_current_time():
+            payment.status = PaymentStatus.EXPIRED
+    if (payment.status, payment.checkout_status) != previous_statuses:
+        await publish_request_change(session, service_request)
 
 
 def calculate_next_reconciliation(payment: Payment, state: CheckoutState) -> datetime | None:
+    """An abandoned authentication may never end, so only PROCESSING extends the window."""
     is_window_over = get_current_time() > payment.expires_at + LATE_PAYMENT_WINDOW
     if is_window_over and state.status is not CheckoutStatus.PROCESSING:
         return None
@@ -111,12 +115,13 @@ async def reconcile_open_checkouts(
         select(Payment.id)
         .where(
             Payment.request_id == request_id,
-            Payment.status.in_([PaymentStatus.CREATED, PaymentStatus.FAILED]),
+            Payment.status.in_([PaymentStatus.CREATED, PaymentStatus.FAILED])
+            | Payment.checkout_status.in_(IN_PROGRESS_STATUSES),
         )
         .order_by(Payment.created_at.desc())
     )
-    with suppress(GatewayError):
-        for payment_id in payment_ids.all():
+    for payment_id in payment_ids.all():
+        with suppress(GatewayError):
             await reconcile_payment(session, gateway, payment_id)
 
 

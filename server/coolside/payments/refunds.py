@@ -120,10 +120,8 @@ async def finish_refund(session: AsyncSession, refund: Refund, status: RefundSta
 
     refund.refunded_at = get_current_time()
     payment = await lock_record(session, Payment, refund.payment_id)
-    if (
-        await sum_refunds(session, payment, Refund.status == RefundStatus.SUCCEEDED)
-        == payment.amount
-    ):
+    refunded_amount = await sum_refunds(session, payment, Refund.status == RefundStatus.SUCCEEDED)
+    if refunded_amount == payment.amount:
         payment.status = PaymentStatus.REFUNDED
     # The customer was told about the refund of an unapplied payment when the money arrived.
     if payment.is_applied:

@@ -7,7 +7,7 @@ from coolside.auth.dependencies import AnyActor, ManagerActor, StaffActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
 from coolside.core.idempotency import IdempotencyKey
 from coolside.core.pagination import Page, PageQuery
-from coolside.payments import manager_refunds, queries, service
+from coolside.payments import checkouts, manager_refunds, queries, service
 from coolside.payments.dependencies import AppGateway
 from coolside.payments.schemas import (
     ManualPaymentCreate,
@@ -35,7 +35,7 @@ async def open_checkout(
 ) -> PaymentRead:
     """Return the open Payment of the request's total or of an extra charge, or create one."""
     extra_charge_id = body.extra_charge_id if body else None
-    return await service.open_checkout(
+    return await checkouts.open_checkout(
         session, settings, gateway, request_id=id, extra_charge_id=extra_charge_id, actor=actor
     )
 

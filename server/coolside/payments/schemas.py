@@ -6,7 +6,13 @@ from pydantic import Field
 
 from coolside.core.schemas import Amount, ApiModel
 from coolside.models.extra_charge import ExtraChargeStatus
-from coolside.models.payment import PaymentMethod, PaymentStatus, RefundReason, RefundStatus
+from coolside.models.payment import (
+    CheckoutStatus,
+    PaymentMethod,
+    PaymentStatus,
+    RefundReason,
+    RefundStatus,
+)
 from coolside.service_types.pricing import PriceLine
 
 
@@ -25,7 +31,13 @@ class PaymentSummary(ApiModel):
     amount: int
     currency: str
     status: PaymentStatus
+    checkout_status: Annotated[
+        CheckoutStatus | None, Field(description="What the provider last reported.")
+    ]
     method: PaymentMethod
+    recorded_by_name: Annotated[
+        str | None, Field(description="The first name of who took a manual payment.")
+    ] = None
     paid_at: datetime | None
     is_applied: Annotated[bool, Field(description="It settled the amount due.")]
     updated_at: datetime
@@ -66,4 +78,6 @@ class ExtraChargeRead(ApiModel):
     note: str | None
     status: ExtraChargeStatus
     is_paid: bool
+    proposed_by_id: UUID
+    proposed_by_name: Annotated[str, Field(description="The first name only.")]
     created_at: datetime
