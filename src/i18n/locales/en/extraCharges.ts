@@ -1,1 +1,60 @@
-export const extraCharges = {};
+export const extraCharges = {
+  title: 'Extra work',
+  payOnSite: 'Pay on site',
+  partsAndLabour: 'Parts and labour',
+  approvalNeeded: '{{name}} needs your approval',
+  approveAndPay: 'Approve & pay {{amount}}',
+  toPay: 'To pay',
+  toCollect: 'To collect',
+  visitPaid: '{{amount}} for the visit is already paid',
+  otherCharges_one: '{{count}} more charge follows this one',
+  otherCharges_other: '{{count}} more charges follow this one',
+  status: {
+    proposed: 'Awaiting approval',
+    approved: 'Approved, unpaid',
+    paid: 'Paid',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+  },
+  decline: {
+    action: 'Decline',
+    title: 'Decline the extra work?',
+    message: '{{name}} will not do this work, and you will not pay {{amount}}.',
+    done: 'Extra work declined',
+  },
+  withdraw: {
+    action: 'Withdraw',
+    title: 'Withdraw this charge?',
+    message:
+      'The customer will no longer owe {{amount}}, and its payment link will stop working.',
+    done: 'Charge withdrawn',
+  },
+  propose: {
+    action: 'Add parts or labour',
+    item: 'Item {{number}}',
+    removeItem: 'Remove item {{number}}',
+    addItem: 'Add another item',
+    label: 'Part or labour',
+    labelPlaceholder: 'For example, drain pipe, 3 m',
+    unitPrice: 'Price each',
+    quantity: 'Quantity',
+    note: 'Why it is needed',
+    notePlaceholder: 'Tell the customer what you found',
+    appUser: {
+      hint: 'The customer approves or declines in their app, and you are told at once.',
+      submit: 'Send for approval',
+      done: 'Sent for approval',
+    },
+    caller: {
+      hint: 'This customer does not use the app, so paying is their approval. Take cash or share the link next.',
+      submit: 'Add charge',
+      done: 'Charge added',
+    },
+  },
+  unpaid: {
+    title: 'Unpaid charges',
+    emptyTitle: 'Nothing left to collect',
+    emptyMessage:
+      'Extra work and pay-on-site visits show here until they are paid.',
+  },
+};

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {Button, type ButtonProps} from '../../../shared/components';
+import {useStackNavigation} from '../../../shared/navigation';
+
+interface ViewRequestButtonProps extends Pick<ButtonProps, 'variant'> {
+  requestId: string;
+}
+
+export function ViewRequestButton({
+  requestId,
+  variant,
+}: ViewRequestButtonProps) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <Button
+      variant={variant}
+      label={t('payments.viewRequest')}
+      onPress={() => navigation.popTo('RequestDetail', {requestId})}
+    />
+  );
+}
