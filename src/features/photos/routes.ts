@@ -1,5 +1,15 @@
-import type {FeatureRoute} from '../../shared/navigation';
+import {ALL_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {PhotoViewerScreen} from './screens/PhotoViewerScreen';
 
-export type PhotosParamList = {};
+export type PhotosParamList = {
+  PhotoViewer: {urls: string[]; initialIndex: number};
+};
 
-export const photosRoutes: FeatureRoute[] = [];
+export const photosRoutes: FeatureRoute[] = [
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    roles: ALL_ROLES,
+    options: {animation: 'fade'},
+  },
+];

@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../../shared/components';
+import {spacing} from '../../../theme';
+import {PhotoThumbnail, THUMBNAIL_SIZE} from './PhotoThumbnail';
+
+interface PhotoGridProps {
+  photos: ReadonlyArray<{url: string; caption?: string}>;
+}
+
+export function PhotoGrid({photos}: PhotoGridProps) {
+  const urls = photos.map(photo => photo.url);
+
+  return (
+    <View style={styles.grid}>
+      {photos.map(({caption}, index) => (
+        <View key={index} style={styles.photo}>
+          <PhotoThumbnail urls={urls} index={index} />
+          {caption ? (
+            <Text variant="caption" align="center">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  photo: {width: THUMBNAIL_SIZE, gap: 2},
+});

@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Touchable} from '../../../shared/components';
+import {createStyleHook, radius, sizes, spacing} from '../../../theme';
+import type {PhotoUpload} from '../hooks/usePhotoUploads';
+import {PhotoThumbnail} from './PhotoThumbnail';
+
+interface UploadThumbnailProps {
+  photos: PhotoUpload[];
+  index: number;
+  onRemove: () => void;
+}
+
+export function UploadThumbnail({
+  photos,
+  index,
+  onRemove,
+}: UploadThumbnailProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {key, progress, error} = photos[index];
+  const number = index + 1;
+  const percent = Math.round(progress * 100);
+
+  return (
+    <View>
+      <PhotoThumbnail urls={photos.map(photo => photo.uri)} index={index} />
+      {key === null && (
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          {error ? (
+            <Icon name="alert-circle" size={28} color="onHeader" />
+          ) : (
+            <View
+              accessible
+              role="progressbar"
+              aria-label={t('photos.uploading', {number})}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={percent}
+              style={styles.track}>
+              <View style={[styles.progress, {width: `${percent}%`}]} />
+            </View>
+          )}
+        </View>
+      )}
+      <Touchable
+        aria-label={t('photos.remove', {number})}
+        onPress={onRemove}
+        style={styles.removeTarget}>
+        <View style={styles.removeIcon}>
+          <Icon name="close" size={16} color="onHeader" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) =>
+  StyleSheet.create({
+    overlay: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.md,
+      borderRadius: radius.control,
+      backgroundColor: colors.backdrop,
+      pointerEvents: 'none',
+    },
+    track: {
+      height: 4,
+      alignSelf: 'stretch',
+      overflow: 'hidden',
+      borderRadius: radius.full,
+      backgroundColor: colors.controlBorder,
+    },
+    progress: {flex: 1, backgroundColor: colors.onHeader},
+    removeTarget: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'flex-end',
+      padding: spacing.xs,
+    },
+    removeIcon: {
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.full,
+      backgroundColor: colors.header,
+    },
+  }),
+);
