@@ -1,1 +1,3 @@
+export {useServiceName} from './hooks/useServiceName';
+export {isOffered, useServiceTypes} from './hooks/useServiceTypes';
 export {serviceTypesRoutes, type ServiceTypesParamList} from './routes';

@@ -1,3 +1,87 @@
 import type {slots as en} from '../en/slots';
 
-export const slots: typeof en = {};
+export const slots: typeof en = {
+  picker: {
+    morning: 'Mañana',
+    afternoon: 'Tarde',
+    evening: 'Última hora',
+    lastOpening: 'Solo queda 1',
+    unavailableDate: '{{date}}, sin franjas libres',
+    emptyTitle: 'No hay franjas libres',
+    emptyMessage:
+      'Ahora mismo no se puede reservar en estas fechas. Vuelve más tarde o llama a la oficina.',
+  },
+  title: 'Franjas horarias',
+  addSlot: 'Añadir franja',
+  slotCount_one: '{{count}} franja',
+  slotCount_other: '{{count}} franjas',
+  capacity_one: 'Hasta {{count}} trabajo',
+  capacity_other: 'Hasta {{count}} trabajos',
+  day: {
+    title: 'Franjas por día',
+    booked: 'Reservas: {{booked}} de {{capacity}}',
+    full: 'Completa',
+    closed:
+      'Esta fecha está cerrada, así que sus franjas no se pueden reservar.',
+    emptyTitle: 'No hay franjas este día',
+    emptyMessage: 'Añade una solo para este día o cambia el horario semanal.',
+  },
+  form: {
+    newTitle: 'Nueva franja',
+    editTitle: 'Editar franja',
+    date: 'Fecha',
+    startTime: 'Empieza',
+    endTime: 'Termina',
+    capacity: 'Capacidad',
+    capacityHint: 'Trabajos que se pueden reservar',
+    hasBookings_one:
+      'Esta franja tiene {{count}} reserva, así que solo puedes cambiar su capacidad.',
+    hasBookings_other:
+      'Esta franja tiene {{count}} reservas, así que solo puedes cambiar su capacidad.',
+    singleDayNote:
+      'Se aplica a un solo día y se conserva aunque cambie el horario semanal.',
+    saved: 'Franja guardada',
+    delete: 'Eliminar franja',
+    deleteTitle: '¿Eliminar esta franja?',
+    deleteMessage: '{{slot}} dejará de ofrecerse a los clientes.',
+    deleted: 'Franja eliminada',
+  },
+  template: {
+    title: 'Horario semanal',
+    notSet: 'Aún sin configurar',
+    openDays_one: 'Abierto {{count}} día a la semana',
+    openDays_other: 'Abierto {{count}} días a la semana',
+    emptyTitle: 'Define tu horario semanal',
+    emptyMessage:
+      'El horario habitual tiene cuatro franjas al día, de lunes a sábado. Puedes ajustarlo antes de guardar.',
+    useTypical: 'Empezar con el horario habitual',
+    useBlank: 'Empezar de cero',
+    closed: 'Cerrado',
+    closedMessage: 'Este día no se ofrecen franjas.',
+    removeEntry: 'Quitar {{times}}',
+    copy: 'Copiar a otros días',
+    copyTitle: 'Copiar el {{weekday}} a',
+    copyConfirm: 'Sustituir sus franjas',
+    copied_one: 'Copiado a {{count}} día',
+    copied_other: 'Copiado a {{count}} días',
+    saveNote:
+      'Al guardar se actualizan los próximos {{dayCount}} días. Se conservan las reservas y las franjas que editaste a mano.',
+    saved: 'Horario semanal guardado',
+  },
+  closedDates: {
+    title: 'Días de cierre',
+    none: 'Ninguno previsto',
+    next: 'Próximo: {{date}}',
+    add: 'Cerrar una fecha',
+    reopen: 'Reabrir',
+    reopenDate: 'Reabrir el {{date}}',
+    noBookings: 'Sin reservas',
+    bookings_one: 'Sigue reservado {{count}} trabajo',
+    bookings_other: 'Siguen reservados {{count}} trabajos',
+    note: 'Cerrar una fecha impide nuevas reservas y no cancela ninguna. Reprograma los trabajos desde el panel de trabajos.',
+    emptyTitle: 'No hay días de cierre',
+    emptyMessage: 'Cierra una fecha por festivo y nadie podrá reservarla.',
+    closed: 'Cerrado el {{date}}',
+    reopened: 'Abierto de nuevo el {{date}}',
+  },
+};

@@ -1,0 +1,131 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {Controller, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import type {Illustration, ServiceTypeRead} from '../../../services/api';
+import {
+  Card,
+  FormMoneyField,
+  FormTextField,
+  Note,
+  Screen,
+  SelectionRow,
+  SubmitButton,
+} from '../../../shared/components';
+import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useToast} from '../../../shared/hooks/useToast';
+import {useSaveServiceType} from '../hooks/useServiceTypes';
+import {DrawingPicker} from './DrawingPicker';
+
+const MAX_NAME_LENGTH = 60;
+const MAX_AMOUNT = 10_000_000_000;
+
+interface ServiceTypeFormProps {
+  header: ReactNode;
+  serviceType?: ServiceTypeRead;
+}
+
+function useServiceTypeForm(serviceType?: ServiceTypeRead) {
+  const fields = useFieldSchemas();
+  const {formatPriceInput} = useFormatters();
+
+  return useForm({
+    resolver: zodResolver(
+      z.object({
+        name: fields.requiredText({max: MAX_NAME_LENGTH}),
+        basePrice: fields.price({max: MAX_AMOUNT}),
+        visitCharge: fields.price({max: MAX_AMOUNT}),
+        illustration: z.custom<Illustration>(),
+        active: z.boolean(),
+      }),
+    ),
+    defaultValues: {
+      name: serviceType?.name ?? '',
+      basePrice: serviceType ? formatPriceInput(serviceType.basePrice) : '',
+      visitCharge: serviceType ? formatPriceInput(serviceType.visitCharge) : '',
+      illustration: serviceType?.illustration ?? 'repair',
+      active: serviceType?.active ?? true,
+    },
+  });
+}
+
+export function ServiceTypeForm({header, serviceType}: ServiceTypeFormProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const save = useSaveServiceType(serviceType?.id);
+  const {control, handleSubmit, formState} = useServiceTypeForm(serviceType);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+
+  function handleSaved() {
+    disableDiscardGuard();
+    showToast(t('serviceTypes.form.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          isLoading={save.isPending}
+          error={save.error}
+          onPress={handleSubmit(body =>
+            save.mutate(body, {onSuccess: handleSaved}),
+          )}
+        />
+      }>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('serviceTypes.form.name')}
+        placeholder={t('serviceTypes.form.namePlaceholder')}
+        returnKeyType="next"
+      />
+      <FormMoneyField
+        control={control}
+        name="basePrice"
+        label={t('serviceTypes.form.basePrice')}
+        hint={t('serviceTypes.form.basePriceHint')}
+        returnKeyType="next"
+      />
+      <FormMoneyField
+        control={control}
+        name="visitCharge"
+        label={t('serviceTypes.form.visitCharge')}
+        hint={t('serviceTypes.form.visitChargeHint')}
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="illustration"
+        render={({field}) => (
+          <DrawingPicker value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="active"
+        render={({field}) => (
+          <Card>
+            <SelectionRow
+              role="switch"
+              title={t('serviceTypes.form.active')}
+              subtitle={t('serviceTypes.form.activeHint')}
+              isSelected={field.value}
+              onPress={() => field.onChange(!field.value)}
+            />
+          </Card>
+        )}
+      />
+      {serviceType && (
+        <Note icon="pricetag-outline" text={t('serviceTypes.form.priceNote')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SlotRead} from '../../../services/api';
+import {
+  EmptyState,
+  Grid,
+  QueryView,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../shared/components';
+import {DateStrip} from './DateStrip';
+import {SlotCard} from './SlotCard';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton width={80} height={18} />
+    <Grid columnCount={5}>
+      {[1, 2, 3, 4, 5].map(key => (
+        <Skeleton key={key} height={64} />
+      ))}
+    </Grid>
+    <Grid columnCount={2}>
+      {[1, 2, 3, 4].map(key => (
+        <Skeleton key={key} height={67} />
+      ))}
+    </Grid>
+  </SkeletonGroup>
+);
+
+interface SlotPickerProps {
+  query: UseQueryResult<SlotRead[]>;
+  selectedSlotId: string | null;
+  /** Receives null when the date changes, so that a hidden slot is never selected. */
+  onChange: (slotId: string | null) => void;
+  excludedSlotId?: string;
+}
+
+export function SlotPicker({
+  query,
+  selectedSlotId,
+  onChange,
+  excludedSlotId,
+}: SlotPickerProps) {
+  const {t} = useTranslation();
+  const [requestedDate, setRequestedDate] = useState<string>();
+  const slots = query.data?.filter(slot => slot.id !== excludedSlotId) ?? [];
+  const date = (
+    slots.find(slot => slot.id === selectedSlotId) ??
+    slots.find(slot => slot.date === requestedDate) ??
+    slots.at(0)
+  )?.date;
+
+  function handleDateChange(newDate: string) {
+    if (newDate !== date) {
+      setRequestedDate(newDate);
+      onChange(null);
+    }
+  }
+
+  return (
+    <QueryView query={query} isCompact skeleton={SKELETON}>
+      {() =>
+        date ? (
+          <>
+            <DateStrip
+              value={date}
+              onChange={handleDateChange}
+              isDateEnabled={candidate =>
+                slots.some(slot => slot.date === candidate)
+              }
+            />
+            <Grid columnCount={2}>
+              {slots
+                .filter(slot => slot.date === date)
+                .map(slot => (
+                  <SlotCard
+                    key={slot.id}
+                    slot={slot}
+                    isSelected={slot.id === selectedSlotId}
+                    onPress={() => onChange(slot.id)}
+                  />
+                ))}
+            </Grid>
+          </>
+        ) : (
+          <EmptyState
+            isCompact
+            illustration="calendar"
+            title={t('slots.picker.emptyTitle')}
+            message={t('slots.picker.emptyMessage')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

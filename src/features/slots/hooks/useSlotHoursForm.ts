@@ -1,0 +1,39 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
+import type {SlotHours} from '../utils/template.utils';
+
+/** `otherHours` are the same day's other slots, whose times the form refuses to repeat. */
+export function useSlotHoursForm(
+  {startTime, endTime, capacity}: SlotHours,
+  otherHours: SlotHours[],
+) {
+  const {t} = useTranslation();
+  const fields = useFieldSchemas();
+  const isUnique = (hours: SlotHours) =>
+    otherHours.every(
+      other =>
+        other.startTime !== hours.startTime || other.endTime !== hours.endTime,
+    );
+  const schema = z
+    .object({
+      startTime: fields.requiredChoice(),
+      endTime: fields.requiredChoice(),
+      capacity: z.number(),
+    })
+    .refine(hours => hours.startTime < hours.endTime, {
+      path: ['endTime'],
+      error: t('errors.codes.invalid_time_range'),
+    })
+    .refine(isUnique, {
+      path: ['endTime'],
+      error: t('errors.codes.slot_duplicate'),
+    });
+
+  return useForm<SlotHours>({
+    resolver: zodResolver(schema),
+    defaultValues: {startTime, endTime, capacity},
+  });
+}

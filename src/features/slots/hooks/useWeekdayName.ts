@@ -1,0 +1,14 @@
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {addDaysToDate, getWeekStart} from '../../../shared/utils/date.utils';
+
+const DATE_FNS_MONDAY = 1;
+
+export function useWeekdayName() {
+  const {currentDate} = useFirmConfig();
+  const {formatDate} = useFormatters();
+  const monday = getWeekStart(currentDate, DATE_FNS_MONDAY);
+
+  return (weekday: number, style: 'weekday' | 'weekdayLong' = 'weekdayLong') =>
+    formatDate(addDaysToDate(monday, weekday), style);
+}
