@@ -5,6 +5,7 @@ export type BookingParamList = {
     | {
         serviceTypeId?: string;
         propertyId?: string;
+        unitId?: string;
         customerId?: string;
         sourceRequestId?: string;
         followUpOfId?: string;

@@ -1,11 +1,25 @@
-import type {FeatureRoute} from '../../shared/navigation';
+import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {PropertiesScreen} from './screens/PropertiesScreen';
+import {PropertyDetailScreen} from './screens/PropertyDetailScreen';
+import {PropertyEditScreen} from './screens/PropertyEditScreen';
+import {UnitDetailScreen} from './screens/UnitDetailScreen';
+import {UnitEditScreen} from './screens/UnitEditScreen';
 
+/** With `isForBooking`, saving returns to New request and selects the new record there. */
 export type PropertiesParamList = {
-  Properties: undefined;
+  Properties: {ownerId?: string} | undefined;
   PropertyDetail: {propertyId: string};
-  PropertyEdit: {propertyId?: string; ownerId?: string};
+  PropertyEdit: {propertyId?: string; ownerId?: string; isForBooking?: boolean};
   UnitDetail: {unitId: string};
-  UnitEdit: {propertyId: string; unitId?: string};
+  UnitEdit: {propertyId: string; unitId?: string; isForBooking?: boolean};
 };
 
-export const propertiesRoutes: FeatureRoute[] = [];
+const roles = ['customer', ...DISPATCH_ROLES] as const;
+
+export const propertiesRoutes: FeatureRoute[] = [
+  {name: 'Properties', component: PropertiesScreen, roles},
+  {name: 'PropertyDetail', component: PropertyDetailScreen, roles},
+  {name: 'PropertyEdit', component: PropertyEditScreen, roles},
+  {name: 'UnitDetail', component: UnitDetailScreen, roles},
+  {name: 'UnitEdit', component: UnitEditScreen, roles},
+];

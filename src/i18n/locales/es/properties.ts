@@ -1,3 +1,103 @@
 import type {properties as en} from '../en/properties';
 
-export const properties: typeof en = {};
+export const properties: typeof en = {
+  title: 'Propiedades',
+  addProperty: 'Añadir propiedad',
+  addUnit: 'Añadir equipo',
+  bookService: 'Reservar un servicio',
+  noUnits: 'Aún no hay equipos',
+  dueUnits_one: '{{count}} equipo necesita revisión',
+  dueUnits_other: '{{count}} equipos necesitan revisión',
+  empty: {
+    title: 'Añade una propiedad para empezar',
+    message:
+      'Guarda tu dirección y tus equipos una sola vez. Después, cada reserva lleva unos pocos toques.',
+    officeMessage:
+      'Guarda la dirección y los equipos de este cliente y después haz su reserva.',
+  },
+  detail: {
+    title: 'Propiedad',
+    units: 'Equipos',
+    noUnitsMessage:
+      'Añade aquí cada aire acondicionado para que el técnico sepa qué llevar.',
+    siteContact: 'Contacto en el lugar: {{contact}}',
+  },
+  property: {
+    newTitle: 'Nueva propiedad',
+    editTitle: 'Editar propiedad',
+    label: 'Nombre',
+    labelPlaceholder: 'Casa, Oficina…',
+    address: 'Dirección',
+    addressPlaceholder: 'Piso, edificio, calle y barrio',
+    accessNotes: 'Indicaciones de acceso',
+    accessNotesPlaceholder: 'Planta, código del portal, aparcamiento…',
+    siteContact: 'Contacto en el lugar',
+    siteContactHint:
+      'Si otra persona abre la puerta, por ejemplo un inquilino, el técnico la llamará.',
+    contactName: 'Nombre del contacto',
+    contactPhone: 'Teléfono del contacto',
+    contactPhoneRequired: 'Añade un número para que el técnico pueda llamar',
+    saved: 'Propiedad guardada',
+    delete: 'Eliminar propiedad',
+    deleteMessage:
+      'También se eliminan sus equipos. Las solicitudes anteriores siguen en el historial.',
+    deleted: 'Propiedad eliminada',
+  },
+  deleteTitle: '¿Eliminar {{label}}?',
+  pin: {
+    label: 'Punto en el mapa',
+    map: 'Mapa',
+    unsetHint: 'Toca el mapa donde debe llegar el técnico.',
+    setHint: 'Punto marcado. Toca el mapa o arrástralo para moverlo.',
+    required: 'Toca el mapa para marcar el punto',
+    useLocation: 'Usar mi ubicación',
+    denied:
+      'Coolside no tiene permiso para usar tu ubicación. Permítelo en Ajustes o toca el mapa.',
+    unavailable: 'No hemos podido encontrar tu ubicación. Toca el mapa.',
+    missing: 'Aún no has marcado el punto en el mapa',
+  },
+  unit: {
+    title: 'Equipo',
+    newTitle: 'Nuevo equipo',
+    editTitle: 'Editar equipo',
+    roomLabel: 'Ubicación en el edificio',
+    roomLabelPlaceholder: 'Salón, Dormitorio principal…',
+    brand: 'Marca',
+    brandPlaceholder: 'Daikin, LG, Mitsubishi…',
+    type: 'Tipo',
+    capacity: 'Capacidad',
+    capacitySuffix: 't',
+    capacityValue: '{{tons}} t',
+    capacityHint: 'Toneladas de refrigeración, según la etiqueta del equipo',
+    capacityInvalid: 'Escribe las toneladas con un número, como {{example}}',
+    notes: 'Notas',
+    notesPlaceholder: 'Modelo, antigüedad, dónde está la unidad exterior…',
+    lastServiced: 'Última revisión: {{date}}',
+    neverServiced: 'Aún no lo hemos revisado',
+    due: 'Toca revisión',
+    history: 'Historial de servicio',
+    noHistoryTitle: 'Aún no hay visitas',
+    noHistoryMessage:
+      'Cada visita a este equipo aparecerá aquí, con las notas del técnico.',
+    saved: 'Equipo guardado',
+    delete: 'Eliminar equipo',
+    deleteMessage:
+      'Ya no se podrá reservar. Las solicitudes anteriores siguen en el historial.',
+    deleted: 'Equipo eliminado',
+  },
+  unitTypes: {
+    split: 'Split',
+    window: 'Ventana',
+    cassette: 'Cassette',
+    ducted: 'Conductos',
+    central: 'Central',
+    other: 'Otro',
+  },
+  checklist: {
+    title: 'Elige los equipos',
+    showAll: 'Los {{total}} equipos',
+    selected_one: '{{count}} seleccionado',
+    selected_other: '{{count}} seleccionados',
+    selectAll: 'Seleccionar todos',
+  },
+};

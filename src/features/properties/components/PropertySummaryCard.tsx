@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {PropertyRead} from '../../../services/api';
+import {usePlatformServices} from '../../../services/platform';
+import {Card, MapPin, Note, Text} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {spacing, useTheme} from '../../../theme';
+import {useDeleteProperty} from '../hooks/useProperties';
+import {RecordActions} from './RecordActions';
+
+interface PropertySummaryCardProps {
+  property: PropertyRead;
+}
+
+export function PropertySummaryCard({property}: PropertySummaryCardProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isDark} = useTheme();
+  const {MapView} = usePlatformServices();
+  const {formatPhone} = useFormatters();
+  const deletion = useDeleteProperty();
+  const {id, label, lat, lng, accessNotes, contactName, contactPhone} =
+    property;
+  const coordinates = {lat, lng};
+  const contact = joinDetails(
+    contactName,
+    contactPhone && formatPhone(contactPhone),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <MapView
+        label={t('properties.pin.map')}
+        fitCoordinates={[coordinates]}
+        markers={[
+          {
+            id,
+            label,
+            coordinates,
+            children: <MapPin icon="home" tone="header" />,
+          },
+        ]}
+        isDark={isDark}
+        isInteractive={false}
+        style={styles.map}
+      />
+      <Text variant="bodyStrong">{property.addressText}</Text>
+      {accessNotes ? <Note icon="key-outline" text={accessNotes} /> : null}
+      {contact ? (
+        <Note
+          icon="person-outline"
+          text={t('properties.detail.siteContact', {contact})}
+        />
+      ) : null}
+      <RecordActions
+        kind="property"
+        id={id}
+        label={label}
+        deletion={deletion}
+        onEdit={() => navigation.navigate('PropertyEdit', {propertyId: id})}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {overflow: 'hidden', paddingTop: 0},
+  map: {height: 140, marginHorizontal: -spacing.lg},
+});

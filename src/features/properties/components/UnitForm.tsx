@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {UnitRead} from '../../../services/api';
+import {Screen, SubmitButton} from '../../../shared/components';
+import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useToast} from '../../../shared/hooks/useToast';
+import {useUnitForm} from '../hooks/useUnitForm';
+import {useSaveUnit} from '../hooks/useUnits';
+import {UnitFields} from './UnitFields';
+
+interface UnitFormProps {
+  header: ReactNode;
+  propertyId: string;
+  unit?: UnitRead;
+  onSaved: (unitId: string) => void;
+}
+
+export function UnitForm({header, propertyId, unit, onSaved}: UnitFormProps) {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const save = useSaveUnit(unit?.id);
+  const {control, handleSubmit, formState} = useUnitForm(unit);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+
+  function handleSaved({id}: UnitRead) {
+    disableDiscardGuard();
+    showToast(t('properties.unit.saved'));
+    onSaved(id);
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          isLoading={save.isPending}
+          error={save.error}
+          onPress={handleSubmit(values =>
+            save.mutate({...values, propertyId}, {onSuccess: handleSaved}),
+          )}
+        />
+      }>
+      <UnitFields control={control} />
+    </Screen>
+  );
+}

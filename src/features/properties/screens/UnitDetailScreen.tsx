@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import type {UnitRead} from '../../../services/api';
+import {
+  BackHeader,
+  EmptyState,
+  QueryList,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+} from '../../../shared/components';
+import type {ScreenProps} from '../../../shared/navigation';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {BookServiceButton} from '../components/BookServiceButton';
+import {UnitHistoryRow} from '../components/UnitHistoryRow';
+import {UnitSummaryCard} from '../components/UnitSummaryCard';
+import {useProperty} from '../hooks/useProperties';
+import {useUnit, useUnitHistory} from '../hooks/useUnits';
+
+export function UnitDetailScreen({route}: ScreenProps<'UnitDetail'>) {
+  const {t} = useTranslation();
+  const query = useUnit(route.params.unitId);
+
+  return (
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('properties.unit.title')} />}>
+      {unit => <UnitDetail unit={unit} />}
+    </QueryScreen>
+  );
+}
+
+interface UnitDetailProps {
+  unit: UnitRead;
+}
+
+function UnitDetail({unit}: UnitDetailProps) {
+  const {t} = useTranslation();
+  const property = useProperty(unit.propertyId).data;
+  const historyQuery = useUnitHistory(unit.id);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <BackHeader
+          title={joinDetails(t('properties.unit.title'), property?.label)}
+        />
+      }
+      footer={
+        property && <BookServiceButton property={property} unitId={unit.id} />
+      }>
+      <QueryList
+        query={historyQuery}
+        layout="rows"
+        getKey={serviceRequest => serviceRequest.id}
+        renderItem={serviceRequest => (
+          <UnitHistoryRow serviceRequest={serviceRequest} />
+        )}
+        header={
+          <>
+            <UnitSummaryCard unit={unit} />
+            <SectionHeader title={t('properties.unit.history')} />
+          </>
+        }
+        empty={
+          <EmptyState
+            isCompact
+            illustration="requests"
+            title={t('properties.unit.noHistoryTitle')}
+            message={t('properties.unit.noHistoryMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
