@@ -50,6 +50,7 @@ async def create_firm(session: AsyncSession, today: date) -> DemoFirm:
     home.property.access_notes = "Second floor. Ring the side gate."
     studio = await create_site(session, customer, "8 Church Street, Ashok Nagar", 12.9746, 77.6069)
     studio.property.label = "Studio"
+    studio.property.access_notes = "Above the bookshop. Use the stairs on the left."
     other_customers = list(users.values())[len(content.ACCOUNTS) :]
     return DemoFirm(
         users_by_subject=users,

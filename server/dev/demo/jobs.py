@@ -46,6 +46,7 @@ class DemoJob:
     outcome: Outcome = Outcome.RESOLVED
     rating: int | None = None
     arrival_minutes: int = 20
+    is_expired: bool = False
 
 
 class JobWriter:
@@ -79,6 +80,8 @@ class JobWriter:
         statuses = list(RequestStatus)[: list(RequestStatus).index(job.status) + 1]
         if job.status is RequestStatus.CANCELLED:
             statuses = [RequestStatus.PENDING_PAYMENT, RequestStatus.PENDING, job.status]
+        if job.is_expired:
+            statuses.remove(RequestStatus.PENDING)
         slot = self._firm.slots[job.day_offset][job.slot_index]
         starts_at = datetime.combine(slot.date, slot.start_time, self._settings.time_zone)
         minutes_after_start = {
@@ -129,7 +132,7 @@ class JobWriter:
         slot = self._firm.slots[job.day_offset][job.slot_index]
         service_request.set_slot(slot)
         if job.status is RequestStatus.CANCELLED:
-            service_request.cancellation_reason = CancellationReason.CUSTOMER
+            service_request.cancellation_reason = CancellationReason.PAYMENT_TIMEOUT if job.is_expired else CancellationReason.CUSTOMER
         else:
             slot.booked += 1
         if job.status is RequestStatus.PENDING_PAYMENT:

@@ -68,6 +68,7 @@ def plan_customer_jobs(firm: DemoFirm, contract: Contract) -> list[DemoJob]:
     return [
         DemoJob(home, Service.CONTRACT, -85, 0, Status.COMPLETED, divya, 3, contract, rating=5),
         DemoJob(home, Service.CLEAN, -40, 2, Status.CANCELLED),
+        DemoJob(home, Service.INSTALL, -20, 3, Status.CANCELLED, is_expired=True),
         DemoJob(studio, Service.GAS, -6, 1, Status.COMPLETED, arun),
         DemoJob(studio, Service.CLEAN, 0, 1, Status.ASSIGNED, arun),
         DemoJob(home, Service.REPAIR, 0, 0, Status.ON_THE_WAY, imran, unit_count=2),
