@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Button, type ButtonProps} from '../../../shared/components';
+import {Button} from '../../../shared/components';
 import {useStackNavigation} from '../../../shared/navigation';
 
-interface ViewRequestButtonProps extends Pick<ButtonProps, 'variant'> {
+interface ViewRequestButtonProps {
   requestId: string;
+  variant?: 'primary' | 'tinted';
 }
 
 export function ViewRequestButton({
