@@ -7,11 +7,12 @@ from coolside.auth.actor import Actor
 from coolside.core.background import process_due_rows
 from coolside.core.database import lock_record
 from coolside.models.service_request import CancellationReason, RequestStatus, ServiceRequest
-from coolside.payments.amounts_due import expire_checkouts
+from coolside.payments.amounts_due import withdraw_amounts_due
 from coolside.payments.gateway import PaymentGateway
 from coolside.payments.reconciliation import reconcile_open_checkouts
 from coolside.payments.refunds import refund_cancelled_request
 from coolside.payments.service import run_due_gateway_calls
+from coolside.payments.timeouts import TimeLimitedGateway
 from coolside.service_requests.follow_ups import unlink_follow_up
 from coolside.transitions.service import apply_transition
 
@@ -29,7 +30,7 @@ async def cancel_request(
     if service_request.follow_up_of_id is not None:
         await unlink_follow_up(session, original_id=service_request.follow_up_of_id)
     service_request.cancellation_reason = get_cancellation_reason(actor)
-    await expire_checkouts(session, service_request)
+    await withdraw_amounts_due(session, service_request)
     await refund_cancelled_request(session, service_request)
     await apply_transition(session, service_request, RequestStatus.CANCELLED, actor=actor)
 
@@ -39,7 +40,7 @@ async def expire_unpaid_requests(session: AsyncSession, gateway: PaymentGateway)
         session,
         id_column=ServiceRequest.id,
         due_column=ServiceRequest.expiry_due_at,
-        process_row=partial(expire_request, session, gateway),
+        process_row=partial(expire_request, session, TimeLimitedGateway(gateway)),
     )
 
 
