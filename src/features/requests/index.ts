@@ -1,3 +1,6 @@
+export {RequestCard} from './components/RequestCard';
+export {RequestStatusBadge} from './components/RequestStatusBadge';
+export {RescheduleSheet} from './components/RescheduleSheet';
 export {
   useChangeStatus,
   useReassignRequest,
@@ -5,4 +8,4 @@ export {
 } from './hooks/useServiceRequests';
 export {requestsRoutes, type RequestsParamList} from './routes';
 export {RequestsScreen} from './screens/RequestsScreen';
-export {OPEN_STATUSES} from './utils/status.utils';
+export {OPEN_STATUSES, OUTCOME_ICONS} from './utils/status.utils';
