@@ -8,6 +8,7 @@ import {
   mockApi,
   renderApp,
   setOnline,
+  store,
   waitForSocket,
 } from '../../support';
 

@@ -30,7 +30,7 @@ export const auth = {
     privacyNote: 'Engineers see your number only for open jobs.',
   },
   deletionPending: {
-    title: 'Your account is waiting to be deleted',
+    title: 'Deletion is pending',
     message:
       'You asked on {{date}}. {{firmName}} will erase your name, phone number, addresses and photos. Until then, you can change your mind.',
     withdraw: 'Keep my account',
