@@ -4,11 +4,9 @@ import ssl
 from email.message import EmailMessage
 from typing import Protocol
 
-from pydantic import SecretStr
+from pydantic import PositiveFloat, SecretStr
 
 from coolside.core.settings import EnvironmentSettings
-
-SMTP_TIMEOUT_SECONDS = 10
 
 
 class MailSender(Protocol):
@@ -22,6 +20,7 @@ class SmtpSettings(EnvironmentSettings):
     smtp_starttls: bool = True
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
+    smtp_timeout_seconds: PositiveFloat = 10
 
 
 class SmtpMailSender:
@@ -34,7 +33,7 @@ class SmtpMailSender:
     def _send_blocking(self, message: EmailMessage) -> None:
         settings = self._settings
         with smtplib.SMTP(
-            settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_SECONDS
+            settings.smtp_host, settings.smtp_port, timeout=settings.smtp_timeout_seconds
         ) as client:
             if settings.smtp_starttls:
                 client.starttls(context=ssl.create_default_context())

@@ -1,0 +1,25 @@
+from contextlib import AsyncExitStack
+
+import pytest
+
+from tests.factories import create_session_token
+from tests.realtime.sockets import run_worker, subscribe_to_events
+
+
+@pytest.fixture(scope="module")
+async def worker_address(base_settings):
+    """The API clients call the app in the test process, so each event crosses processes."""
+    async with run_worker(base_settings) as address:
+        yield address
+
+
+@pytest.fixture
+async def open_socket(worker_address, session, settings):
+    """Return a function that opens a ready socket for `user`, by default in a new session."""
+    async with AsyncExitStack() as stack:
+
+        async def open_user_socket(user, token=None):
+            token = token or await create_session_token(session, settings, user)
+            return await stack.enter_async_context(await subscribe_to_events(worker_address, token))
+
+        yield open_user_socket
