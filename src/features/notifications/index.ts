@@ -1,2 +1,3 @@
+export {NotificationBell} from './components/NotificationBell';
 export {PushListener} from './components/PushListener';
 export {notificationsRoutes, type NotificationsParamList} from './routes';

@@ -1,3 +1,26 @@
 import type {notifications as en} from '../en/notifications';
 
-export const notifications: typeof en = {};
+export const notifications: typeof en = {
+  title: 'Notifications',
+  bellLabel_one: 'Notifications, {{count}} non lue',
+  bellLabel_other: 'Notifications, {{count}} non lues',
+  unread: 'Non lue',
+  markAllRead: 'Marquer comme lu',
+  allMarkedRead: 'Vous êtes à jour',
+  empty: 'Aucune notification',
+  channelName: 'Suivi des visites',
+  permission: {
+    question: 'Recevoir les alertes sur ce téléphone\u00a0?',
+    off: 'Les alertes sont désactivées sur ce téléphone',
+    turnOn: 'Activer',
+    notNow: 'Plus tard',
+    reasons: {
+      customer:
+        'Nous vous prévenons quand votre technicien est affecté, se met en route et a terminé.',
+      engineer:
+        'Nous vous prévenons quand une intervention vous est confiée, est déplacée ou annulée.',
+      office:
+        'Nous vous prévenons quand une demande attend un technicien ou est annulée.',
+    },
+  },
+};
