@@ -1,3 +1,5 @@
+export {LiveTrackingSection} from './components/LiveTrackingSection';
+export {LocationSharingBanner} from './components/LocationSharingBanner';
 export {LocationSharingProvider} from './components/LocationSharingProvider';
 export {trackingRoutes, type TrackingParamList} from './routes';
 export {StaffMapScreen} from './screens/StaffMapScreen';

@@ -1,1 +1,75 @@
-export const tracking = {};
+export const tracking = {
+  age: {
+    justNow: 'just now',
+    seconds: '{{seconds}} s ago',
+    minutes: '{{minutes}} min ago',
+  },
+  trip: {
+    title: '{{name}} is on the way',
+    unnamedEngineer: 'Your engineer',
+    live: 'Live',
+    distance: '{{distance}} away · updated {{age}}',
+    loading: 'Finding their position…',
+    unavailable: 'Live location unavailable',
+    map: 'Live map',
+    engineerPosition: 'Engineer’s position',
+  },
+  sharing: {
+    active: 'Sharing your location until you start',
+    paused: 'Location sharing resumes when you are online',
+    inactive: 'This customer cannot follow your trip',
+    share: 'Share my location',
+    denied: {
+      title: 'Location access is off',
+      detail: 'the customer cannot follow your trip',
+    },
+    unavailable: {
+      title: 'No location signal',
+      detail: 'check that location is switched on',
+    },
+    notification: {
+      channelName: 'Location sharing',
+      title: 'Sharing your location',
+      body: 'The customer and the office can follow your trip until you start the job.',
+    },
+  },
+  map: {
+    label: 'Map of jobs and engineers',
+    hint: 'Tap a pin for its details',
+    all: {
+      label: 'All today',
+      summary_one: '{{count}} job on the map',
+      summary_other: '{{count}} jobs on the map',
+      emptyTitle: 'No jobs today',
+      emptyMessage: 'Today’s bookings appear here as they come in.',
+    },
+    unassigned: {
+      label: 'Unassigned',
+      summary_one: '{{count}} job needs an engineer',
+      summary_other: '{{count}} jobs need an engineer',
+      emptyTitle: 'Nothing to assign today',
+      emptyMessage: 'Requests for later days are in the Jobs tab.',
+    },
+    engineers: {
+      label: 'Engineers',
+      summary_one: '{{count}} trip under way',
+      summary_other: '{{count}} trips under way',
+      emptyTitle: 'Nobody is on the way',
+      emptyMessage: 'Engineers appear here while they travel to a job.',
+    },
+    pins: {
+      overdue: 'Overdue',
+      pending: 'Unassigned',
+      assigned: 'Assigned',
+      on_the_way: 'On the way',
+      in_progress: 'In progress',
+      completed: 'Done',
+    },
+    engineerPin: 'Position of {{name}}',
+    distance: '{{distance}} to go · {{age}}',
+    openJob: 'Open job',
+    assign: 'Assign',
+    jobPosition: 'Job {{current}} of {{total}} at this address',
+    nextJob: 'Next job',
+  },
+};

@@ -1,0 +1,98 @@
+import type {
+  EngineerLocationRead,
+  RequestStatus,
+  ServiceRequestSummary,
+} from '../../../services/api';
+import type {Coordinates} from '../../../services/platform';
+import type {IconName} from '../../../shared/components';
+import {STATUS_TONES, type Tone} from '../../../theme';
+import {getJobCoordinates} from './location.utils';
+
+export const MAP_FILTERS = ['all', 'unassigned', 'engineers'] as const;
+export type MapFilter = (typeof MAP_FILTERS)[number];
+
+/** From the most urgent to the least. */
+export const PIN_KINDS = [
+  'overdue',
+  'pending',
+  'assigned',
+  'on_the_way',
+  'in_progress',
+  'completed',
+] as const;
+export type PinKind = (typeof PIN_KINDS)[number];
+
+export const PIN_APPEARANCES: Record<PinKind, {icon: IconName; tone: Tone}> = {
+  overdue: {icon: 'alert', tone: 'danger'},
+  pending: {icon: 'time', tone: STATUS_TONES.pending},
+  assigned: {icon: 'person', tone: STATUS_TONES.assigned},
+  on_the_way: {icon: 'flag', tone: STATUS_TONES.on_the_way},
+  in_progress: {icon: 'build', tone: STATUS_TONES.in_progress},
+  completed: {icon: 'checkmark', tone: STATUS_TONES.completed},
+};
+
+const WAITING_STATUSES: RequestStatus[] = ['pending', 'assigned'];
+
+export interface MapJob extends ServiceRequestSummary {
+  coordinates: Coordinates;
+  pinKind: PinKind;
+  engineerLocation?: EngineerLocationRead;
+}
+
+export interface MapSelection {
+  type: 'job' | 'engineer';
+  requestId: string;
+}
+
+function getPinKind(
+  {status, date}: ServiceRequestSummary,
+  currentDate: string,
+): PinKind | undefined {
+  return WAITING_STATUSES.includes(status) && date < currentDate
+    ? 'overdue'
+    : PIN_KINDS.find(kind => kind === status);
+}
+
+/** Returns the jobs that have a pin, the most urgent first. */
+export function buildMapJobs(
+  serviceRequests: ServiceRequestSummary[],
+  locations: EngineerLocationRead[],
+  currentDate: string,
+): MapJob[] {
+  const locationsByRequestId = new Map(
+    locations.map(location => [location.requestId, location]),
+  );
+  return serviceRequests
+    .flatMap(serviceRequest => {
+      const coordinates = getJobCoordinates(serviceRequest);
+      const pinKind = getPinKind(serviceRequest, currentDate);
+      const engineerLocation = locationsByRequestId.get(serviceRequest.id);
+      return coordinates && pinKind
+        ? [{...serviceRequest, coordinates, pinKind, engineerLocation}]
+        : [];
+    })
+    .sort(
+      (first, second) =>
+        PIN_KINDS.indexOf(first.pinKind) - PIN_KINDS.indexOf(second.pinKind),
+    );
+}
+
+export function filterMapJobs(jobs: MapJob[], filter: MapFilter): MapJob[] {
+  switch (filter) {
+    case 'all':
+      return jobs;
+    case 'unassigned':
+      return jobs.filter(job => job.status === 'pending');
+    case 'engineers':
+      return jobs.filter(job => job.status === 'on_the_way');
+  }
+}
+
+/** Jobs at one property share a pin, since separate pins would cover each other. */
+export function groupJobsByProperty(jobs: MapJob[]): MapJob[][] {
+  const groups = new Map<string, MapJob[]>();
+  for (const job of jobs) {
+    groups.set(job.propertyId, [...(groups.get(job.propertyId) ?? []), job]);
+  }
+  return [...groups.values()];
+}
