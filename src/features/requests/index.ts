@@ -1,6 +1,11 @@
+export {ProblemCard} from './components/ProblemCard';
+export {RatingCard} from './components/RatingCard';
+export {ReceiptButton} from './components/ReceiptButton';
 export {RequestCard} from './components/RequestCard';
 export {RequestStatusBadge} from './components/RequestStatusBadge';
 export {RescheduleSheet} from './components/RescheduleSheet';
+export {SiteNotes} from './components/SiteNotes';
+export {WorkReportSection} from './components/WorkReportSection';
 export {
   useChangeStatus,
   useReassignRequest,

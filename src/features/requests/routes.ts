@@ -1,7 +1,14 @@
-import type {FeatureRoute} from '../../shared/navigation';
+import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {RequestDetailScreen} from './screens/RequestDetailScreen';
 
 export type RequestsParamList = {
   RequestDetail: {requestId: string};
 };
 
-export const requestsRoutes: FeatureRoute[] = [];
+export const requestsRoutes: FeatureRoute[] = [
+  {
+    name: 'RequestDetail',
+    component: RequestDetailScreen,
+    roles: ['customer', ...DISPATCH_ROLES],
+  },
+];

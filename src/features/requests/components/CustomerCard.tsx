@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Avatar, Card, IconButton, Row} from '../../../shared/components';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useIsOffice} from '../hooks/useIsOffice';
+import type {ServiceRequestProps} from '../requests.types';
+import {SiteNotes} from './SiteNotes';
+
+export function CustomerCard({serviceRequest}: ServiceRequestProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatPhone} = useFormatters();
+  const {openDialer} = useExternalLinks();
+  const isOffice = useIsOffice();
+  const {customerId, customerName: name, customerPhone} = serviceRequest;
+  const avatar = <Avatar name={name} tone="neutral" />;
+
+  if (!isOffice) {
+    return null;
+  }
+  if (!customerPhone) {
+    return (
+      <Card>
+        <Row
+          leading={avatar}
+          title={name || t('requests.detail.deletedAccount')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Row
+        leading={avatar}
+        title={name}
+        subtitle={formatPhone(customerPhone)}
+        hasChevron
+        onPress={() => navigation.navigate('CustomerDetail', {customerId})}
+        accessory={
+          <IconButton
+            variant="tinted"
+            icon="call-outline"
+            label={t('requests.detail.callPerson', {name})}
+            onPress={() => openDialer(customerPhone)}
+          />
+        }
+      />
+      <SiteNotes serviceRequest={serviceRequest} />
+    </Card>
+  );
+}

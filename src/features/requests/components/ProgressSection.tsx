@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  Divider,
+  Row,
+  SectionHeader,
+} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {LiveTrackingSection} from '../../tracking';
+import {useIsOffice} from '../hooks/useIsOffice';
+import type {ServiceRequestProps} from '../requests.types';
+import {CallOfficeButton} from './CallOfficeButton';
+import {RequestTimeline} from './RequestTimeline';
+import {StatusHeading} from './StatusHeading';
+
+export function ProgressSection({serviceRequest}: ServiceRequestProps) {
+  const {t} = useTranslation();
+  const {status, cancellationReason} = serviceRequest;
+  const progress = (
+    <>
+      {status !== 'cancelled' && (
+        <EngineerRow serviceRequest={serviceRequest} />
+      )}
+      <Divider />
+      <RequestTimeline serviceRequest={serviceRequest} />
+    </>
+  );
+
+  if (status === 'on_the_way') {
+    return (
+      <LiveTrackingSection serviceRequest={serviceRequest}>
+        {progress}
+      </LiveTrackingSection>
+    );
+  }
+  if (status === 'completed') {
+    return (
+      <>
+        <SectionHeader title={t('requests.detail.progress')} />
+        <Card>{progress}</Card>
+      </>
+    );
+  }
+  return (
+    <Card>
+      <StatusHeading
+        serviceRequest={serviceRequest}
+        stage={
+          status === 'cancelled'
+            ? `cancelled.${cancellationReason ?? 'office'}`
+            : status
+        }
+      />
+      {progress}
+    </Card>
+  );
+}
+
+function EngineerRow({serviceRequest}: ServiceRequestProps) {
+  const {t} = useTranslation();
+  const {formatTimeRange} = useFormatters();
+  const isOffice = useIsOffice();
+  const {engineerName, startTime, endTime} = serviceRequest;
+
+  if (engineerName === null) {
+    return null;
+  }
+  return (
+    <Row
+      leading={<Avatar name={engineerName} />}
+      title={engineerName || t('requests.detail.deletedAccount')}
+      subtitle={joinDetails(
+        t(
+          isOffice
+            ? 'requests.detail.engineer'
+            : 'requests.detail.yourEngineer',
+        ),
+        formatTimeRange(startTime, endTime),
+      )}
+      accessory={!isOffice && <CallOfficeButton />}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {BackHeader, QueryScreen, Screen} from '../../../shared/components';
+import type {ScreenProps} from '../../../shared/navigation';
+import {useServiceRequest} from '../../payments';
+import {useServiceName} from '../../serviceTypes';
+import {RequestSections} from '../components/RequestSections';
+import {RequestStatusBadge} from '../components/RequestStatusBadge';
+import {useRequestFooter} from '../hooks/useRequestFooter';
+import type {ServiceRequestProps} from '../requests.types';
+import {OPEN_STATUSES} from '../utils/status.utils';
+
+export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
+  const {t} = useTranslation();
+  const query = useServiceRequest(route.params.requestId);
+
+  return (
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('requests.detail.title')} />}>
+      {serviceRequest => (
+        <LoadedRequest
+          key={serviceRequest.id}
+          serviceRequest={serviceRequest}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface LoadedRequestProps extends ServiceRequestProps {
+  onRefresh: () => Promise<unknown>;
+}
+
+function LoadedRequest({serviceRequest, onRefresh}: LoadedRequestProps) {
+  const getServiceName = useServiceName();
+  const footer = useRequestFooter(serviceRequest);
+
+  return (
+    <Screen
+      // Closing a request reorders its sections, so the scroll position restarts at the top.
+      key={OPEN_STATUSES.includes(serviceRequest.status) ? 'open' : 'closed'}
+      header={
+        <BackHeader
+          title={getServiceName(serviceRequest.service)}
+          accessory={<RequestStatusBadge serviceRequest={serviceRequest} />}
+        />
+      }
+      footer={footer}
+      onRefresh={onRefresh}>
+      <RequestSections serviceRequest={serviceRequest} />
+    </Screen>
+  );
+}
