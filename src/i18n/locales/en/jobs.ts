@@ -1,1 +1,71 @@
-export const jobs = {};
+export const jobs = {
+  title: 'My jobs',
+  emptyTitle: 'No jobs right now',
+  emptyMessage: 'We will tell you as soon as the office assigns one.',
+  todayClear: 'You have no jobs left today.',
+  counters: {done: 'Done', upcoming: 'Upcoming'},
+  sections: {overdue: 'Overdue', next: 'Up next', laterToday: 'Later today'},
+  done: {
+    title: 'Done jobs',
+    emptyTitle: 'No jobs done yet',
+    emptyMessage: 'Jobs that you complete stay here with their notes.',
+  },
+  actions: {
+    onTheWay: 'On the way',
+    start: 'Start',
+    complete: 'Complete',
+    started: 'Job started',
+    offline: 'Connect to the internet to update this job',
+  },
+  departure: {
+    title: 'On your way to {{name}}?',
+    message:
+      'They are told that you are coming, and can see your location until you start the job.',
+    notToday:
+      'This job is not for today ({{slot}}). If you go now, the customer is told that you are coming, and the visit can no longer be moved or cancelled.',
+    confirm: 'Yes, on the way',
+    confirmAnyway: 'Go anyway',
+    cancel: 'Not yet',
+  },
+  detail: {
+    title: 'Job',
+    directions: 'Directions',
+    units: 'Units',
+    cancelled: 'This job was cancelled. You do not need to go.',
+    draft: 'Work notes and photos',
+    draftHint: 'Add them as you work, even with no signal',
+  },
+  payment: {
+    paid: 'Paid',
+    nothingDue: 'Nothing to collect',
+    toCollect: '{{amount}} to collect',
+    reminder: 'Collect {{amount}} before you leave.',
+    awaitingApproval: 'The customer has not approved the extra work yet.',
+    openJob: 'Open job',
+  },
+  outcomes: {
+    resolved: 'Work finished',
+    follow_up_required: 'Needs another visit',
+    no_access: 'Could not get in',
+    customer_cancelled: 'Customer called it off',
+  },
+  completion: {
+    title: 'Complete job',
+    outcome: 'How did it go?',
+    officeFollowsUp: 'The office decides on a follow-up visit.',
+    workNotes: 'Work notes',
+    workNotesPlaceholder: 'What you found and what you did',
+    workNotesHint: 'The customer reads these notes.',
+    photos: 'After-photos',
+    photosHint: 'Optional. They appear on the customer’s report.',
+    draftSaved: 'Saved on this phone until you complete the job.',
+    submit: 'Complete job',
+    waitingForPhotos: 'Waiting for photos',
+    offline: 'Your draft is saved. Connect to send it.',
+  },
+  completed: {
+    resolved: 'Job done',
+    unresolved: 'Visit recorded',
+    back: 'Back to my jobs',
+  },
+};

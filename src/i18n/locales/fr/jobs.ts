@@ -1,3 +1,78 @@
 import type {jobs as en} from '../en/jobs';
 
-export const jobs: typeof en = {};
+export const jobs: typeof en = {
+  title: 'Mes interventions',
+  emptyTitle: 'Aucune intervention prévue',
+  emptyMessage:
+    'Nous vous préviendrons dès que le bureau vous en attribuera une.',
+  todayClear: 'Vous n’avez plus d’intervention aujourd’hui.',
+  counters: {done: 'Terminées', upcoming: 'À venir'},
+  sections: {
+    overdue: 'En retard',
+    next: 'À suivre',
+    laterToday: 'Plus tard aujourd’hui',
+  },
+  done: {
+    title: 'Interventions terminées',
+    emptyTitle: 'Aucune intervention terminée',
+    emptyMessage: 'Celles que vous terminez restent ici, avec leurs notes.',
+  },
+  actions: {
+    onTheWay: 'En route',
+    start: 'Commencer',
+    complete: 'Terminer',
+    started: 'Intervention commencée',
+    offline: 'Connectez-vous à Internet pour changer le statut',
+  },
+  departure: {
+    title: 'Vous partez chez {{name}} ?',
+    message:
+      'Le client est prévenu et voit votre position jusqu’au début de l’intervention.',
+    notToday:
+      'Cette intervention n’est pas prévue aujourd’hui ({{slot}}). Si vous partez maintenant, le client est prévenu et la visite ne peut plus être déplacée ni annulée.',
+    confirm: 'Oui, je suis en route',
+    confirmAnyway: 'Partir quand même',
+    cancel: 'Pas encore',
+  },
+  detail: {
+    title: 'Intervention',
+    directions: 'Itinéraire',
+    units: 'Appareils',
+    cancelled: 'Cette intervention est annulée. Inutile de vous déplacer.',
+    draft: 'Compte rendu et photos',
+    draftHint: 'À remplir au fil du travail, même sans réseau',
+  },
+  payment: {
+    paid: 'Payée',
+    nothingDue: 'Rien à encaisser',
+    toCollect: '{{amount}} à encaisser',
+    reminder: 'Encaissez {{amount}} avant de partir.',
+    awaitingApproval: 'Le client n’a pas encore accepté le supplément.',
+    openJob: 'Voir',
+  },
+  outcomes: {
+    resolved: 'Travail terminé',
+    follow_up_required: 'Autre visite nécessaire',
+    no_access: 'Accès impossible',
+    customer_cancelled: 'Le client a décommandé',
+  },
+  completion: {
+    title: 'Fin d’intervention',
+    outcome: 'Quel est le résultat ?',
+    officeFollowsUp: 'Le bureau décidera d’une visite de suivi.',
+    workNotes: 'Compte rendu',
+    workNotesPlaceholder: 'Ce que vous avez constaté et fait',
+    workNotesHint: 'Le client lira ce compte rendu.',
+    photos: 'Photos après travaux',
+    photosHint: 'Facultatif. Elles figurent sur le rapport du client.',
+    draftSaved: 'Enregistré sur ce téléphone jusqu’à l’envoi.',
+    submit: 'Terminer l’intervention',
+    waitingForPhotos: 'En attente des photos',
+    offline: 'Brouillon enregistré. Connectez-vous pour l’envoyer.',
+  },
+  completed: {
+    resolved: 'Intervention terminée',
+    unresolved: 'Visite enregistrée',
+    back: 'Retour à mes interventions',
+  },
+};

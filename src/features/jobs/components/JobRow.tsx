@@ -1,0 +1,39 @@
+import type {ServiceRequestSummary} from '../../../services/api';
+import {Row, ServiceTile} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {RequestStatusBadge} from '../../requests';
+import {useServiceName} from '../../serviceTypes';
+
+interface JobRowProps {
+  job: ServiceRequestSummary;
+  /** For a row whose section title is not its date. */
+  hasDate?: boolean;
+  onPress: () => void;
+}
+
+export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
+  const {formatSlot, formatTimeRange} = useFormatters();
+  const getServiceName = useServiceName();
+  const hasDefaultStatus =
+    job.status === 'assigned' || job.outcome === 'resolved';
+
+  return (
+    <Row
+      leading={<ServiceTile drawing={job.service.illustration} />}
+      title={
+        hasDate ? formatSlot(job) : formatTimeRange(job.startTime, job.endTime)
+      }
+      subtitle={joinDetails(
+        getServiceName(job.service),
+        job.property.addressText,
+      )}
+      numberOfLines={2}
+      trailing={
+        !hasDefaultStatus && <RequestStatusBadge serviceRequest={job} />
+      }
+      hasChevron={hasDefaultStatus}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {Avatar, Button, ButtonRow, Card, Row} from '../../../shared/components';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
+import {getFirstName} from '../../../shared/utils/text.utils';
+import {OPEN_STATUSES, SiteNotes} from '../../requests';
+import type {JobProps} from '../jobs.types';
+
+export function JobSiteCard({job}: JobProps) {
+  const {t} = useTranslation();
+
+  return (
+    <Card>
+      <Row
+        leading={<Avatar name={job.customerName} tone="neutral" />}
+        title={job.customerName || t('requests.detail.deletedAccount')}
+        subtitle={job.property.addressText}
+      />
+      <SiteNotes serviceRequest={job} />
+      {OPEN_STATUSES.includes(job.status) && <SiteButtons job={job} />}
+    </Card>
+  );
+}
+
+function SiteButtons({job}: JobProps) {
+  const {t} = useTranslation();
+  const {openDialer, openDirections} = useExternalLinks();
+  const {contactName, contactPhone, customerPhone} = job;
+  const {lat, lng} = job.property;
+  const phoneNumber = contactPhone ?? customerPhone;
+  const callLabel =
+    contactPhone && contactName
+      ? t('requests.detail.callPerson', {name: getFirstName(contactName)})
+      : t('common.call');
+
+  return (
+    <ButtonRow>
+      {lat !== null && lng !== null && (
+        <Button
+          variant="tinted"
+          icon="navigate-outline"
+          label={t('jobs.detail.directions')}
+          onPress={() => openDirections({lat, lng})}
+        />
+      )}
+      {phoneNumber && (
+        <Button
+          variant="tinted"
+          icon="call-outline"
+          label={callLabel}
+          onPress={() => openDialer(phoneNumber)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Row,
+  ServiceTile,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../../../shared/components';
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {spacing} from '../../../theme';
+import {useServiceName} from '../../serviceTypes';
+import type {JobProps} from '../jobs.types';
+import {JobActionButtons} from './JobActionButtons';
+
+interface NextJobRowProps extends JobProps {
+  onPress: () => void;
+}
+
+export function NextJobRow({job, onPress}: NextJobRowProps) {
+  const {t} = useTranslation();
+  const {formatSlot, formatTimeRange} = useFormatters();
+  const getServiceName = useServiceName();
+  const isToday = job.date === useFirmConfig().currentDate;
+
+  return (
+    <View style={styles.container}>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <View style={styles.heading}>
+          <Text variant="title" style={styles.time}>
+            {isToday
+              ? formatTimeRange(job.startTime, job.endTime)
+              : formatSlot(job)}
+          </Text>
+          <StatusBadge status={job.status} />
+        </View>
+        <Row
+          leading={<ServiceTile drawing={job.service.illustration} />}
+          title={joinDetails(
+            getServiceName(job.service),
+            t('common.unitCount', {count: job.unitIds.length}),
+          )}
+          subtitle={job.property.addressText}
+          numberOfLines={2}
+          hasChevron
+        />
+      </Touchable>
+      {/* FlashList recycles rows; the key keeps one job's error from showing on the next. */}
+      <JobActionButtons key={job.id} job={job} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: spacing.md, paddingVertical: 2},
+  summary: {gap: spacing.md},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  time: {flex: 1},
+});

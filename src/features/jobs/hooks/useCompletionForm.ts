@@ -1,0 +1,74 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
+import {getErrorCode, type Outcome} from '../../../services/api';
+import {useDraft} from '../../../shared/hooks/useDraft';
+import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
+import {usePhotoUploads} from '../../photos';
+import {useChangeStatus} from '../../requests';
+
+export const MAX_WORK_NOTES_LENGTH = 2000;
+
+export const OUTCOMES: Outcome[] = [
+  'resolved',
+  'follow_up_required',
+  'no_access',
+  'customer_cancelled',
+];
+
+interface CompletionValues {
+  outcome: Outcome;
+  workNotes: string;
+}
+
+/** The outcome, notes and photos stay in drafts until the server has accepted them. */
+export function useCompletionForm(requestId: string, onCompleted: () => void) {
+  const fields = useFieldSchemas();
+  const {draft, saveDraft, clearDraft} = useDraft<CompletionValues>(
+    `completion:${requestId}`,
+  );
+  const uploads = usePhotoUploads(`completion:${requestId}:photos`);
+  const {control, handleSubmit, subscribe} = useForm<CompletionValues>({
+    resolver: zodResolver(
+      z.object({
+        outcome: z.enum(OUTCOMES),
+        workNotes: fields.requiredText({max: MAX_WORK_NOTES_LENGTH}),
+      }),
+    ),
+    defaultValues: draft ?? {outcome: 'resolved', workNotes: ''},
+  });
+  const {mutate, isPending, error} = useChangeStatus({
+    onSuccess() {
+      clearDraft();
+      uploads.clear();
+    },
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback: ({values}) => saveDraft(values),
+      }),
+    [subscribe, saveDraft],
+  );
+
+  function handleError(failure: unknown) {
+    if (getErrorCode(failure) === 'photo_unavailable') {
+      uploads.uploadAgain();
+    }
+  }
+
+  const submitCompletion = handleSubmit(values =>
+    mutate(
+      {
+        path: {id: requestId},
+        body: {...values, status: 'completed', afterPhotoKeys: uploads.keys},
+      },
+      {onSuccess: onCompleted, onError: handleError},
+    ),
+  );
+
+  return {control, uploads, submitCompletion, isPending, error};
+}

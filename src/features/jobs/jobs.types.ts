@@ -1,0 +1,5 @@
+import type {ServiceRequestDetail} from '../../services/api';
+
+export interface JobProps {
+  job: ServiceRequestDetail;
+}

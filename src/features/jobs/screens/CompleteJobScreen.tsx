@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {BackHeader, QueryScreen} from '../../../shared/components';
+import type {ScreenProps} from '../../../shared/navigation';
+import {useServiceRequest} from '../../payments';
+import {CompletionForm} from '../components/CompletionForm';
+
+export function CompleteJobScreen({
+  route,
+  navigation,
+}: ScreenProps<'CompleteJob'>) {
+  const {t} = useTranslation();
+  const query = useServiceRequest(route.params.requestId);
+
+  return (
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('jobs.completion.title')} />}>
+      {job => (
+        <CompletionForm
+          job={job}
+          onCompleted={() => navigation.replace('JobCompleted', route.params)}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {
+  BackHeader,
+  Button,
+  ListCard,
+  Notice,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+  SuccessHero,
+} from '../../../shared/components';
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {useStackNavigation, type ScreenProps} from '../../../shared/navigation';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {useServiceRequest} from '../../payments';
+import {WorkReportSection} from '../../requests';
+import {JobRow} from '../components/JobRow';
+import {UnsettledChargesNotice} from '../components/UnsettledChargesNotice';
+import {useOpenJobs} from '../hooks/useJobs';
+import type {JobProps} from '../jobs.types';
+import {findNextJob} from '../utils/schedule.utils';
+
+export function JobCompletedScreen({route}: ScreenProps<'JobCompleted'>) {
+  const {t} = useTranslation();
+  const query = useServiceRequest(route.params.requestId);
+
+  return (
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('jobs.detail.title')} />}>
+      {job => <CompletionSummary job={job} />}
+    </QueryScreen>
+  );
+}
+
+function CompletionSummary({job}: JobProps) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const {currentDate} = useFirmConfig();
+  const {jobs} = useOpenJobs();
+  // The cached list contains `job` until it is refetched.
+  const nextJob = findNextJob(
+    jobs.filter(({id}) => id !== job.id),
+    currentDate,
+  );
+  const isResolved = job.outcome === 'resolved';
+
+  return (
+    <Screen
+      header={
+        <SuccessHero
+          title={t(
+            isResolved
+              ? 'jobs.completed.resolved'
+              : 'jobs.completed.unresolved',
+          )}
+          subtitle={joinDetails(job.customerName, job.reference)}
+        />
+      }
+      footer={
+        <Button
+          label={t('jobs.completed.back')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Jobs'})}
+        />
+      }>
+      <UnsettledChargesNotice job={job} />
+      {!isResolved && <Notice message={t('jobs.completion.officeFollowsUp')} />}
+      {nextJob && (
+        <>
+          <SectionHeader title={t('jobs.sections.next')} />
+          <ListCard>
+            <JobRow
+              job={nextJob}
+              hasDate
+              onPress={() =>
+                navigation.popTo('RequestDetail', {requestId: nextJob.id})
+              }
+            />
+          </ListCard>
+        </>
+      )}
+      <WorkReportSection serviceRequest={job} />
+    </Screen>
+  );
+}
