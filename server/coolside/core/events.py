@@ -45,6 +45,10 @@ class ContractChangedEvent(BaseEvent):
     contract_id: UUID
 
 
+class DeletionQueueChangedEvent(BaseEvent):
+    type: Literal["deletion_queue_changed"] = "deletion_queue_changed"
+
+
 class AccountChangedEvent(BaseEvent):
     """The user's role, sessions or records changed. Their sockets authenticate again."""
 
@@ -56,6 +60,7 @@ Event = Annotated[
     | LocationChangedEvent
     | NotificationCreatedEvent
     | ContractChangedEvent
+    | DeletionQueueChangedEvent
     | AccountChangedEvent,
     Field(discriminator="type"),
 ]

@@ -6,6 +6,7 @@ from fastapi import Header
 from coolside.core.errors import ConflictError
 
 IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", min_length=1, max_length=200)]
+OptionalIdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)]
 
 
 class IdempotencyKeyReusedError(ConflictError):

@@ -28,8 +28,8 @@ from coolside.models.service_request import (
     StatusEvent,
 )
 from coolside.models.user import Role
-from coolside.payments.queries import EXTRA_CHARGE_COLUMNS
-from coolside.payments.schemas import PaymentSummary, RefundRead
+from coolside.payments.queries import EXTRA_CHARGE_COLUMNS, PAYMENT_COLUMNS
+from coolside.payments.schemas import RefundRead
 from coolside.properties.queries import UNIT_COLUMNS
 from coolside.service_requests.assignment import REASSIGNABLE_STATUSES
 from coolside.service_requests.rescheduling import can_reschedule
@@ -79,7 +79,7 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
             EXTRA_CHARGE_COLUMNS, ExtraCharge.request_id == request_id, ExtraCharge.created_at
         ),
         "payments": select_children(
-            get_schema_columns(Payment, PaymentSummary),
+            PAYMENT_COLUMNS,
             Payment.request_id == request_id,
             Payment.created_at,
         ),

@@ -132,7 +132,11 @@ class JobWriter:
         slot = self._firm.slots[job.day_offset][job.slot_index]
         service_request.set_slot(slot)
         if job.status is RequestStatus.CANCELLED:
-            service_request.cancellation_reason = CancellationReason.PAYMENT_TIMEOUT if job.is_expired else CancellationReason.CUSTOMER
+            service_request.cancellation_reason = (
+                CancellationReason.PAYMENT_TIMEOUT
+                if job.is_expired
+                else CancellationReason.CUSTOMER
+            )
         else:
             slot.booked += 1
         if job.status is RequestStatus.PENDING_PAYMENT:
