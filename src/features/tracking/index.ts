@@ -1,5 +1,6 @@
 export {LiveTrackingSection} from './components/LiveTrackingSection';
 export {LocationSharingBanner} from './components/LocationSharingBanner';
 export {LocationSharingProvider} from './components/LocationSharingProvider';
+export {useSharedRequestId} from './hooks/useLocationSharing';
 export {trackingRoutes, type TrackingParamList} from './routes';
 export {StaffMapScreen} from './screens/StaffMapScreen';

@@ -1,5 +1,5 @@
 import type {ServiceRequestSummary} from '../../../services/api';
-import {useLocationSharing} from '../hooks/useLocationSharing';
+import {useSharedRequestId} from '../hooks/useLocationSharing';
 import {NotSharingBanner} from './NotSharingBanner';
 import {SharingStatusBanner} from './SharingStatusBanner';
 
@@ -11,12 +11,12 @@ interface LocationSharingBannerProps {
 export function LocationSharingBanner({
   serviceRequest: {id, status},
 }: LocationSharingBannerProps) {
-  const sharedJob = useLocationSharing().data?.job;
+  const sharedRequestId = useSharedRequestId();
 
   if (status !== 'on_the_way') {
     return null;
   }
-  return sharedJob?.requestId === id ? (
+  return sharedRequestId === id ? (
     <SharingStatusBanner />
   ) : (
     <NotSharingBanner requestId={id} />

@@ -16,6 +16,10 @@ export function useLocationSharing() {
   });
 }
 
+export function useSharedRequestId(): string | undefined {
+  return useLocationSharing().data?.job?.requestId;
+}
+
 export function useShareLocation() {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();

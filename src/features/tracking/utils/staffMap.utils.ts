@@ -1,6 +1,5 @@
 import type {
   EngineerLocationRead,
-  RequestStatus,
   ServiceRequestSummary,
 } from '../../../services/api';
 import type {Coordinates} from '../../../services/platform';
@@ -31,8 +30,6 @@ export const PIN_APPEARANCES: Record<PinKind, {icon: IconName; tone: Tone}> = {
   completed: {icon: 'checkmark', tone: STATUS_TONES.completed},
 };
 
-const WAITING_STATUSES: RequestStatus[] = ['pending', 'assigned'];
-
 export interface MapJob extends ServiceRequestSummary {
   coordinates: Coordinates;
   pinKind: PinKind;
@@ -48,7 +45,7 @@ function getPinKind(
   {status, date}: ServiceRequestSummary,
   currentDate: string,
 ): PinKind | undefined {
-  return WAITING_STATUSES.includes(status) && date < currentDate
+  return status !== 'completed' && date < currentDate
     ? 'overdue'
     : PIN_KINDS.find(kind => kind === status);
 }

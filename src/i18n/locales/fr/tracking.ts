@@ -62,7 +62,7 @@ export const tracking: typeof en = {
       emptyMessage: 'Les techniciens s’affichent ici pendant leur trajet.',
     },
     pins: {
-      overdue: 'En retard',
+      overdue: 'En souffrance',
       pending: 'À attribuer',
       assigned: 'Attribuée',
       on_the_way: 'En route',
