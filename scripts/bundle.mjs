@@ -76,14 +76,16 @@ function checkSources(sourceMapPath) {
   }
 }
 
+// Does not throw, so that one run reports the size of both bundles.
 function checkSize(bundlePath) {
   const {size} = statSync(bundlePath);
+  console.log(`${bundlePath}: ${(size / 1e6).toFixed(2)} MB`);
   if (size > MAX_BUNDLE_BYTES) {
-    throw new Error(
+    console.error(
       `${bundlePath} is too large: size=${size}, MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`,
     );
+    process.exitCode = 1;
   }
-  console.log(`${bundlePath}: ${(size / 1e6).toFixed(2)} MB`);
 }
 
 function buildBundle(platform) {
