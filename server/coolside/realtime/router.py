@@ -38,8 +38,7 @@ async def serve_events(websocket: WebSocket) -> None:
     hub: EventHub = websocket.app.state.event_hub
     token = await receive_token(websocket)
     subscriber = hub.subscribe(await authenticate_socket(websocket, token))
-    # The client sends nothing after its token, so the next message is its disconnection.
-    disconnection = asyncio.create_task(websocket.receive())
+    disconnection = asyncio.create_task(wait_for_disconnection(websocket))
     disconnection.add_done_callback(lambda _: hub.unsubscribe(subscriber))
     try:
         # A sign-out or role change just before `subscribe` sent its event to no one.
@@ -57,6 +56,12 @@ async def receive_token(websocket: WebSocket) -> str:
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
     return AuthenticationMessage.model_validate_json(message.get("text") or "").token
+
+
+async def wait_for_disconnection(websocket: WebSocket) -> None:
+    """Discard the client's pings, which it sends only to detect a dead connection."""
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass
 
 
 async def authenticate_socket(websocket: WebSocket, token: str) -> Actor:

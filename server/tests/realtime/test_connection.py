@@ -72,6 +72,15 @@ async def test_socket_that_sends_no_token_is_closed(worker_address):
     assert await receive_close_code(websocket) == 4000
 
 
+async def test_ping_leaves_the_socket_open(session, open_socket, customer):
+    websocket = await open_socket(customer)
+    await websocket.send('{"type": "ping"}')
+
+    expected_event = await publish_new_request(session, customer)
+
+    assert await receive_event(websocket) == expected_event
+
+
 async def test_sign_out_closes_the_socket(anonymous_client, open_socket, customer, customer_token):
     websocket = await open_socket(customer, customer_token)
 
