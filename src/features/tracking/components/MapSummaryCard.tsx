@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Illustration, Row, Text} from '../../../shared/components';
+import {Card, Icon, Illustration, Row, Text} from '../../../shared/components';
+import {spacing} from '../../../theme';
 import {
   PIN_APPEARANCES,
   PIN_KINDS,
@@ -33,20 +34,21 @@ export function MapSummaryCard({jobs, filter}: MapSummaryCardProps) {
     );
   }
   return (
-    <Card>
-      <View>
-        <Text role="heading" variant="heading">
-          {t(`tracking.map.${filter}.summary`, {count: jobs.length})}
-        </Text>
-        <Text variant="caption">{t('tracking.map.hint')}</Text>
-      </View>
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        {t(`tracking.map.${filter}.summary`, {count: jobs.length})}
+      </Text>
       <View style={styles.legend}>
         {legendEntries.map(({kind, jobCount}) => (
-          <Badge
-            key={kind}
-            {...PIN_APPEARANCES[kind]}
-            label={`${t(`tracking.map.pins.${kind}`)} ${jobCount}`}
-          />
+          <View key={kind} accessible style={styles.legendEntry}>
+            <Icon
+              name={PIN_APPEARANCES[kind].icon}
+              tone={PIN_APPEARANCES[kind].tone}
+              size={14}
+            />
+            <Text variant="caption">{t(`tracking.map.pins.${kind}`)}</Text>
+            <Text variant="captionStrong">{jobCount}</Text>
+          </View>
         ))}
       </View>
     </Card>
@@ -54,5 +56,12 @@ export function MapSummaryCard({jobs, filter}: MapSummaryCardProps) {
 }
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  card: {gap: spacing.sm},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: 6,
+  },
+  legendEntry: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

@@ -1,3 +1,4 @@
+import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MapMarker} from '../../../services/platform';
 import {MapPin} from '../../../shared/components';
@@ -9,6 +10,18 @@ import {
   type MapSelection,
 } from '../utils/staffMap.utils';
 
+/** Android redraws a marker's bitmap whenever its element changes, so equal props share one element. */
+function usePinElementCache() {
+  const [elements] = useState(() => new Map<string, ReactElement>());
+
+  return (props: ComponentProps<typeof MapPin>): ReactElement => {
+    const cacheKey = JSON.stringify(props);
+    const element = elements.get(cacheKey) ?? <MapPin {...props} />;
+    elements.set(cacheKey, element);
+    return element;
+  };
+}
+
 /** Returns the markers in drawing order: urgent jobs cover the others, and engineers cover jobs. */
 export function useMapMarkers(
   jobs: MapJob[],
@@ -16,6 +29,7 @@ export function useMapMarkers(
   onSelect: (selection: MapSelection) => void,
 ): MapMarker[] {
   const {t} = useTranslation();
+  const getPinElement = usePinElementCache();
   const isSelected = (type: MapSelection['type'], job: MapJob) =>
     selection?.type === type && selection.requestId === job.id;
 
@@ -31,12 +45,10 @@ export function useMapMarkers(
         job.customerName,
         t(`tracking.map.pins.${job.pinKind}`),
       ),
-      children: (
-        <MapPin
-          {...PIN_APPEARANCES[job.pinKind]}
-          isSelected={isSelected('job', job)}
-        />
-      ),
+      children: getPinElement({
+        ...PIN_APPEARANCES[job.pinKind],
+        isSelected: isSelected('job', job),
+      }),
       onPress: () => onSelect({type: 'job', requestId: job.id}),
     };
   }
@@ -51,13 +63,11 @@ export function useMapMarkers(
         id: job.engineerLocation.engineerId,
         coordinates: job.engineerLocation,
         label: t('tracking.map.engineerPin', {name}),
-        children: (
-          <MapPin
-            icon="car"
-            name={name}
-            isSelected={isSelected('engineer', job)}
-          />
-        ),
+        children: getPinElement({
+          icon: 'car',
+          name,
+          isSelected: isSelected('engineer', job),
+        }),
         onPress: () => onSelect({type: 'engineer', requestId: job.id}),
       },
     ];

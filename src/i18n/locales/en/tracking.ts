@@ -35,7 +35,6 @@ export const tracking = {
   },
   map: {
     label: 'Map of jobs and engineers',
-    hint: 'Tap a pin for its details',
     all: {
       label: 'All today',
       summary_one: '{{count}} job on the map',

@@ -37,7 +37,6 @@ export const tracking: typeof en = {
   },
   map: {
     label: 'Mapa de trabajos y técnicos',
-    hint: 'Toca un marcador para ver sus detalles',
     all: {
       label: 'Todo hoy',
       summary_one: '{{count}} trabajo en el mapa',

@@ -37,7 +37,6 @@ export const tracking: typeof en = {
   },
   map: {
     label: 'Carte des interventions et des techniciens',
-    hint: 'Touchez un repère pour voir le détail',
     all: {
       label: 'Aujourd’hui',
       summary_one: '{{count}} intervention sur la carte',
