@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from coolside.core.errors import InvalidInputError
 
@@ -14,6 +14,14 @@ class InvalidImageError(InvalidInputError):
     code = "invalid_image"
 
 
+def apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serializes the other tags again, and raises for one with a malformed value.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def convert_to_jpeg(content: bytes) -> bytes:
     """Return an upright JPEG of at most MAX_EDGE_PIXELS, with no metadata."""
     try:
@@ -23,10 +31,13 @@ def convert_to_jpeg(content: bytes) -> bytes:
                 f"size={image.width}x{image.height} exceeds max_pixel_count={MAX_PIXEL_COUNT}"
             )
         image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        apply_orientation(image)
+        upright_image = image.convert("RGBA")
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidImageError(f"file is not an image: cause={type(error).__name__}") from None
-    upright_image.info.clear()
+    # A new image has no metadata, and gives transparent pixels a white background.
+    opaque_image = Image.new("RGB", upright_image.size, "white")
+    opaque_image.paste(upright_image, mask=upright_image)
     output = BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
+    opaque_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
