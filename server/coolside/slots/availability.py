@@ -4,14 +4,26 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, Date, DateTime, and_, bindparam, case, exists, select, update
+from sqlalchemy import (
+    Boolean,
+    Date,
+    DateTime,
+    and_,
+    bindparam,
+    case,
+    exists,
+    extract,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor
 from coolside.core.database import lock_record
 from coolside.core.errors import ConflictError
 from coolside.core.settings import Settings
-from coolside.models.slot import ClosedDate, Slot
+from coolside.models.slot import ClosedDate, Slot, SlotTemplateEntry
 
 BOOKING_WINDOW_DAYS = 30
 
@@ -35,6 +47,22 @@ RESERVE_STATEMENT = (
     .values(booked=Slot.booked + 1)
     .returning(Slot)
     .execution_options(populate_existing=True, synchronize_session=False)
+)
+
+FOLLOWS_TEMPLATE = Slot.template_key.is_not(None) & ~Slot.is_edited
+TEMPLATE_CAPACITY = (
+    select(SlotTemplateEntry.capacity)
+    .where(
+        SlotTemplateEntry.weekday == extract("isodow", Slot.date) - 1,
+        SlotTemplateEntry.start_time == Slot.start_time,
+        SlotTemplateEntry.end_time == Slot.end_time,
+    )
+    .scalar_subquery()
+)
+# Bookings can hold a slot above the template's capacity, or keep one that the template has dropped.
+# Releasing such a booking lowers the capacity too, so that nobody else can take it.
+RELEASED_CAPACITY = case(
+    (FOLLOWS_TEMPLATE, func.greatest(TEMPLATE_CAPACITY, Slot.booked - 1)), else_=Slot.capacity
 )
 
 
@@ -71,7 +99,12 @@ async def reserve_slot(
 
 
 async def release_slot(session: AsyncSession, *, slot_id: UUID) -> None:
-    await session.execute(update(Slot).where(Slot.id == slot_id).values(booked=Slot.booked - 1))
+    await session.execute(
+        update(Slot)
+        .where(Slot.id == slot_id)
+        .values(booked=Slot.booked - 1, capacity=RELEASED_CAPACITY)
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def swap_slots(
