@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor
@@ -53,6 +53,16 @@ async def lock_unit(session: AsyncSession, *, unit_id: UUID, actor: Actor) -> Un
     return unit
 
 
+async def lock_open_requests(session: AsyncSession, *, property_id: UUID) -> list[ServiceRequest]:
+    open_requests = await session.scalars(
+        select(ServiceRequest)
+        .where(ServiceRequest.property_id == property_id, ServiceRequest.status.in_(OPEN_STATUSES))
+        .order_by(ServiceRequest.id)
+        .with_for_update(key_share=True)
+    )
+    return list(open_requests)
+
+
 async def create_property(session: AsyncSession, *, body: PropertyCreate, actor: Actor) -> UUID:
     owner = await lock_customer(session, customer_id=body.owner_id or actor.id, actor=actor)
     property_count = await count_rows(
@@ -74,13 +84,7 @@ async def update_property(
     body.apply_to(site)
     is_moved = (site.address_text, site.lat, site.lng) != previous_address
 
-    open_requests = await session.scalars(
-        select(ServiceRequest)
-        .where(ServiceRequest.property_id == site.id, ServiceRequest.status.in_(OPEN_STATUSES))
-        .order_by(ServiceRequest.id)
-        .with_for_update(key_share=True)
-    )
-    for service_request in open_requests.all():
+    for service_request in await lock_open_requests(session, property_id=site.id):
         if is_moved and not actor.is_office and service_request.status in UNDERWAY_STATUSES:
             raise AddressLockedError(
                 f"request_id={service_request.id} has status={service_request.status}"
@@ -93,11 +97,10 @@ async def delete_property(
     session: AsyncSession, settings: Settings, *, property_id: UUID, actor: Actor
 ) -> None:
     site = await lock_property(session, property_id=property_id, actor=actor)
-    units = await session.scalars(
-        select(Unit).where(Unit.property_id == site.id, Unit.deleted_at.is_(None))
+    unit_ids = await session.scalars(
+        select(Unit.id).where(Unit.property_id == site.id, Unit.deleted_at.is_(None))
     )
-    for unit in units.all():
-        await remove_unit(session, settings, unit)
+    await remove_units(session, settings, site=site, unit_ids=list(unit_ids))
     if await count_rows(session, Unit.property_id == site.id):
         site.deleted_at = get_current_time()
     else:
@@ -119,31 +122,45 @@ async def create_unit(session: AsyncSession, *, body: UnitCreate, actor: Actor) 
 async def update_unit(
     session: AsyncSession, *, unit_id: UUID, body: UnitUpdate, actor: Actor
 ) -> None:
-    body.apply_to(await lock_unit(session, unit_id=unit_id, actor=actor))
+    unit = await lock_unit(session, unit_id=unit_id, actor=actor)
+    body.apply_to(unit)
+    for service_request in await lock_open_requests(session, property_id=unit.property_id):
+        await publish_request_change(session, service_request)
     await session.commit()
 
 
 async def delete_unit(
     session: AsyncSession, settings: Settings, *, unit_id: UUID, actor: Actor
 ) -> None:
-    await remove_unit(session, settings, await lock_unit(session, unit_id=unit_id, actor=actor))
+    unit = await lock_unit(session, unit_id=unit_id, actor=actor)
+    site = await get_record(session, Property, unit.property_id)
+    await remove_units(session, settings, site=site, unit_ids=[unit.id])
     await session.commit()
 
 
-async def remove_unit(session: AsyncSession, settings: Settings, unit: Unit) -> None:
-    """Delete `unit`, or soft-delete it when a past request or contract refers to it."""
-    site = await get_record(session, Property, unit.property_id)
-    is_requested = (ServiceRequest.property_id == site.id) & ServiceRequest.unit_ids.contains(
-        [unit.id]
+async def remove_units(
+    session: AsyncSession, settings: Settings, *, site: Property, unit_ids: list[UUID]
+) -> None:
+    """Delete `unit_ids`, but soft-delete those that a request or contract refers to."""
+    is_site_request = ServiceRequest.property_id == site.id
+    is_owner_contract = Contract.customer_id == site.owner_id
+    is_open = ServiceRequest.status.in_(OPEN_STATUSES)
+    is_active = build_active_condition(settings.get_local_date())
+
+    if await count_rows(
+        session, is_site_request, is_open, ServiceRequest.unit_ids.overlap(unit_ids)
+    ):
+        raise HasOpenRequestsError(f"units of property_id={site.id} have open requests")
+    if await count_rows(session, is_owner_contract, is_active, Contract.unit_ids.overlap(unit_ids)):
+        raise UnderContractError(f"units of property_id={site.id} are under an active contract")
+
+    await session.execute(
+        delete(Unit).where(
+            Unit.id.in_(unit_ids),
+            ~exists().where(is_site_request, Unit.id == any_(ServiceRequest.unit_ids)),
+            ~exists().where(is_owner_contract, Unit.id == any_(Contract.unit_ids)),
+        )
     )
-    is_covered = (Contract.customer_id == site.owner_id) & Contract.unit_ids.contains([unit.id])
-
-    if await count_rows(session, is_requested, ServiceRequest.status.in_(OPEN_STATUSES)):
-        raise HasOpenRequestsError(f"unit_id={unit.id} has open requests")
-    if await count_rows(session, is_covered, build_active_condition(settings.get_local_date())):
-        raise UnderContractError(f"unit_id={unit.id} is under an active contract")
-
-    if await count_rows(session, is_requested) or await count_rows(session, is_covered):
-        unit.deleted_at = get_current_time()
-    else:
-        await session.delete(unit)
+    await session.execute(
+        update(Unit).where(Unit.id.in_(unit_ids)).values(deleted_at=get_current_time())
+    )

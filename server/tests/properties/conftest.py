@@ -1,0 +1,15 @@
+import pytest
+
+from tests.factories import create_unit
+
+
+@pytest.fixture
+async def unit(session, customer):
+    return await create_unit(session, owner=customer)
+
+
+@pytest.fixture(params=["unit", "property"])
+def record_path(request, unit):
+    """Runs a test for `unit` and again for its property."""
+    paths = {"unit": f"/units/{unit.id}", "property": f"/properties/{unit.property_id}"}
+    return paths[request.param]
