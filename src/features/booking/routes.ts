@@ -1,16 +1,24 @@
-import type {FeatureRoute} from '../../shared/navigation';
+import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import type {Preselection} from './booking.types';
+import {NewRequestScreen} from './screens/NewRequestScreen';
+
+interface NewRequestParams extends Preselection {
+  /** The customer for whom the office books. */
+  customerId?: string;
+  /** The request to book again. */
+  sourceRequestId?: string;
+  /** The completed request whose free follow-up the office books. */
+  followUpOfId?: string;
+}
 
 export type BookingParamList = {
-  NewRequest:
-    | {
-        serviceTypeId?: string;
-        propertyId?: string;
-        unitId?: string;
-        customerId?: string;
-        sourceRequestId?: string;
-        followUpOfId?: string;
-      }
-    | undefined;
+  NewRequest: NewRequestParams | undefined;
 };
 
-export const bookingRoutes: FeatureRoute[] = [];
+export const bookingRoutes: FeatureRoute[] = [
+  {
+    name: 'NewRequest',
+    component: NewRequestScreen,
+    roles: ['customer', ...DISPATCH_ROLES],
+  },
+];

@@ -17,11 +17,7 @@ export function PropertyEditScreen({
 
   function handleCreated(id: string) {
     if (isForBooking) {
-      navigation.popTo(
-        'NewRequest',
-        {propertyId: id, unitId: undefined},
-        {merge: true},
-      );
+      navigation.popTo('NewRequest', {propertyId: id}, {merge: true});
     } else {
       navigation.replace('PropertyDetail', {propertyId: id});
     }

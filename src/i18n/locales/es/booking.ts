@@ -1,3 +1,98 @@
 import type {booking as en} from '../en/booking';
 
-export const booking: typeof en = {};
+export const booking: typeof en = {
+  title: 'Nueva solicitud',
+  selection: {
+    heading: '¿Qué hay que revisar?',
+    manageProperties: 'Gestionar propiedades',
+    noUnits: 'Añade el equipo que hay que revisar. Solo lo harás una vez.',
+    service: 'Servicio',
+    noServicesTitle: 'Aún no hay servicios',
+    noServicesMessage:
+      'Ahora mismo no se puede reservar en la aplicación. Vuelve más tarde o llama a la oficina.',
+    draftRestored: 'Hemos guardado tu solicitud sin terminar.',
+    startOver: 'Empezar de nuevo',
+    startOverTitle: '¿Empezar de nuevo?',
+    startOverMessage:
+      'Se borrarán la descripción, las fotos y las opciones de esta solicitud sin terminar.',
+  },
+  contract: {
+    covered_one: 'Un contrato cubre este equipo',
+    covered_other: 'Un contrato cubre estos equipos',
+    coveredMessage:
+      'El mantenimiento periódico es gratis. Para otros trabajos, una visita de contrato quita el cargo por visita en el paso 3.',
+    view: 'Ver',
+    use: 'Usar una visita del contrato',
+    useHint_one: 'Sin cargo por visita. Usa la última visita.',
+    useHint_other:
+      'Sin cargo por visita. Usa 1 de las {{count}} visitas restantes.',
+  },
+  problem: {
+    heading: 'Cuéntanos qué pasa',
+    description: 'Descripción del problema',
+    placeholder: '¿Qué has notado y desde cuándo?',
+    minLength: 'Al menos {{min}} caracteres',
+    photos: 'Fotos',
+    photosHint: 'Las fotos ayudan al técnico a traer las piezas adecuadas.',
+    photosExpired:
+      'Tus fotos habían caducado, así que las estamos subiendo de nuevo',
+  },
+  symptoms: {
+    notCooling: {
+      label: 'No enfría',
+      sentence: 'El aire funciona, pero no enfría.',
+    },
+    leaking: {
+      label: 'Pierde agua',
+      sentence: 'El aire pierde agua.',
+    },
+    noisy: {
+      label: 'Hace ruido',
+      sentence: 'El aire hace un ruido extraño.',
+    },
+    badSmell: {
+      label: 'Huele mal',
+      sentence: 'El aire desprende mal olor.',
+    },
+    noPower: {
+      label: 'No enciende',
+      sentence: 'El aire no se enciende.',
+    },
+    noFault: {
+      label: 'Sin avería',
+      sentence: 'No hay avería, es un trabajo planificado.',
+    },
+  },
+  schedule: {
+    heading: '¿Cuándo quieres que vayamos?',
+    change: 'Cambiar',
+    price: 'Precio',
+    partsNote: 'Las piezas se cobran aparte, solo con tu aprobación',
+    refundNote: 'Reembolso completo hasta que el técnico esté en camino',
+    confirmAndPay: 'Confirmar y pagar',
+    confirm: 'Confirmar reserva',
+    offline: 'Conéctate a internet para reservar',
+  },
+  payment: {
+    title: '¿Cómo pagará el cliente?',
+    link: 'Enlace de pago',
+    linkHint:
+      'Lo compartes a continuación. La franja se reserva un rato mientras paga.',
+    onSiteHint: 'Se reserva ahora y se paga al técnico.',
+  },
+  quote: {
+    chooseUnits: 'Elige los equipos para ver el precio',
+    chooseService: 'Elige un servicio para ver el precio',
+    offline: 'El precio aparecerá cuando vuelvas a tener conexión',
+    failed: 'No hemos podido cargar el precio',
+    visitCharge: 'Incluye {{amount}} por la visita',
+  },
+  alreadyBooked: {
+    heading: 'Tu solicitud se ha enviado',
+    message:
+      'La confirmación no llegó a este teléfono, pero recibimos esta solicitud. Se reservó una sola vez, sin los cambios posteriores.',
+    pay: 'Continuar al pago',
+    view: 'Ver solicitud',
+    startNew: 'Empezar otra solicitud',
+  },
+};

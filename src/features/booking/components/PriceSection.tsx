@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  Note,
+  QueryView,
+  SectionHeader,
+  SelectionRow,
+} from '../../../shared/components';
+import {PriceBreakdown} from '../../payments';
+import {useServiceName} from '../../serviceTypes';
+import type {Booking} from '../hooks/useBooking';
+import {countRemainingVisits} from '../utils/contract.utils';
+
+interface PriceSectionProps {
+  booking: Booking;
+  isFree: boolean;
+}
+
+export function PriceSection({booking, isFree}: PriceSectionProps) {
+  const {t} = useTranslation();
+  const getServiceName = useServiceName();
+  const {draft, serviceType, contract, canUseContract} = booking;
+
+  return (
+    <>
+      <SectionHeader title={t('booking.schedule.price')} />
+      {contract && canUseContract && (
+        <Card>
+          <SelectionRow
+            role="switch"
+            icon="shield-checkmark-outline"
+            title={t('booking.contract.use')}
+            subtitle={t('booking.contract.useHint', {
+              count: countRemainingVisits(contract),
+            })}
+            isSelected={draft.usesContract}
+            onPress={() =>
+              booking.updateDraft({usesContract: !draft.usesContract})
+            }
+          />
+        </Card>
+      )}
+      <QueryView query={booking.quoteQuery} isCompact>
+        {({priceLines, total}) => (
+          <PriceBreakdown
+            lines={priceLines}
+            total={total}
+            serviceName={serviceType && getServiceName(serviceType)}
+          />
+        )}
+      </QueryView>
+      <Note icon="build-outline" text={t('booking.schedule.partsNote')} />
+      {!isFree && (
+        <Note icon="refresh-outline" text={t('booking.schedule.refundNote')} />
+      )}
+    </>
+  );
+}

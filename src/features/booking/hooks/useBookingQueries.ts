@@ -1,0 +1,61 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  createRequestMutation,
+  getRequestQueryKey,
+  listRequestsOptions,
+} from '../../../services/api';
+import {useProperties, useUnits} from '../../properties';
+import {useServiceTypes} from '../../serviceTypes';
+
+/** Joins the lists that step 1 needs into one query state. */
+export function useBookingCatalog(ownerId: string | undefined) {
+  const queries = [
+    useProperties(ownerId),
+    useUnits({ownerId}),
+    useServiceTypes(),
+  ] as const;
+  const [{data: properties}, {data: units}, {data: serviceTypes}] = queries;
+
+  return {
+    data: properties &&
+      units &&
+      serviceTypes && {properties, units, serviceTypes},
+    error: queries.find(query => query.error)?.error,
+    isPaused: queries.some(query => query.isPaused),
+    refetch: () => Promise.all(queries.map(query => query.refetch())),
+  };
+}
+
+export function useCreateRequest() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...createRequestMutation(),
+    onSuccess: serviceRequest =>
+      queryClient.setQueryData(
+        getRequestQueryKey({path: {id: serviceRequest.id}}),
+        serviceRequest,
+      ),
+    meta: {
+      invalidates: [
+        'contracts',
+        'customers',
+        'dispatch',
+        'properties',
+        'requests',
+        'service-types',
+        'slots',
+      ],
+    },
+  });
+}
+
+/** Returns the id of the request that an earlier attempt with `idempotencyKey` created. */
+export function useBookedRequestId(
+  idempotencyKey: string | null,
+): string | undefined {
+  const {data} = useQuery({
+    ...listRequestsOptions({query: {idempotencyKey}}),
+    enabled: idempotencyKey !== null,
+  });
+  return data?.items.at(0)?.id;
+}

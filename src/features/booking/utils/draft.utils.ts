@@ -1,0 +1,70 @@
+import {isOffered} from '../../serviceTypes';
+import type {
+  BookingCatalog,
+  BookingDraft,
+  BookingScope,
+  BookingSelection,
+  Preselection,
+} from '../booking.types';
+
+export function getDraftKey({
+  ownerId,
+  source,
+  isFollowUp,
+}: BookingScope): string {
+  return [
+    isFollowUp ? 'followUp' : 'booking',
+    source?.id ?? ownerId ?? 'own',
+  ].join(':');
+}
+
+export function buildInitialDraft({
+  source,
+  isFollowUp,
+}: BookingScope): BookingDraft {
+  return {
+    propertyId: source?.propertyId ?? null,
+    unitIds: source?.unitIds ?? null,
+    serviceTypeId: source?.service.id ?? null,
+    description: (isFollowUp ? source?.workNotes : source?.description) ?? '',
+    slotId: null,
+    usesContract: false,
+    isPaidOnSite: false,
+    idempotencyKey: null,
+  };
+}
+
+export function applyPreselection(
+  draft: BookingDraft,
+  {serviceTypeId, propertyId, unitId}: Preselection,
+): BookingDraft {
+  const isSameProperty = !propertyId || propertyId === draft.propertyId;
+  const unitIds = isSameProperty ? draft.unitIds : null;
+  return {
+    ...draft,
+    serviceTypeId: serviceTypeId ?? draft.serviceTypeId,
+    propertyId: propertyId ?? draft.propertyId,
+    unitIds: unitId ? [...(unitIds ?? []), unitId] : unitIds,
+  };
+}
+
+export function resolveSelection(
+  draft: BookingDraft,
+  {properties, units, serviceTypes}: BookingCatalog,
+  isFollowUp: boolean,
+): BookingSelection {
+  const property =
+    properties.find(({id}) => id === draft.propertyId) ?? properties.at(0);
+  const propertyUnits = units.filter(unit => unit.propertyId === property?.id);
+  const unitIds = propertyUnits
+    .map(unit => unit.id)
+    .filter(id => draft.unitIds?.includes(id) ?? propertyUnits.length === 1);
+  const offeredServiceTypes = serviceTypes.filter(serviceType =>
+    isFollowUp ? serviceType.kind === 'follow_up' : isOffered(serviceType),
+  );
+  const serviceType = offeredServiceTypes.find(
+    ({id}) => isFollowUp || id === draft.serviceTypeId,
+  );
+
+  return {property, propertyUnits, unitIds, offeredServiceTypes, serviceType};
+}
