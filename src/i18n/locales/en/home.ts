@@ -1,1 +1,13 @@
-export const home = {};
+export const home = {
+  greeting: {
+    welcome: 'Welcome',
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  activeRequests: 'Active requests',
+  noActiveRequests: 'No active requests',
+  noActiveRequestsHint: 'Book a visit and follow it here.',
+  pricePerUnit: '{{price}} / unit',
+  manageProperties: 'Manage',
+};

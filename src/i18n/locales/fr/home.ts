@@ -1,3 +1,15 @@
 import type {home as en} from '../en/home';
 
-export const home: typeof en = {};
+export const home: typeof en = {
+  greeting: {
+    welcome: 'Bienvenue',
+    morning: 'Bonjour',
+    afternoon: 'Bonjour',
+    evening: 'Bonsoir',
+  },
+  activeRequests: 'Demandes en cours',
+  noActiveRequests: 'Aucune demande en cours',
+  noActiveRequestsHint: 'Réservez une visite et suivez-la ici.',
+  pricePerUnit: '{{price}} / appareil',
+  manageProperties: 'Gérer',
+};
