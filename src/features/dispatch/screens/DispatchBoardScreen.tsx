@@ -1,11 +1,96 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, TitleHeader} from '../../../shared/components';
+import {StyleSheet, View} from 'react-native';
+import {ErrorNotice, QueryList, Screen} from '../../../shared/components';
+import {useDisclosure} from '../../../shared/hooks/useDisclosure';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {spacing} from '../../../theme';
+import {renderAutoAssignHeader} from '../components/AutoAssignHeader';
+import {BoardEmptyState} from '../components/BoardEmptyState';
+import {BoardFilterSheet} from '../components/BoardFilterSheet';
+import {BoardHeader} from '../components/BoardHeader';
+import {BoardMenuButton} from '../components/BoardMenuButton';
+import {DayPillBar} from '../components/DayPillBar';
+import {JobRow} from '../components/JobRow';
+import {QueueSection} from '../components/QueueSection';
+import {useBoardFilter} from '../hooks/useBoardFilter';
+import {useBoardSummary, useDispatchJobs} from '../hooks/useDispatchJobs';
 
 export function DispatchBoardScreen() {
   const {t} = useTranslation();
+  const {formatDay} = useFormatters();
+  const filter = useBoardFilter();
+  const filterSheet = useDisclosure();
+  const summaryQuery = useBoardSummary(filter.date);
+  const jobsQuery = useDispatchJobs({
+    date: filter.date,
+    status: filter.statuses,
+  });
+  const summary = summaryQuery.data;
+  const isUnassignedGroup = filter.statusGroup === 'unassigned';
+  const groupTitle = t(`dispatch.statusGroups.${filter.statusGroup}`);
+
+  // Overdue jobs head every list; the other queues are part of the dispatcher's default view.
+  const queueSections = summary?.queues
+    .filter(({queue}) => queue === 'overdue' || isUnassignedGroup)
+    .map(item => (
+      <QueueSection key={item.queue} {...item} maxCount={summary.maxCount} />
+    ));
+  const summaryError = jobsQuery.data && !summary && summaryQuery.error && (
+    <ErrorNotice error={summaryQuery.error} onRetry={summaryQuery.refetch} />
+  );
+
   return (
-    <Screen header={<TitleHeader title={t('navigation.tabs.Jobs')} />}>
-      {null}
+    <Screen
+      isScrollable={false}
+      header={
+        <BoardHeader
+          filter={filter}
+          summary={summary}
+          onOpenFilter={filterSheet.open}
+        />
+      }>
+      <View style={styles.toolbar}>
+        <View style={styles.days}>
+          <DayPillBar filter={filter} />
+        </View>
+        <BoardMenuButton />
+      </View>
+      <QueryList
+        // A new filter starts at the top of its list.
+        key={`${filter.statusGroup}:${filter.date}`}
+        query={jobsQuery}
+        layout="rows"
+        getKey={job => job.id}
+        renderItem={job => <JobRow job={job} />}
+        getSectionTitle={job =>
+          filter.date ? groupTitle : formatDay(job.date)
+        }
+        renderSectionHeader={
+          isUnassignedGroup ? renderAutoAssignHeader : undefined
+        }
+        header={queueSections?.length ? queueSections : summaryError}
+        empty={<BoardEmptyState filter={filter} />}
+        onRefresh={() =>
+          Promise.all([jobsQuery.refetch(), summaryQuery.refetch()])
+        }
+      />
+      <BoardFilterSheet
+        filter={filter}
+        unassignedDates={summary?.unassignedDates}
+        isOpen={filterSheet.isOpen}
+        onClose={filterSheet.close}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingRight: spacing.lg,
+  },
+  days: {flex: 1, paddingHorizontal: spacing.lg},
+});

@@ -7,5 +7,6 @@ export const dispatchErrorCodes: typeof en = {
     'Cette personne n’est plus technicien. Choisissez quelqu’un d’autre.',
   not_reassignable:
     'Seule une intervention attribuée et encore ouverte peut être réattribuée.',
-  time_off_in_past: 'Ce jour est déjà passé. Choisissez aujourd’hui ou un jour à venir.',
+  time_off_in_past:
+    'Ce jour est déjà passé. Choisissez aujourd’hui ou un jour à venir.',
 };

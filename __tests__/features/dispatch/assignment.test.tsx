@@ -1,0 +1,132 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildEngineerFit,
+  seedEngineerFit,
+  seedProposedAssignment,
+} from '../../../dev/fakes/api/handlers/dispatch';
+import type {ServiceRequestDetail} from '../../../src/services/api';
+import {
+  advanceTime,
+  createErrorResponse,
+  emitLiveEvent,
+  getApiCalls,
+  mockApi,
+  renderScreen,
+  seedServiceRequest,
+  TODAY,
+} from '../../support';
+
+const LIVE_REFETCH_MS = 1_000;
+
+function renderAssign(overrides: Partial<ServiceRequestDetail> = {}) {
+  const {id} = seedServiceRequest({
+    allowedTransitions: ['assigned'],
+    ...overrides,
+  });
+  seedEngineerFit({id: 'divya', name: 'Divya Nair'});
+  seedEngineerFit({id: 'imran', name: 'Imran Shah', isBusy: true});
+  return renderScreen('Assign', {requestId: id}, {role: 'dispatcher'});
+}
+
+function renderAutoAssign() {
+  return renderScreen('AutoAssign', {date: TODAY}, {role: 'dispatcher'});
+}
+
+describe('Assign', () => {
+  it('assigns the best fit when no other engineer is chosen', async () => {
+    const {user} = await renderAssign();
+
+    await user.press(await screen.findByRole('button', {name: 'Assign Divya'}));
+
+    await screen.findByText('Assigned to Divya Nair');
+    expect(getApiCalls('changeRequestStatus')[0].body).toEqual({
+      status: 'assigned',
+      engineerId: 'divya',
+    });
+  });
+
+  it('reassigns to a busy engineer when the dispatcher chooses one', async () => {
+    const {user} = await renderAssign({status: 'assigned', canReassign: true});
+
+    await user.press(await screen.findByRole('radio', {name: /Busy then/}));
+    await user.press(screen.getByRole('button', {name: 'Reassign to Imran'}));
+
+    await screen.findByText('Assigned to Imran Shah');
+    expect(getApiCalls('reassignRequest')[0].body).toEqual({
+      engineerId: 'imran',
+    });
+  });
+
+  it('shows the refusal when the engineer is now off', async () => {
+    mockApi('changeRequestStatus', () =>
+      createErrorResponse(409, 'engineer_off'),
+    );
+    const {user} = await renderAssign();
+
+    await user.press(await screen.findByRole('button', {name: 'Assign Divya'}));
+
+    expect(
+      await screen.findByText(/This engineer is off that day/),
+    ).toBeVisible();
+  });
+
+  it('offers no engineer when the job is cancelled', async () => {
+    await renderAssign({status: 'cancelled', allowedTransitions: []});
+
+    await screen.findByText('This job does not need an engineer now.');
+    expect(screen.queryByText('Divya Nair')).toBeNull();
+  });
+});
+
+describe('Auto-assign', () => {
+  it('leaves a job out by default when its engineer is busy', async () => {
+    const {job, engineer} = seedProposedAssignment();
+    seedProposedAssignment({engineer: buildEngineerFit({isBusy: true})});
+    const {user} = await renderAutoAssign();
+
+    await user.press(await screen.findByRole('button', {name: 'Assign 1 job'}));
+
+    await screen.findByText('1 job assigned');
+    expect(getApiCalls('applyAssignments')[0].body.assignments).toEqual([
+      {
+        requestId: job.id,
+        engineerId: engineer.id,
+        expectedSlotId: job.slotId,
+        expectedEngineerId: null,
+        canOverlap: false,
+      },
+    ]);
+  });
+
+  it('keeps the proposal unchanged when a live event arrives', async () => {
+    seedProposedAssignment();
+    await renderAutoAssign();
+    await screen.findByRole('checkbox');
+
+    await emitLiveEvent({
+      type: 'request_changed',
+      requestId: seedProposedAssignment().job.id,
+    });
+    await advanceTime(LIVE_REFETCH_MS);
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  });
+
+  it('explains and proposes again when a job was skipped', async () => {
+    const proposed = seedProposedAssignment();
+    mockApi('applyAssignments', () => ({
+      assignedCount: 0,
+      skippedRequestIds: [proposed.job.id],
+    }));
+    const {user} = await renderAutoAssign();
+    const confirmButton = await screen.findByRole('button', {
+      name: 'Assign 1 job',
+    });
+    proposed.engineer = buildEngineerFit({name: 'Imran Shah'});
+
+    await user.press(confirmButton);
+
+    expect(await screen.findByText('Imran Shah')).toBeVisible();
+    expect(screen.getByText(/1 job was skipped/)).toBeVisible();
+  });
+});

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {createStyleHook} from '../../../theme';
+
+interface EngineerSlotsProps {
+  startTimes: string[];
+  bookedStartTimes: string[];
+}
+
+export function EngineerSlots({
+  startTimes,
+  bookedStartTimes,
+}: EngineerSlotsProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatTime} = useFormatters();
+
+  return (
+    <View style={styles.slots}>
+      {startTimes.map(startTime => {
+        const state = bookedStartTimes.includes(startTime) ? 'booked' : 'free';
+        const time = formatTime(startTime);
+        return (
+          <View
+            key={startTime}
+            role="img"
+            aria-label={t(`dispatch.fit.slot.${state}`, {time})}
+            style={[styles.slot, styles[state]]}>
+            <Text
+              variant="badge"
+              color={state === 'booked' ? 'onHeader' : 'secondaryText'}>
+              {time}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors, isDark}) =>
+  StyleSheet.create({
+    slots: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+    slot: {
+      flexGrow: 1,
+      minWidth: '22%',
+      alignItems: 'center',
+      padding: 2,
+      borderWidth: 1,
+      borderRadius: 6,
+    },
+    free: {borderStyle: 'dashed', borderColor: colors.controlBorder},
+    booked: {
+      borderColor: isDark ? colors.primary : colors.header,
+      backgroundColor: isDark ? colors.primaryMuted : colors.header,
+    },
+  }),
+);

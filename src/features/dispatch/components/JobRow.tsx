@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {DispatchJob} from '../../../services/api';
+import {Icon, Text, Touchable} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {spacing} from '../../../theme';
+import {useJobFormatters} from '../hooks/useJobFormatters';
+import {JobBadges} from './JobBadges';
+
+interface JobRowProps {
+  job: DispatchJob;
+  /** For a list whose section title does not give the date. */
+  hasDate?: boolean;
+}
+
+export function JobRow({job, hasDate = false}: JobRowProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDate, formatTime} = useFormatters();
+  const {formatJobTitle} = useJobFormatters();
+  const isUnassigned = job.status === 'pending';
+
+  function handlePress() {
+    const routeName = isUnassigned ? 'Assign' : 'RequestDetail';
+    navigation.navigate(routeName, {requestId: job.id});
+  }
+
+  return (
+    <Touchable onPress={handlePress} style={styles.row}>
+      <View style={styles.time}>
+        {hasDate && (
+          <Text variant="label">{formatDate(job.date, 'dayMonth')}</Text>
+        )}
+        <Text variant={hasDate ? 'caption' : 'label'}>
+          {formatTime(job.startTime)}
+        </Text>
+      </View>
+      <View style={styles.details}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatJobTitle(job)}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {joinDetails(job.customerName, job.property.addressText) ||
+            job.reference}
+        </Text>
+        <JobBadges job={job} />
+      </View>
+      {isUnassigned ? (
+        <Text variant="label" color="primary">
+          {t('dispatch.job.assign')}
+        </Text>
+      ) : (
+        <Icon name="chevron-forward" size={18} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends over the card's vertical padding.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
+  time: {minWidth: 46},
+  details: {flex: 1},
+});

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import type {ServiceRequestDetail} from '../../../services/api';
+import {
+  ListCard,
+  Note,
+  Row,
+  ServiceTile,
+  TextLink,
+} from '../../../shared/components';
+import {useDisclosure} from '../../../shared/hooks/useDisclosure';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useStackNavigation} from '../../../shared/navigation';
+import {joinDetails} from '../../../shared/utils/text.utils';
+import {RescheduleSheet} from '../../requests';
+import {useJobFormatters} from '../hooks/useJobFormatters';
+
+interface JobSummaryCardProps {
+  job: ServiceRequestDetail;
+}
+
+export function JobSummaryCard({job}: JobSummaryCardProps) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const {formatSlot} = useFormatters();
+  const {formatJobTitle} = useJobFormatters();
+  const sheet = useDisclosure();
+
+  return (
+    <>
+      <ListCard>
+        <Row
+          leading={<ServiceTile drawing={job.service.illustration} />}
+          title={formatJobTitle(job)}
+          subtitle={joinDetails(job.customerName, job.property.addressText)}
+          numberOfLines={2}
+          onPress={() =>
+            navigation.navigate(
+              'RequestDetail',
+              {requestId: job.id},
+              {pop: true},
+            )
+          }
+        />
+        <Note
+          icon="time-outline"
+          text={formatSlot(job)}
+          trailing={
+            job.canReschedule && (
+              <TextLink
+                label={t('dispatch.assign.reschedule')}
+                onPress={sheet.open}
+              />
+            )
+          }
+        />
+        {job.engineerName !== null && (
+          <Note
+            icon="person-outline"
+            text={t('dispatch.assign.assignedTo', {name: job.engineerName})}
+          />
+        )}
+      </ListCard>
+      <RescheduleSheet
+        serviceRequest={job}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
