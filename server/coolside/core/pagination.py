@@ -1,12 +1,14 @@
 """Keyset pagination. A cursor is the URL-safe encoding of the last row's sort values."""
 
+import json
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Annotated, Any, Generic, TypeVar
 
+from fastapi import Response
 from pydantic import BaseModel, Field, create_model
 from pydantic_core import to_json
-from sqlalchemy import Label, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.errors import InvalidInputError
@@ -18,6 +20,7 @@ MAX_PAGE_SIZE = 200
 CURSOR_VALUE_TYPES: dict[type, Any] = {str: Text, int: Annotated[int, Field(ge=0, lt=2**31)]}
 
 ItemT = TypeVar("ItemT", bound=ApiModel)
+AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
 
@@ -57,7 +60,43 @@ class Keyset:
     ) -> Page[ItemT]:
         """Return one page of `statement`, whose columns are named after the fields of `schema`."""
         page_statement = self.build_page_statement(statement, has_cursor=bool(query.cursor))
-        return await self.execute_page_statement(session, page_statement, schema, query, {})
+        rows, next_cursor = await self.fetch_rows(session, page_statement, query, {})
+        return Page(
+            items=[schema.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor
+        )
+
+    async def fetch_json_page(
+        self,
+        session: AsyncSession,
+        page_statement: AnySelect,
+        query: PageQuery,
+        parameters: Mapping[str, Any],
+    ) -> Response:
+        """Return a page whose items PostgreSQL rendered with `select_json`.
+
+        The busiest lists use it, because building and serializing models halves their throughput.
+        """
+        rows, next_cursor = await self.fetch_rows(session, page_statement, query, parameters)
+        items = ",".join(row[0] for row in rows)
+        body = f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
+        return Response(body, media_type="application/json")
+
+    async def fetch_rows(
+        self,
+        session: AsyncSession,
+        page_statement: AnySelect,
+        query: PageQuery,
+        parameters: Mapping[str, Any],
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Execute a statement from `build_page_statement`. Return its rows and the next cursor."""
+        cursor_values = self._decode_cursor(query.cursor) if query.cursor else {}
+        result = await session.execute(
+            page_statement, {**parameters, **cursor_values, "row_limit": query.limit + 1}
+        )
+        rows = result.all()
+        if len(rows) <= query.limit:
+            return rows, None
+        return rows[: query.limit], self._encode_cursor(rows[query.limit - 1])
 
     def build_page_statement(self, statement: AnySelect, *, has_cursor: bool) -> AnySelect:
         if has_cursor:
@@ -67,28 +106,8 @@ class Keyset:
         order = [column.desc() if self._is_descending else column for column in self._columns]
         return statement.add_columns(*self._labels).order_by(*order).limit(bindparam("row_limit"))
 
-    async def execute_page_statement(
-        self,
-        session: AsyncSession,
-        statement: AnySelect,
-        schema: type[ItemT],
-        query: PageQuery,
-        parameters: Mapping[str, Any],
-    ) -> Page[ItemT]:
-        cursor_values = self._decode_cursor(query.cursor) if query.cursor else {}
-        result = await session.execute(
-            statement, {**parameters, **cursor_values, "row_limit": query.limit + 1}
-        )
-        column_names = list(result.keys())
-        rows = [dict(zip(column_names, row, strict=True)) for row in result]
-        has_next_page = len(rows) > query.limit
-        return Page(
-            items=[schema.model_validate(row) for row in rows[: query.limit]],
-            next_cursor=self._encode_cursor(rows[query.limit - 1]) if has_next_page else None,
-        )
-
-    def _encode_cursor(self, row: Mapping[str, Any]) -> str:
-        values = {label.name: row[label.name] for label in self._labels}
+    def _encode_cursor(self, row: AnyRow) -> str:
+        values = {label.name: getattr(row, label.name) for label in self._labels}
         return urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> dict[str, Any]:

@@ -1,18 +1,19 @@
 """One service request with everything that its screens show, read in one statement."""
 
+from collections.abc import Mapping
 from datetime import datetime, timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, any_, bindparam, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from coolside.auth.actor import Actor
 from coolside.core.database import get_record
 from coolside.core.errors import ForbiddenError
-from coolside.core.pagination import AnySelect, Page
+from coolside.core.pagination import AnyRow, AnySelect, Page
 from coolside.core.settings import Settings
 from coolside.core.signed_urls import build_signed_url
 from coolside.core.sql import aggregate_json_array, build_json_object, get_schema_columns
@@ -40,8 +41,11 @@ from coolside.service_requests.schemas import (
     StatusEventRead,
 )
 from coolside.service_requests.summaries import (
+    FILTER_CONDITIONS,
+    REQUEST_ORDERS,
     Customer,
-    list_requests,
+    build_list_parameters,
+    get_filter_names,
     select_engineer_name,
     select_summaries,
 )
@@ -50,6 +54,12 @@ from coolside.transitions.table import list_allowed_transitions
 CONTACT_FIELDS = ("customer_phone", "access_notes", "contact_name", "contact_phone")
 RECEIPT_URL_LIFETIME = timedelta(days=30)
 
+STATUS_EVENT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
+    "from": StatusEvent.from_status,
+    "to": StatusEvent.to_status,
+    **get_schema_columns(StatusEvent, StatusEventRead),
+}
+
 FollowUp = aliased(ServiceRequest, name="follow_up")
 FOLLOW_UP_ID = select(FollowUp.id).where(
     FollowUp.follow_up_of_id == ServiceRequest.id, FollowUp.cancellation_reason.is_(None)
@@ -57,7 +67,7 @@ FOLLOW_UP_ID = select(FollowUp.id).where(
 
 
 def select_children(
-    columns: dict[str, ColumnElement[Any]],
+    columns: Mapping[str, SQLColumnExpression[Any]],
     condition: ColumnElement[bool],
     order_by: SQLColumnExpression[Any],
 ) -> AnySelect:
@@ -89,7 +99,7 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
             Refund.created_at,
         ),
         "status_events": select_children(
-            get_schema_columns(StatusEvent, StatusEventRead),
+            STATUS_EVENT_COLUMNS,
             StatusEvent.request_id == request_id,
             StatusEvent.id,
         ),
@@ -137,18 +147,17 @@ async def get_request_detail(
 async def list_request_details(
     session: AsyncSession, settings: Settings, *, query: ServiceRequestQuery, actor: Actor
 ) -> Page[ServiceRequestDetail]:
-    page = await list_requests(session, query=query, actor=actor)
-    request_ids = [summary.id for summary in page.items]
-    statement = select_details(actor.role).where(ServiceRequest.id.in_(request_ids))
-    result = await session.execute(statement, {"actor_id": actor.id})
-    rows = sorted(result, key=lambda row: request_ids.index(row.id))
-    details = [build_detail(row, settings, actor) for row in rows]
-    return Page(items=details, next_cursor=page.next_cursor)
+    order = REQUEST_ORDERS[query.order]
+    conditions = [FILTER_CONDITIONS[name] for name in get_filter_names(query)]
+    statement = order.build_page_statement(
+        select_details(actor.role).where(*conditions), has_cursor=bool(query.cursor)
+    )
+    parameters = build_list_parameters(query, actor)
+    rows, next_cursor = await order.fetch_rows(session, statement, query, parameters)
+    return Page(items=[build_detail(row, settings, actor) for row in rows], next_cursor=next_cursor)
 
 
-def build_detail(
-    row: Row[*tuple[Any, ...]], settings: Settings, actor: Actor
-) -> ServiceRequestDetail:
+def build_detail(row: AnyRow, settings: Settings, actor: Actor) -> ServiceRequestDetail:
     starts_at = datetime.combine(row.date, row.start_time, settings.time_zone)
     is_completed = row.status is RequestStatus.COMPLETED
     has_receipt = is_completed or any(payment["paid_at"] for payment in row.payments)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from coolside.auth.dependencies import (
     AnyActor,
@@ -50,10 +50,10 @@ async def create_quote(
     return (await quotes.quote_work(session, settings, body=body, actor=actor)).quote
 
 
-@router.get("/requests")
+@router.get("/requests", response_model=Page[ServiceRequestSummary])
 async def list_requests(
     query: Annotated[ServiceRequestQuery, Query()], actor: AnyActor, session: DatabaseSession
-) -> Page[ServiceRequestSummary]:
+) -> Response:
     return await summaries.list_requests(session, query=query, actor=actor)
 
 

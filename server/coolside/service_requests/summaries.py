@@ -3,6 +3,7 @@
 from functools import cache
 from typing import Any
 
+from fastapi import Response
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
@@ -19,8 +20,8 @@ from sqlalchemy.orm import aliased
 
 from coolside.auth.actor import Actor
 from coolside.core.idempotency import derive_record_id
-from coolside.core.pagination import AnySelect, Keyset, Page
-from coolside.core.sql import build_json_object, get_schema_columns
+from coolside.core.pagination import AnySelect, Keyset
+from coolside.core.sql import build_json_object, get_schema_columns, select_json
 from coolside.models.payment import Refund
 from coolside.models.property import Property, Unit
 from coolside.models.service_request import ServiceRequest
@@ -114,19 +115,25 @@ def build_list_statement(
     role: Role, order: RequestOrder, filter_names: tuple[str, ...], *, has_cursor: bool
 ) -> AnySelect:
     statement = select_summaries(role).where(*(FILTER_CONDITIONS[name] for name in filter_names))
-    return REQUEST_ORDERS[order].build_page_statement(statement, has_cursor=has_cursor)
+    return REQUEST_ORDERS[order].build_page_statement(select_json(statement), has_cursor=has_cursor)
+
+
+def get_filter_names(query: ServiceRequestQuery) -> tuple[str, ...]:
+    return tuple(name for name in FILTER_CONDITIONS if getattr(query, name))
+
+
+def build_list_parameters(query: ServiceRequestQuery, actor: Actor) -> dict[str, Any]:
+    parameters = {name: getattr(query, name) for name in get_filter_names(query)}
+    if query.idempotency_key:
+        parameters["request_id"] = derive_record_id(actor.id, query.idempotency_key)
+    return parameters | {"actor_id": actor.id}
 
 
 async def list_requests(
     session: AsyncSession, *, query: ServiceRequestQuery, actor: Actor
-) -> Page[ServiceRequestSummary]:
-    filters = {name: value for name in FILTER_CONDITIONS if (value := getattr(query, name))}
-    parameters = {"actor_id": actor.id, **filters}
-    if query.idempotency_key:
-        parameters["request_id"] = derive_record_id(actor.id, query.idempotency_key)
+) -> Response:
     statement = build_list_statement(
-        actor.role, query.order, tuple(filters), has_cursor=bool(query.cursor)
+        actor.role, query.order, get_filter_names(query), has_cursor=bool(query.cursor)
     )
-    return await REQUEST_ORDERS[query.order].execute_page_statement(
-        session, statement, ServiceRequestSummary, query, parameters
-    )
+    parameters = build_list_parameters(query, actor)
+    return await REQUEST_ORDERS[query.order].fetch_json_page(session, statement, query, parameters)

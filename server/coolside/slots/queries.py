@@ -1,13 +1,14 @@
 from datetime import date
 from functools import cache
 
+from fastapi import Response
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor
 from coolside.core.pagination import AnySelect, FullPageQuery, Keyset, Page
 from coolside.core.settings import Settings
-from coolside.core.sql import get_schema_columns
+from coolside.core.sql import get_schema_columns, select_json
 from coolside.models.slot import ClosedDate, Slot
 from coolside.slots.availability import IS_BOOKABLE, build_bookable_parameters
 from coolside.slots.schemas import ClosedDateRead, SlotQuery, SlotRead
@@ -22,12 +23,12 @@ def build_slot_list_statement(*, is_bookable: bool, has_cursor: bool) -> AnySele
         Slot.date.between(bindparam("from_date"), bindparam("to_date")),
         IS_BOOKABLE if is_bookable else Slot.deleted_at.is_(None),
     )
-    return SLOT_ORDER.build_page_statement(statement, has_cursor=has_cursor)
+    return SLOT_ORDER.build_page_statement(select_json(statement), has_cursor=has_cursor)
 
 
 async def list_slots(
     session: AsyncSession, settings: Settings, *, query: SlotQuery, actor: Actor
-) -> Page[SlotRead]:
+) -> Response:
     statement = build_slot_list_statement(
         is_bookable=query.is_bookable or not actor.is_office, has_cursor=bool(query.cursor)
     )
@@ -36,7 +37,7 @@ async def list_slots(
         "to_date": query.to_date or date.max,
         **build_bookable_parameters(settings, actor),
     }
-    return await SLOT_ORDER.execute_page_statement(session, statement, SlotRead, query, parameters)
+    return await SLOT_ORDER.fetch_json_page(session, statement, query, parameters)
 
 
 async def list_closed_dates(

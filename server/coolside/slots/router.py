@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from coolside.auth.dependencies import CustomerOrOfficeActor, ManagerActor, OfficeActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
@@ -20,13 +20,13 @@ from coolside.slots.schemas import (
 router = APIRouter(tags=["slots"])
 
 
-@router.get("/slots")
+@router.get("/slots", response_model=Page[SlotRead])
 async def list_slots(
     query: Annotated[SlotQuery, Query()],
     actor: CustomerOrOfficeActor,
     session: DatabaseSession,
     settings: AppSettings,
-) -> Page[SlotRead]:
+) -> Response:
     return await queries.list_slots(session, settings, query=query, actor=actor)
 
 
