@@ -160,7 +160,7 @@ async def list_request_details(
 def build_detail(row: AnyRow, settings: Settings, actor: Actor) -> ServiceRequestDetail:
     starts_at = datetime.combine(row.date, row.start_time, settings.time_zone)
     is_completed = row.status is RequestStatus.COMPLETED
-    has_receipt = is_completed or any(payment["paid_at"] for payment in row.payments)
+    has_receipt = is_completed or any(payment["paidAt"] for payment in row.payments)
     fields = row._asdict() | {
         "photos": [build_photo(settings, key) for key in row.photo_keys],
         "after_photos": [build_photo(settings, key) for key in row.after_photo_keys],
