@@ -15,19 +15,17 @@ interface JobRowProps {
 export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
   const {formatSlot, formatTimeRange} = useFormatters();
   const getServiceName = useServiceName();
+  const time = hasDate
+    ? formatSlot(job)
+    : formatTimeRange(job.startTime, job.endTime);
   const hasDefaultStatus =
     job.status === 'assigned' || job.outcome === 'resolved';
 
   return (
     <Row
       leading={<ServiceTile drawing={job.service.illustration} />}
-      title={
-        hasDate ? formatSlot(job) : formatTimeRange(job.startTime, job.endTime)
-      }
-      subtitle={joinDetails(
-        getServiceName(job.service),
-        job.property.addressText,
-      )}
+      title={joinDetails(time, getServiceName(job.service))}
+      subtitle={job.property.addressText}
       numberOfLines={2}
       trailing={
         !hasDefaultStatus && <RequestStatusBadge serviceRequest={job} />

@@ -9,6 +9,8 @@ import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
 // The first page must reach past tomorrow, because it fills the offline cache.
 const PAGE_SIZE = 50;
 
+export type OpenJobs = ReturnType<typeof useOpenJobs>;
+
 export function useOpenJobs() {
   const query = usePaginatedQuery(
     listOpenJobsInfiniteOptions({query: {limit: PAGE_SIZE}}),

@@ -13,12 +13,13 @@ import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useStackNavigation, type ScreenProps} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceRequest} from '../../payments';
-import {WorkReportSection} from '../../requests';
+import {ReceiptButton, WorkReportSection} from '../../requests';
 import {JobRow} from '../components/JobRow';
+import {NoJobsDueNotice} from '../components/NoJobsDueNotice';
 import {UnsettledChargesNotice} from '../components/UnsettledChargesNotice';
 import {useOpenJobs} from '../hooks/useJobs';
 import type {JobProps} from '../jobs.types';
-import {findNextJob} from '../utils/schedule.utils';
+import {findNextJob, hasDueJobs} from '../utils/schedule.utils';
 
 export function JobCompletedScreen({route}: ScreenProps<'JobCompleted'>) {
   const {t} = useTranslation();
@@ -37,12 +38,10 @@ function CompletionSummary({job}: JobProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {currentDate} = useFirmConfig();
-  const {jobs} = useOpenJobs();
+  const {query, jobs} = useOpenJobs();
   // The cached list contains `job` until it is refetched.
-  const nextJob = findNextJob(
-    jobs.filter(({id}) => id !== job.id),
-    currentDate,
-  );
+  const otherJobs = jobs.filter(({id}) => id !== job.id);
+  const nextJob = findNextJob(otherJobs, currentDate);
   const isResolved = job.outcome === 'resolved';
 
   return (
@@ -65,6 +64,9 @@ function CompletionSummary({job}: JobProps) {
       }>
       <UnsettledChargesNotice job={job} />
       {!isResolved && <Notice message={t('jobs.completion.officeFollowsUp')} />}
+      {query.isSuccess && !hasDueJobs(otherJobs, currentDate) && (
+        <NoJobsDueNotice />
+      )}
       {nextJob && (
         <>
           <SectionHeader title={t('jobs.sections.next')} />
@@ -80,6 +82,7 @@ function CompletionSummary({job}: JobProps) {
         </>
       )}
       <WorkReportSection serviceRequest={job} />
+      {job.receiptUrl && <ReceiptButton url={job.receiptUrl} />}
     </Screen>
   );
 }

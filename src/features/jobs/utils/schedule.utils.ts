@@ -25,3 +25,10 @@ export function arrangeJobs(
     ...jobs.filter(job => job.date >= currentDate && job !== nextJob),
   ];
 }
+
+export function hasDueJobs(
+  jobs: ServiceRequestDetail[],
+  currentDate: string,
+): boolean {
+  return jobs.some(job => job.date <= currentDate);
+}

@@ -6,8 +6,6 @@ import {
   Row,
   SectionHeader,
 } from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
 import {LiveTrackingSection} from '../../tracking';
 import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
@@ -60,9 +58,8 @@ export function ProgressSection({serviceRequest}: ServiceRequestProps) {
 
 function EngineerRow({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
-  const {formatTimeRange} = useFormatters();
   const isOffice = useIsOffice();
-  const {engineerName, startTime, endTime} = serviceRequest;
+  const {engineerName} = serviceRequest;
 
   if (engineerName === null) {
     return null;
@@ -71,14 +68,10 @@ function EngineerRow({serviceRequest}: ServiceRequestProps) {
     <Row
       leading={<Avatar name={engineerName} />}
       title={engineerName || t('requests.detail.deletedAccount')}
-      subtitle={joinDetails(
-        t(
-          isOffice
-            ? 'requests.detail.engineer'
-            : 'requests.detail.yourEngineer',
-        ),
-        formatTimeRange(startTime, endTime),
+      subtitle={t(
+        isOffice ? 'requests.detail.engineer' : 'requests.detail.yourEngineer',
       )}
+      numberOfLines={1}
       accessory={!isOffice && <CallOfficeButton />}
     />
   );

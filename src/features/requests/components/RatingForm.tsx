@@ -60,6 +60,7 @@ export function RatingForm({serviceRequest}: ServiceRequestProps) {
             control={control}
             name="comment"
             label={t('requests.rating.comment')}
+            placeholder={t('requests.rating.commentPlaceholder')}
             isOptional
             multiline
             characterLimit={MAX_COMMENT_LENGTH}

@@ -51,7 +51,7 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
 function RequestCardFootnote({serviceRequest}: RequestCardProps) {
   const {t} = useTranslation();
   const {formatDate, formatDay, formatSlot} = useFormatters();
-  const {status, date, refund} = serviceRequest;
+  const {status, date, refund, cancellationReason} = serviceRequest;
   const trailing = <PriceOrTrackingLabel serviceRequest={serviceRequest} />;
 
   if (refund) {
@@ -59,6 +59,10 @@ function RequestCardFootnote({serviceRequest}: RequestCardProps) {
       ? t('requests.card.refunded', {date: formatDate(refund.refundedAt)})
       : t('requests.card.refundPending');
     return <Note icon="refresh-outline" text={text} trailing={trailing} />;
+  }
+  if (cancellationReason === 'payment_timeout') {
+    const text = t('requests.timeline.expired');
+    return <Note icon="hourglass-outline" text={text} trailing={trailing} />;
   }
   const text = OPEN_STATUSES.includes(status)
     ? formatSlot(serviceRequest)

@@ -1,5 +1,6 @@
 import {ExtraChargesSection, findDueCharge} from '../../extraCharges';
 import {PaymentSection} from '../../payments';
+import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
 import {CustomerCard} from './CustomerCard';
 import {OutcomeCard} from './OutcomeCard';
@@ -23,8 +24,10 @@ export function RequestSections(props: ServiceRequestProps) {
 
 function OpenSections(props: ServiceRequestProps) {
   const {serviceRequest} = props;
+  const isOffice = useIsOffice();
   // The engineer is on site, waiting for the customer's answer.
   const hasUrgentCharge =
+    !isOffice &&
     serviceRequest.status === 'in_progress' &&
     findDueCharge(serviceRequest) !== undefined;
 

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CancellationReason, RequestStatus} from '../../../services/api';
-import {Text} from '../../../shared/components';
+import {Badge, Text} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
 import {PaymentCountdown} from '../../payments';
@@ -16,6 +17,7 @@ interface StatusHeadingProps extends ServiceRequestProps {
 
 export function StatusHeading({serviceRequest, stage}: StatusHeadingProps) {
   const {t} = useTranslation();
+  const {formatSlot} = useFormatters();
   const audience = useIsOffice() ? 'officeHeading' : 'customerHeading';
   const {engineerName, paymentExpiresAt} = serviceRequest;
   const name = getFirstName(engineerName ?? '');
@@ -29,8 +31,17 @@ export function StatusHeading({serviceRequest, stage}: StatusHeadingProps) {
         {t(`requests.${audience}.${stage}.message`)}
       </Text>
       {stage === 'pending_payment' && paymentExpiresAt && (
-        <View style={styles.countdown}>
+        <View style={styles.badge}>
           <PaymentCountdown expiresAt={paymentExpiresAt} />
+        </View>
+      )}
+      {(stage === 'pending' || stage === 'assigned') && (
+        <View style={styles.badge}>
+          <Badge
+            tone="info"
+            icon="calendar-outline"
+            label={formatSlot(serviceRequest)}
+          />
         </View>
       )}
     </View>
@@ -39,5 +50,5 @@ export function StatusHeading({serviceRequest, stage}: StatusHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: {gap: 2},
-  countdown: {alignItems: 'flex-start', marginTop: spacing.sm},
+  badge: {alignItems: 'flex-start', marginTop: spacing.sm},
 });

@@ -2,7 +2,7 @@ export const jobs = {
   title: 'My jobs',
   emptyTitle: 'No jobs right now',
   emptyMessage: 'We will tell you as soon as the office assigns one.',
-  todayClear: 'You have no jobs left today.',
+  noJobsDue: 'You have no jobs left today.',
   counters: {done: 'Done', upcoming: 'Upcoming'},
   sections: {overdue: 'Overdue', next: 'Up next', laterToday: 'Later today'},
   done: {

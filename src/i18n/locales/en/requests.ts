@@ -45,12 +45,11 @@ export const requests = {
   customerHeading: {
     pending_payment: {
       title: 'Pay to confirm your visit',
-      message:
-        'If the time runs out, the slot is released and you pay nothing.',
+      message: 'If time runs out, the slot is released.',
     },
     pending: {
       title: 'Finding your engineer',
-      message: 'Your visit is confirmed. We will tell you who is coming.',
+      message: 'It is confirmed. We will tell you who is coming.',
     },
     assigned: {
       title: '{{name}} will visit you',
@@ -165,6 +164,7 @@ export const requests = {
     question: 'How did {{name}} do?',
     questionWithoutName: 'How did we do?',
     comment: 'Comment',
+    commentPlaceholder: 'What went well, and what could be better?',
     send: 'Send rating',
     thanks: 'Thanks for your rating',
     fromCustomer: 'Customer’s rating',

@@ -4,7 +4,7 @@ export const jobs: typeof en = {
   title: 'Mis trabajos',
   emptyTitle: 'No tienes trabajos ahora',
   emptyMessage: 'Te avisaremos en cuanto la oficina te asigne uno.',
-  todayClear: 'No te quedan trabajos para hoy.',
+  noJobsDue: 'No te quedan trabajos para hoy.',
   counters: {done: 'Hechos', upcoming: 'Próximos'},
   sections: {
     overdue: 'Atrasados',

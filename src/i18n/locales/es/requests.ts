@@ -48,7 +48,7 @@ export const requests: typeof en = {
   customerHeading: {
     pending_payment: {
       title: 'Paga para confirmar tu visita',
-      message: 'Si se acaba el tiempo, el horario se libera y no pagas nada.',
+      message: 'Si se acaba el tiempo, el horario se libera.',
     },
     pending: {
       title: 'Buscando a tu técnico',
@@ -162,6 +162,7 @@ export const requests: typeof en = {
     question: '¿Qué tal lo hizo {{name}}?',
     questionWithoutName: '¿Qué tal lo hicimos?',
     comment: 'Comentario',
+    commentPlaceholder: '¿Qué salió bien y qué podría mejorar?',
     send: 'Enviar valoración',
     thanks: 'Gracias por tu valoración',
     fromCustomer: 'Valoración del cliente',

@@ -5,7 +5,7 @@ export const jobs: typeof en = {
   emptyTitle: 'Aucune intervention prévue',
   emptyMessage:
     'Nous vous préviendrons dès que le bureau vous en attribuera une.',
-  todayClear: 'Vous n’avez plus d’intervention aujourd’hui.',
+  noJobsDue: 'Vous n’avez plus d’intervention aujourd’hui.',
   counters: {done: 'Terminées', upcoming: 'À venir'},
   sections: {
     overdue: 'En retard',

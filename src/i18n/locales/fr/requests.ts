@@ -33,7 +33,7 @@ export const requests: typeof en = {
     problem: 'Problème',
     progress: 'Avancement',
     engineer: 'Technicien',
-    yourEngineer: 'Votre technicien',
+    yourEngineer: 'Technicien',
     deletedAccount: 'Compte supprimé',
     siteContact: 'Contact sur place : {{contact}}',
     callOffice: 'Nous appeler',
@@ -49,7 +49,7 @@ export const requests: typeof en = {
   customerHeading: {
     pending_payment: {
       title: 'Payez pour confirmer la visite',
-      message: 'Passé ce délai, le créneau est libéré et vous ne payez rien.',
+      message: 'Passé ce délai, le créneau est libéré.',
     },
     pending: {
       title: 'Nous cherchons votre technicien',
@@ -169,6 +169,7 @@ export const requests: typeof en = {
     question: 'Votre avis sur {{name}} ?',
     questionWithoutName: 'Votre avis sur cette visite ?',
     comment: 'Commentaire',
+    commentPlaceholder: 'Ce qui vous a plu, ce qui est à améliorer',
     send: 'Envoyer mon avis',
     thanks: 'Merci pour votre avis',
     fromCustomer: 'Avis du client',
