@@ -1,4 +1,5 @@
 import {ErrorBoundary} from './src/app/components/ErrorBoundary';
+import {useLinkingOptions} from './src/app/hooks/useLinkingOptions';
 import {RootNavigator} from './src/app/navigation/RootNavigator';
 import {RootProviders} from './src/app/providers/RootProviders';
 import {
@@ -11,11 +12,13 @@ interface AppProps {
 }
 
 export function App({services}: AppProps) {
+  const linking = useLinkingOptions();
+
   return (
     <PlatformServicesProvider services={services}>
       <ErrorBoundary onError={services.crashReports.recordError}>
         <RootProviders>
-          <RootNavigator />
+          <RootNavigator linking={linking} />
         </RootProviders>
       </ErrorBoundary>
     </PlatformServicesProvider>

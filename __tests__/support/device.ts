@@ -1,10 +1,15 @@
 import {act} from '@testing-library/react-native';
-import type {AppStateStatus} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 import type {FakeServices} from '../../dev/fakes';
 import {store} from '../../dev/fakes/api';
 import {emitAppState} from './emitAppState';
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   await act(async () => emitAppState(state));
 }
 

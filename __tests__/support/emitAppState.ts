@@ -1,11 +1,6 @@
 import {AppState} from 'react-native';
+import {emitMockEvent} from './emitMockEvent';
 
-/** Calls the listeners of the Jest preset's AppState mock that have not been removed. */
 export function emitAppState(state) {
-  const {calls, results} = jest.mocked(AppState.addEventListener).mock;
-  calls
-    .filter(
-      (_call, index) => results[index].value.remove.mock.calls.length === 0,
-    )
-    .forEach(([, listener]) => listener(state));
+  emitMockEvent(AppState.addEventListener, state);
 }

@@ -1,14 +1,17 @@
-import {useState} from 'react';
+import type {LinkingOptions} from '@react-navigation/native';
 import {useSession} from '../../features/auth';
+import type {StackParamList} from '../../shared/navigation';
 import {AccountProvider} from '../providers/AccountProvider';
-import {createLinkingOptions} from './linking';
 import {NavigationRoot} from './NavigationRoot';
 import {SignedInStack} from './SignedInStack';
 import {SignedOutStack} from './SignedOutStack';
 
-export function RootNavigator() {
+interface RootNavigatorProps {
+  linking: LinkingOptions<StackParamList>;
+}
+
+export function RootNavigator({linking}: RootNavigatorProps) {
   const {session} = useSession();
-  const [linking] = useState(createLinkingOptions);
 
   if (session === null) {
     return (
