@@ -147,4 +147,19 @@ describe('error boundary', () => {
 
     expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
   });
+
+  it('recovers on Restart when a cached response causes the error', async () => {
+    const {user, services, restartApp} = await renderApp();
+    await advanceTime(2_000);
+    const {items} = services.cacheStorage;
+    items.set(
+      'queries',
+      items.get('queries').replace('"currentTime"', '"renamedField"'),
+    );
+    await restartApp();
+
+    await user.press(screen.getByRole('button', {name: 'Restart Coolside'}));
+
+    expect(await screen.findByRole('button', {name: 'Account'})).toBeVisible();
+  });
 });

@@ -1,5 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {usePlatformServices} from '../../services/platform';
+import {QUERY_CACHE_KEY} from '../../services/storage';
 import {EmptyState} from '../../shared/components';
+import {useOfflineStatus} from '../../shared/hooks/useOfflineStatus';
 import {StandaloneLayout} from '../components/StandaloneLayout';
 
 interface CrashScreenProps {
@@ -8,6 +11,16 @@ interface CrashScreenProps {
 
 export function CrashScreen({onRestart}: CrashScreenProps) {
   const {t} = useTranslation();
+  const {cacheStorage} = usePlatformServices();
+  const {isOffline} = useOfflineStatus();
+
+  async function handleRestart() {
+    // A cached response can cause the same crash at every start. Offline, it is the only copy.
+    if (!isOffline) {
+      await cacheStorage.removeItem(QUERY_CACHE_KEY);
+    }
+    onRestart();
+  }
 
   return (
     <StandaloneLayout>
@@ -18,7 +31,7 @@ export function CrashScreen({onRestart}: CrashScreenProps) {
         action={{
           label: t('navigation.crash.restart'),
           icon: 'refresh',
-          onPress: onRestart,
+          onPress: handleRestart,
         }}
       />
     </StandaloneLayout>
