@@ -113,6 +113,18 @@ it('polls while the socket cannot connect', async () => {
   expect(await screen.findByText('CS-10482')).toBeVisible();
 });
 
+it('writes to an idle socket every 15 s', async () => {
+  await renderProbe();
+  const socket = await waitForSocket();
+
+  await advanceTime(30_000);
+
+  expect(socket.sentMessages.slice(1)).toEqual([
+    {type: 'ping'},
+    {type: 'ping'},
+  ]);
+});
+
 it('does not poll in the background', async () => {
   store.canOpenSockets = false;
   await renderProbe();

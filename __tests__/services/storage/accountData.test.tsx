@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {seedNotification} from '../../../dev/fakes/api/handlers/notifications';
 import {
   advanceTime,
   buildUser,
@@ -145,12 +146,8 @@ describe.each([
 
   it('removes the displayed notifications', async () => {
     const {user, services} = await renderWithAccountData();
-    await services.push.display({
-      id: 'notification',
-      title: 'Assigned',
-      body: 'Arun will visit.',
-      requestId: null,
-      contractId: null,
+    await services.push.displayMissed({
+      fetchUnread: async () => [seedNotification()],
     });
 
     await endSession(user);

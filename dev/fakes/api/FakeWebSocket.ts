@@ -42,7 +42,9 @@ export class FakeWebSocket {
 
   send(data: string): void {
     this.sentMessages.push(JSON.parse(data));
-    this.receiveMessage({type: 'ready'});
+    if (this.sentMessages.length === 1) {
+      this.receiveMessage({type: 'ready'});
+    }
   }
 
   close(code: number): void {

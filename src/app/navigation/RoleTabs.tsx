@@ -53,6 +53,8 @@ export function RoleTabs() {
             // The default label on iOS appends its position in English.
             tabBarAccessibilityLabel: t(`navigation.tabs.${name}`),
             tabBarIcon: createIconRenderer(name),
+            // Its list must be cached before the phone goes offline.
+            lazy: name !== 'Requests',
           }}
         />
       ))}

@@ -28,6 +28,8 @@ function createSocket(apiBaseUrl: string): ReconnectingWebSocket {
     null,
     {
       startClosed: !onlineManager.isOnline(),
+      // A queued message would be sent before the token.
+      maxEnqueuedMessages: 0,
       connectionTimeout: CONNECTION_TIMEOUT_MS,
       // The jitter spreads the clients' reconnections after a server restart.
       minReconnectionDelay: MIN_RECONNECTION_DELAY_MS * (1 + Math.random()),
@@ -61,7 +63,13 @@ export function connectRealtime({
   };
 
   const pollTimer = setInterval(() => {
-    if (!isReady && onlineManager.isOnline() && focusManager.isFocused()) {
+    if (!onlineManager.isOnline() || !focusManager.isFocused()) {
+      return;
+    }
+    if (isReady) {
+      // Only a write reveals a connection that the server dropped while the phone had no signal.
+      socket.send(JSON.stringify({type: 'ping'}));
+    } else {
       events.emit({type: 'resync'});
     }
   }, POLL_INTERVAL_MS);
