@@ -100,7 +100,7 @@ async def get_contract_detail(
     units = await session.execute(
         select(*UNIT_COLUMNS.values(), Property.label.label("property_label"))
         .join_from(Unit, Property)
-        .where(Unit.id.in_(row.unit_ids))
+        .where(Unit.id.in_(row.unit_ids), Unit.deleted_at.is_(None))
         .order_by(Property.created_at, Unit.created_at)
     )
     return ContractDetail.model_validate(row._asdict() | {"units": units.all()})

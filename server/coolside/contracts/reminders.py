@@ -1,6 +1,7 @@
-from collections.abc import AsyncIterator
+from collections.abc import Mapping
 
-from sqlalchemy import ColumnElement, select
+import structlog
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.contracts.queries import BOOKED_VISIT_COUNT, build_filter_condition
@@ -15,41 +16,57 @@ from coolside.notifications.service import notify_user
 
 REMINDER_HOURS = range(9, 20)
 
+logger = structlog.get_logger()
+
 
 async def send_contract_reminders(session: AsyncSession, settings: Settings) -> None:
     """In the daytime, remind each customer once per due visit and once before the end."""
     now = settings.get_local_time()
     if now.hour not in REMINDER_HOURS:
         return
-
     is_due = build_filter_condition(ContractFilter.DUE, now.date())
-    is_visit_unreminded = Contract.reminded_visit_number <= BOOKED_VISIT_COUNT
-    async for contract, booked_count in lock_each_contract(session, is_due & is_visit_unreminded):
-        contract.reminded_visit_number = booked_count + 1
-        await send_reminder(session, contract, NotificationKind.CONTRACT_VISIT_DUE)
-
+    await send_reminders(
+        session,
+        NotificationKind.CONTRACT_VISIT_DUE,
+        condition=is_due & (Contract.reminded_visit_number <= BOOKED_VISIT_COUNT),
+        reminded_values={"reminded_visit_number": BOOKED_VISIT_COUNT + 1},
+    )
     is_ending = build_filter_condition(ContractFilter.ENDING, now.date())
-    is_end_unreminded = Contract.end_reminded_at.is_(None)
-    async for contract, _ in lock_each_contract(session, is_ending & is_end_unreminded):
-        contract.end_reminded_at = now
-        await send_reminder(session, contract, NotificationKind.CONTRACT_ENDING)
+    await send_reminders(
+        session,
+        NotificationKind.CONTRACT_ENDING,
+        condition=is_ending & Contract.end_reminded_at.is_(None),
+        reminded_values={"end_reminded_at": now},
+    )
 
 
-async def lock_each_contract(
-    session: AsyncSession, condition: ColumnElement[bool]
-) -> AsyncIterator[tuple[Contract, int]]:
-    """Yield each contract that still meets `condition` when locked, with its booked visits."""
+async def send_reminders(
+    session: AsyncSession,
+    kind: NotificationKind,
+    *,
+    condition: ColumnElement[bool],
+    reminded_values: Mapping[str, object],
+) -> None:
+    """Writing `reminded_values` must make `condition` false, so that only one worker notifies."""
     for contract_id in (await session.scalars(select(Contract.id).where(condition))).all():
-        result = await session.execute(
-            select(Contract, BOOKED_VISIT_COUNT)
-            .where(Contract.id == contract_id, condition)
-            .with_for_update(key_share=True, skip_locked=True)
-        )
-        for contract, booked_count in result:
-            yield contract, booked_count
+        try:
+            if contract := await session.scalar(
+                update(Contract)
+                .where(Contract.id == contract_id, condition)
+                .values(**reminded_values)
+                .returning(Contract)
+                .execution_options(populate_existing=True, synchronize_session=False)
+            ):
+                await notify_contract_customer(session, contract, kind)
+            await session.commit()
+        except Exception:
+            logger.exception("contract_reminder_failed", contract_id=str(contract_id))
+            await session.close()
 
 
-async def send_reminder(session: AsyncSession, contract: Contract, kind: NotificationKind) -> None:
+async def notify_contract_customer(
+    session: AsyncSession, contract: Contract, kind: NotificationKind
+) -> None:
     customer = await get_record(session, User, contract.customer_id)
     values = {
         "visit_number": str(contract.reminded_visit_number),
@@ -57,4 +74,3 @@ async def send_reminder(session: AsyncSession, contract: Contract, kind: Notific
         "day": format_day(contract.end_date, customer.locale),
     }
     await notify_user(session, customer, kind, values, contract_id=contract.id)
-    await session.commit()

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Header, Query
 
 from coolside.auth.dependencies import CustomerOrOfficeActor, ManagerActor
 from coolside.contracts import queries, service
@@ -31,9 +31,15 @@ async def list_contracts(
 
 @router.post("/contracts", status_code=201)
 async def create_contract(
-    body: ContractCreate, actor: ManagerActor, session: DatabaseSession, settings: AppSettings
+    body: ContractCreate,
+    actor: ManagerActor,
+    session: DatabaseSession,
+    settings: AppSettings,
+    idempotency_key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)] = None,
 ) -> ContractDetail:
-    contract_id = await service.create_contract(session, body=body, actor=actor)
+    contract_id = await service.create_contract(
+        session, body=body, idempotency_key=idempotency_key, actor=actor
+    )
     return await get_contract_detail(session, settings, contract_id=contract_id, actor=actor)
 
 

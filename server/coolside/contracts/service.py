@@ -1,5 +1,5 @@
 from datetime import date, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,6 +15,7 @@ from coolside.contracts.visits import (
 from coolside.core.clock import get_current_time
 from coolside.core.database import count_rows, get_record, lock_record
 from coolside.core.errors import ConflictError, InvalidInputError
+from coolside.core.idempotency import IdempotencyKeyReusedError, derive_record_id
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract
 from coolside.models.property import Unit
@@ -54,10 +55,17 @@ async def lock_contract(session: AsyncSession, *, contract_id: UUID, actor: Acto
     return await lock_record(session, Contract, contract_id)
 
 
-async def create_contract(session: AsyncSession, *, body: ContractCreate, actor: Actor) -> UUID:
+async def create_contract(
+    session: AsyncSession, *, body: ContractCreate, idempotency_key: str | None, actor: Actor
+) -> UUID:
     await lock_customer(session, customer_id=body.customer_id, actor=actor)
-    end_date = body.end_date or calculate_end_date(body.start_date)
-    return await save_contract(session, Contract(**dict(body) | {"end_date": end_date}), actor)
+    terms = dict(body) | {"end_date": body.end_date or calculate_end_date(body.start_date)}
+    contract_id = derive_record_id(actor.id, idempotency_key) if idempotency_key else uuid4()
+    if existing_contract := await session.get(Contract, contract_id):
+        if dict(ContractCreate.model_validate(existing_contract)) != terms:
+            raise IdempotencyKeyReusedError(f"the key created contract_id={contract_id}")
+        return contract_id
+    return await save_contract(session, Contract(id=contract_id, **terms), actor)
 
 
 async def update_contract(
