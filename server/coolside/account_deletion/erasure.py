@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.core.clock import get_current_time
 from coolside.models.extra_charge import ExtraCharge
 from coolside.models.media import Media
-from coolside.models.notification import Notification
+from coolside.models.notification import Notification, NotificationKind
 from coolside.models.payment import Payment, Refund
 from coolside.models.property import Property, Unit
 from coolside.models.service_request import ServiceRequest
-from coolside.models.user import LinkCode, TimeOff, User
+from coolside.models.user import LinkCode, TimeOff, User, get_first_name
 from coolside.payments.queries import IS_REFUND_UNSETTLED
 
 
@@ -23,7 +23,7 @@ def select_request_ids(customer_id: UUID) -> Select[UUID]:
 async def erase_user(session: AsyncSession, user: User) -> None:
     await erase_properties(session, user.id)
     await erase_requests(session, user.id)
-    await delete_notifications(session, user.id)
+    await delete_notifications(session, user)
     await session.execute(delete(LinkCode).where(LinkCode.customer_id == user.id))
     await session.execute(delete(TimeOff).where(TimeOff.engineer_id == user.id))
 
@@ -83,16 +83,20 @@ async def erase_requests(session: AsyncSession, customer_id: UUID) -> None:
         charge.lines = [line | {"label": ""} for line in charge.lines]
 
 
-async def delete_notifications(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(Notification).where(Notification.user_id == user_id))
-    # The notifications to an engineer's customers contain the engineer's first name.
+async def delete_notifications(session: AsyncSession, user: User) -> None:
+    # Other people's notifications name the engineer of a job, including one later reassigned.
+    current_job_ids = select(ServiceRequest.id).filter_by(engineer_id=user.id)
+    assigned_job_ids = select(Notification.request_id).filter_by(
+        user_id=user.id, kind=NotificationKind.JOB_ASSIGNED
+    )
+    text = Notification.title + Notification.body
     await session.execute(
         delete(Notification).where(
-            ServiceRequest.engineer_id == user_id,
-            Notification.request_id == ServiceRequest.id,
-            Notification.user_id == ServiceRequest.customer_id,
+            Notification.request_id.in_(current_job_ids.union(assigned_job_ids)),
+            text.contains(get_first_name(user.name), autoescape=True),
         )
     )
+    await session.execute(delete(Notification).where(Notification.user_id == user.id))
 
 
 async def clear_provider_references(session: AsyncSession) -> None:

@@ -32,9 +32,12 @@ async def withdraw_deletion(actor: AnyActor, session: DatabaseSession) -> None:
 
 @router.get("/deletion-requests")
 async def list_deletion_requests(
-    query: Annotated[PageQuery, Query()], actor: ManagerActor, session: DatabaseSession
+    query: Annotated[PageQuery, Query()],
+    actor: ManagerActor,
+    session: DatabaseSession,
+    settings: AppSettings,
 ) -> Page[DeletionRequest]:
-    return await queries.list_deletion_requests(session, query=query)
+    return await queries.list_deletion_requests(session, settings, query=query)
 
 
 @router.put("/deletion-requests/{userId}", status_code=204)

@@ -21,3 +21,5 @@ class DeletionRequest(ApiModel):
     deletion_requested_at: datetime
     cancellable_request_count: Annotated[int, Field(description="Processing refunds these.")]
     blocking_request_count: Annotated[int, Field(description="Unpaid, on the way or in progress.")]
+    active_contract_count: Annotated[int, Field(description="Processing cancels these.")]
+    unpaid_charge_total: Annotated[int, Field(description="Processing withdraws these charges.")]

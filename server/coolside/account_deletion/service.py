@@ -9,7 +9,6 @@ from coolside.account_deletion.apple import revoke_apple_token
 from coolside.account_deletion.erasure import (
     clear_provider_references,
     erase_user,
-    select_request_ids,
 )
 from coolside.account_deletion.queries import BLOCKING_STATUSES, CANCELLABLE_STATUSES
 from coolside.adapters import Adapters
@@ -22,11 +21,10 @@ from coolside.core.settings import Settings
 from coolside.core.translations import load_catalog
 from coolside.media.service import delete_due_media
 from coolside.models.contract import Contract, build_active_condition
-from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import User
 from coolside.notifications.mail import build_message
-from coolside.payments.amounts_due import expire_checkouts
+from coolside.payments.amounts_due import withdraw_amounts_due
 from coolside.payments.service import run_due_gateway_calls
 from coolside.service_requests.cancellation import cancel_request
 from coolside.users.service import check_role_removable
@@ -70,6 +68,7 @@ async def process_deletion(
         raise DeletionNotRequestedError(f"user_id={user_id} has not requested deletion")
     if user.erased_at is not None:
         return
+    await check_role_removable(session, user)
     confirmation = build_confirmation(settings, user) if user.email else None
     cancelled_request_ids = await close_requests(session, customer_id=user_id, actor=actor)
     await session.execute(
@@ -106,13 +105,7 @@ async def close_requests(session: AsyncSession, *, customer_id: UUID, actor: Act
         if service_request.status in CANCELLABLE_STATUSES:
             await cancel_request(session, service_request, actor=actor)
             cancelled_request_ids.append(service_request.id)
-        else:
-            await expire_checkouts(session, service_request)
-    await session.execute(
-        update(ExtraCharge)
-        .where(ExtraCharge.request_id.in_(select_request_ids(customer_id)), ExtraCharge.is_due)
-        .values(status=ExtraChargeStatus.WITHDRAWN, is_due=False)
-    )
+        await withdraw_amounts_due(session, service_request)
     return cancelled_request_ids
 
 
