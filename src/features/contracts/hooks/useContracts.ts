@@ -1,10 +1,91 @@
-import {useQuery} from '@tanstack/react-query';
-import {listContractsOptions} from '../../../services/api';
+import {keepPreviousData, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  cancelContractMutation,
+  createContractMutation,
+  createRequestMutation,
+  getContractOptions,
+  getContractQueryKey,
+  getCustomerOptions,
+  getRequestQueryKey,
+  listContracts,
+  listContractsInfiniteOptions,
+  listContractsQueryKey,
+  listRequests,
+  listRequestsQueryKey,
+  renewContractMutation,
+  updateContractMutation,
+  type ContractDetail,
+  type ContractFilter,
+} from '../../../services/api';
+import {useAllPagesQuery} from '../../../shared/hooks/useAllPagesQuery';
+import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
+
+const MUTATION_META = {invalidates: ['contracts', 'customers']} as const;
 
 /** Returns all contracts of the signed-in customer or, for the office, of `customerId`. */
 export function useContracts({customerId}: {customerId?: string} = {}) {
-  return useQuery({
-    ...listContractsOptions({query: {customerId, limit: 200}}),
-    select: page => page.items,
+  return useAllPagesQuery({
+    queryKey: listContractsQueryKey({query: {customerId}}),
+    fetchPage: cursor => listContracts({query: {customerId, cursor}}),
+  });
+}
+
+export function useContractPages(query: {search?: string; filter?: ContractFilter} = {}) {
+  return usePaginatedQuery({
+    ...listContractsInfiniteOptions({query}),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useContract(id: string) {
+  return useQuery(getContractOptions({path: {id}}));
+}
+
+export function useContractCustomer(id: string) {
+  return useQuery(getCustomerOptions({path: {id}}));
+}
+
+export function useContractVisits(contractId: string) {
+  const query = {contractId, order: 'latest'} as const;
+  return useAllPagesQuery({
+    queryKey: listRequestsQueryKey({query}),
+    fetchPage: cursor => listRequests({query: {...query, cursor}}),
+  });
+}
+
+function useSavedContractOptions() {
+  const queryClient = useQueryClient();
+  return {
+    onSuccess: (contract: ContractDetail) =>
+      queryClient.setQueryData(getContractQueryKey({path: {id: contract.id}}), contract),
+    meta: MUTATION_META,
+  };
+}
+
+export function useCreateContract() {
+  return useMutation({...createContractMutation(), ...useSavedContractOptions()});
+}
+
+export function useUpdateContract() {
+  return useMutation({...updateContractMutation(), ...useSavedContractOptions()});
+}
+
+export function useRenewContract() {
+  return useMutation({...renewContractMutation(), ...useSavedContractOptions()});
+}
+
+export function useCancelContract({onSuccess}: {onSuccess: () => void}) {
+  return useMutation({...cancelContractMutation(), onSuccess, meta: MUTATION_META});
+}
+
+export function useScheduleVisit({onSuccess}: {onSuccess: (requestId: string) => void}) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...createRequestMutation(),
+    onSuccess(visit) {
+      queryClient.setQueryData(getRequestQueryKey({path: {id: visit.id}}), visit);
+      onSuccess(visit.id);
+    },
+    meta: {invalidates: ['contracts', 'dispatch', 'requests', 'service-types', 'slots']},
   });
 }

@@ -1,11 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, TitleHeader} from '../../../shared/components';
+import {EmptyState, QueryList, Screen, TitleHeader} from '../../../shared/components';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {ContractCard} from '../components/ContractCard';
+import {useContractPages} from '../hooks/useContracts';
 
 export function ContractsScreen() {
   const {t} = useTranslation();
+  const {firm} = useFirmConfig();
+  const {openDialer} = useExternalLinks();
+  const query = useContractPages();
+
   return (
-    <Screen header={<TitleHeader title={t('navigation.tabs.Contracts')} />}>
-      {null}
+    <Screen isScrollable={false} header={<TitleHeader title={t('contracts.title')} />}>
+      <QueryList
+        query={query}
+        getKey={contract => contract.id}
+        renderItem={contract => <ContractCard contract={contract} />}
+        empty={
+          <EmptyState
+            illustration="contracts"
+            title={t('contracts.empty.title')}
+            message={t('contracts.empty.customerMessage')}
+            action={{icon: 'call-outline', label: t('contracts.callOffice'), onPress: () => openDialer(firm.phone)}}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {BackHeader, FormDateField, Notice, Screen, SectionHeader, SubmitButton} from '../../../shared/components';
+import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useContractForm, type ContractTerms} from '../hooks/useContractForm';
+import {ContractCustomerCard} from './ContractCustomerCard';
+import {ContractUnitsField} from './ContractUnitsField';
+import {VisitCountFields} from './VisitCountFields';
+
+interface ContractFormProps {
+  title: string;
+  submitLabel: string;
+  customer: {id: string; name: string};
+  initialTerms: ContractTerms;
+  mutation: {isPending: boolean; error: unknown};
+  onSubmit: (terms: ContractTerms, disableDiscardGuard: () => void) => void;
+}
+
+export function ContractForm({title, submitLabel, customer, initialTerms, mutation, onSubmit}: ContractFormProps) {
+  const {t} = useTranslation();
+  const {control, handleSubmit, formState} = useContractForm(initialTerms);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const unitsError = formState.errors.unitIds?.message;
+
+  return (
+    <Screen
+      header={<BackHeader title={title} />}
+      footer={
+        <>
+          {/* The units can span several screens, so their error stays in view here. */}
+          {unitsError && <Notice tone="danger" message={unitsError} />}
+          <SubmitButton
+            label={submitLabel}
+            error={mutation.error}
+            isLoading={mutation.isPending}
+            onPress={handleSubmit(terms => onSubmit(terms, disableDiscardGuard))}
+          />
+        </>
+      }>
+      <ContractCustomerCard name={customer.name} />
+      <ContractUnitsField control={control} ownerId={customer.id} />
+      <SectionHeader title={t('contracts.form.terms')} />
+      <VisitCountFields control={control} />
+      <FormDateField control={control} name="startDate" label={t('contracts.form.startDate')} />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label={t('contracts.form.endDate')}
+        placeholder={t('contracts.form.oneYear')}
+      />
+    </Screen>
+  );
+}

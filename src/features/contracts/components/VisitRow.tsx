@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ServiceRequestSummary} from '../../../services/api';
+import {IconTile, Row, StatusBadge} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {STATUS_TONES} from '../../../theme';
+
+interface VisitRowProps {
+  visit: ServiceRequestSummary;
+}
+
+export function VisitRow({visit}: VisitRowProps) {
+  const navigation = useNavigation();
+  const {formatDay, formatTimeRange} = useFormatters();
+  const {id, status} = visit;
+
+  return (
+    <Row
+      leading={<IconTile icon={status === 'completed' ? 'checkmark' : 'calendar-outline'} tone={STATUS_TONES[status]} />}
+      title={formatDay(visit.date)}
+      subtitle={visit.workNotes ?? formatTimeRange(visit.startTime, visit.endTime)}
+      numberOfLines={1}
+      trailing={<StatusBadge status={status} />}
+      hasChevron={false}
+      onPress={() => navigation.navigate('RequestDetail', {requestId: id})}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import type {ContractDetail} from '../../../services/api';
+import {BackHeader, EmptyState, QueryScreen, Screen} from '../../../shared/components';
+import type {ScreenProps} from '../../../shared/navigation';
+import {useServiceTypes} from '../../serviceTypes';
+import {ScheduleVisitForm} from '../components/ScheduleVisitForm';
+import {useContract} from '../hooks/useContracts';
+import {useScheduleBlockReason} from '../hooks/useScheduleBlockReason';
+
+export function ScheduleVisitScreen({route}: ScreenProps<'ScheduleVisit'>) {
+  const {t} = useTranslation();
+  const query = useContract(route.params.contractId);
+
+  return (
+    <QueryScreen query={query} header={<BackHeader title={t('contracts.schedule.title')} />}>
+      {contract => <ScheduleVisitView contract={contract} />}
+    </QueryScreen>
+  );
+}
+
+function ScheduleVisitView({contract}: {contract: ContractDetail}) {
+  const {t} = useTranslation();
+  const serviceTypesQuery = useServiceTypes();
+  const blockReason = useScheduleBlockReason(contract);
+  const header = <BackHeader title={t('contracts.schedule.title')} />;
+
+  return (
+    <QueryScreen query={serviceTypesQuery} header={header}>
+      {serviceTypes => {
+        const serviceType = serviceTypes.find(({kind}) => kind === 'contract_visit');
+        return serviceType && !blockReason ? (
+          <ScheduleVisitForm contract={contract} serviceType={serviceType} />
+        ) : (
+          <Screen header={header}>
+            <EmptyState illustration="calendar" title={t('contracts.blocked.title')} message={blockReason ?? undefined} />
+          </Screen>
+        );
+      }}
+    </QueryScreen>
+  );
+}
