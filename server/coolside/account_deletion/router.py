@@ -1,9 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Request
+from fastapi import APIRouter, BackgroundTasks, Path, Query, Request
 
 from coolside.account_deletion import queries, service
+from coolside.account_deletion.apple import revoke_apple_token
 from coolside.account_deletion.schemas import DeletionCreate, DeletionRequest
 from coolside.auth.dependencies import AnyActor, ManagerActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
@@ -19,10 +20,12 @@ async def request_deletion(
     actor: AnyActor,
     session: DatabaseSession,
     settings: AppSettings,
+    background_tasks: BackgroundTasks,
     body: DeletionCreate | None = None,
 ) -> None:
-    apple_code = body.apple_authorization_code if body else None
-    await service.request_deletion(session, settings, user_id=actor.id, apple_code=apple_code)
+    await service.request_deletion(session, user_id=actor.id)
+    if body and (code := body.apple_authorization_code):
+        background_tasks.add_task(revoke_apple_token, settings, authorization_code=code)
 
 
 @router.delete("/me/deletion", status_code=204)
@@ -41,11 +44,9 @@ async def list_deletion_requests(
 
 
 @router.put("/deletion-requests/{userId}", status_code=204)
-async def queue_deletion(
-    user_id: UserId, actor: ManagerActor, session: DatabaseSession, settings: AppSettings
-) -> None:
+async def queue_deletion(user_id: UserId, actor: ManagerActor, session: DatabaseSession) -> None:
     """Queue a deletion that someone asked for by mail or phone."""
-    await service.request_deletion(session, settings, user_id=user_id)
+    await service.request_deletion(session, user_id=user_id)
 
 
 @router.delete("/deletion-requests/{userId}", status_code=204)

@@ -5,7 +5,6 @@ import structlog
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from coolside.account_deletion.apple import revoke_apple_token
 from coolside.account_deletion.erasure import (
     clear_provider_references,
     erase_user,
@@ -17,6 +16,7 @@ from coolside.auth.service import revoke_sessions
 from coolside.core.clock import get_current_time
 from coolside.core.database import lock_record, release_connection
 from coolside.core.errors import ConflictError
+from coolside.core.events import AccountChangedEvent, DeletionQueueChangedEvent, publish_event
 from coolside.core.settings import Settings
 from coolside.core.translations import load_catalog
 from coolside.media.service import delete_due_media
@@ -40,23 +40,26 @@ class DeletionBlockedError(ConflictError):
     code = "deletion_blocked"
 
 
-async def request_deletion(
-    session: AsyncSession, settings: Settings, *, user_id: UUID, apple_code: str | None = None
-) -> None:
+async def publish_queue_change(session: AsyncSession) -> None:
+    await publish_event(session, DeletionQueueChangedEvent(), user_ids=[], includes_office=True)
+
+
+async def request_deletion(session: AsyncSession, *, user_id: UUID) -> None:
     user = await lock_record(session, User, user_id)
     await check_role_removable(session, user)
     user.deletion_requested_at = user.deletion_requested_at or get_current_time()
     await revoke_sessions(session, user_id=user.id)
+    await publish_queue_change(session)
     await session.commit()
-    if apple_code:
-        async with release_connection(session):
-            await revoke_apple_token(settings, authorization_code=apple_code)
 
 
 async def withdraw_deletion(session: AsyncSession, *, user_id: UUID) -> None:
     user = await lock_record(session, User, user_id)
-    if user.erased_at is None:
-        user.deletion_requested_at = None
+    if user.deletion_requested_at is None or user.erased_at is not None:
+        return
+    user.deletion_requested_at = None
+    await publish_event(session, AccountChangedEvent(), user_ids=[user_id])
+    await publish_queue_change(session)
     await session.commit()
 
 
@@ -78,6 +81,7 @@ async def process_deletion(
     )
     await revoke_sessions(session, user_id=user_id)
     await erase_user(session, user)
+    await publish_queue_change(session)
     await session.commit()
 
     await delete_due_media(session, adapters.media_store)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Query
 
 from coolside.auth.dependencies import CustomerOrOfficeActor, ManagerActor
 from coolside.contracts import queries, service
@@ -14,6 +14,7 @@ from coolside.contracts.schemas import (
     ContractUpdate,
 )
 from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.idempotency import OptionalIdempotencyKey
 from coolside.core.pagination import Page
 
 router = APIRouter(tags=["contracts"])
@@ -35,7 +36,7 @@ async def create_contract(
     actor: ManagerActor,
     session: DatabaseSession,
     settings: AppSettings,
-    idempotency_key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)] = None,
+    idempotency_key: OptionalIdempotencyKey = None,
 ) -> ContractDetail:
     contract_id = await service.create_contract(
         session, body=body, idempotency_key=idempotency_key, actor=actor

@@ -9,5 +9,9 @@ export type AccountParamList = {
 
 export const accountRoutes: FeatureRoute[] = [
   {name: 'ProfileEdit', component: ProfileEditScreen, roles: ALL_ROLES},
-  {name: 'DeletionRequests', component: DeletionRequestsScreen, roles: ['manager']},
+  {
+    name: 'DeletionRequests',
+    component: DeletionRequestsScreen,
+    roles: ['manager'],
+  },
 ];

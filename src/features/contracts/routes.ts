@@ -12,8 +12,20 @@ export type ContractsParamList = {
 };
 
 export const contractsRoutes: FeatureRoute[] = [
-  {name: 'ContractDetail', component: ContractDetailScreen, roles: ['customer', ...DISPATCH_ROLES]},
-  {name: 'ScheduleVisit', component: ScheduleVisitScreen, roles: ['customer', ...DISPATCH_ROLES]},
-  {name: 'ManageContracts', component: ManageContractsScreen, roles: ['manager']},
+  {
+    name: 'ContractDetail',
+    component: ContractDetailScreen,
+    roles: ['customer', ...DISPATCH_ROLES],
+  },
+  {
+    name: 'ScheduleVisit',
+    component: ScheduleVisitScreen,
+    roles: ['customer', ...DISPATCH_ROLES],
+  },
+  {
+    name: 'ManageContracts',
+    component: ManageContractsScreen,
+    roles: ['manager'],
+  },
   {name: 'ContractEdit', component: ContractEditScreen, roles: ['manager']},
 ];

@@ -8,7 +8,10 @@ import {createSeeder} from '../store';
 
 type QueueEntry = DeletionRequest & {id: string};
 
-function buildQueueEntry({userId = createId('user'), ...overrides}: Partial<QueueEntry> = {}): QueueEntry {
+function buildQueueEntry({
+  userId = createId('user'),
+  ...overrides
+}: Partial<QueueEntry> = {}): QueueEntry {
   return {
     id: userId,
     userId,
@@ -32,6 +35,10 @@ export const seedDeletionRequest = createSeeder(queue, buildQueueEntry);
 export const accountHandlers: HttpHandler[] = [
   createHandler('requestDeletion', () => {}),
   createHandler('listDeletionRequests', ({query}) => createPage(queue, query)),
-  createHandler('dequeueDeletion', ({path}) => removeRecord(queue, path.userId)),
-  createHandler('processDeletion', ({path}) => removeRecord(queue, path.userId)),
+  createHandler('dequeueDeletion', ({path}) =>
+    removeRecord(queue, path.userId),
+  ),
+  createHandler('processDeletion', ({path}) =>
+    removeRecord(queue, path.userId),
+  ),
 ];

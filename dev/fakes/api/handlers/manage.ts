@@ -2,7 +2,9 @@ import type {HttpHandler} from 'msw';
 import type {FirmOverview} from '../../../../src/services/api';
 import {createHandler} from '../createHandler';
 
-export function buildFirmOverview(overrides: Partial<FirmOverview> = {}): FirmOverview {
+export function buildFirmOverview(
+  overrides: Partial<FirmOverview> = {},
+): FirmOverview {
   return {
     hasServiceTypes: true,
     hasSlots: true,

@@ -3,7 +3,9 @@ import type {Report, ReportFigures} from '../../../../src/services/api';
 import {TODAY} from '../builders';
 import {createHandler} from '../createHandler';
 
-export function buildFigures(overrides: Partial<ReportFigures> = {}): ReportFigures {
+export function buildFigures(
+  overrides: Partial<ReportFigures> = {},
+): ReportFigures {
   return {
     revenue: 0,
     doneJobCount: 0,
@@ -30,5 +32,7 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
 
 export const reportsHandlers: HttpHandler[] = [
   createHandler('getReport', () => buildReport()),
-  createHandler('createExportLink', () => ({url: 'https://coolside.example/reports/exports?token=signed'})),
+  createHandler('createExportLink', () => ({
+    url: 'https://coolside.example/reports/exports?token=signed',
+  })),
 ];

@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {ButtonRow, ErrorNotice, SubmitButton} from '../../../shared/components';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
 import {useToast} from '../../../shared/hooks/useToast';
-import {useDequeueDeletion, useProcessDeletion} from '../hooks/useAccountDeletion';
+import {
+  useDequeueDeletion,
+  useProcessDeletion,
+} from '../hooks/useAccountDeletion';
 
 interface DeletionRequestActionsProps {
   userId: string;
@@ -11,12 +14,21 @@ interface DeletionRequestActionsProps {
   isBlocked: boolean;
 }
 
-export function DeletionRequestActions({userId, name, consequences, isBlocked}: DeletionRequestActionsProps) {
+export function DeletionRequestActions({
+  userId,
+  name,
+  consequences,
+  isBlocked,
+}: DeletionRequestActionsProps) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const erasure = useProcessDeletion({onSuccess: () => showToast(t('account.erase.done'))});
-  const withdrawal = useDequeueDeletion({onSuccess: () => showToast(t('auth.deletionPending.withdrawn'))});
+  const erasure = useProcessDeletion({
+    onSuccess: () => showToast(t('account.erase.done')),
+  });
+  const withdrawal = useDequeueDeletion({
+    onSuccess: () => showToast(t('auth.deletionPending.withdrawn')),
+  });
 
   async function handleErase() {
     const isConfirmed = await confirm({

@@ -11,7 +11,9 @@ interface DeletionRequestCardProps {
   deletionRequest: DeletionRequest;
 }
 
-export function DeletionRequestCard({deletionRequest}: DeletionRequestCardProps) {
+export function DeletionRequestCard({
+  deletionRequest,
+}: DeletionRequestCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate, formatPhone} = useFormatters();
@@ -29,17 +31,37 @@ export function DeletionRequestCard({deletionRequest}: DeletionRequestCardProps)
       <Row
         leading={<Avatar name={deletionRequest.name} />}
         title={name}
-        subtitle={joinDetails(t(`staff.roles.${role}.name`), phone && formatPhone(phone))}
+        subtitle={joinDetails(
+          t(`staff.roles.${role}.name`),
+          phone && formatPhone(phone),
+        )}
         onPress={role === 'customer' ? openCustomer : undefined}
       />
       {email && <Note icon="mail-outline" text={email} />}
-      <Note icon="time-outline" text={t('account.queue.requestedOn', {date: formatDate(deletionRequest.deletionRequestedAt)})} />
-      {consequences.length > 0 && <Note icon="information-circle-outline" text={consequences.join(' ')} />}
+      <Note
+        icon="time-outline"
+        text={t('account.queue.requestedOn', {
+          date: formatDate(deletionRequest.deletionRequestedAt),
+        })}
+      />
+      {consequences.length > 0 && (
+        <Note icon="information-circle-outline" text={consequences.join(' ')} />
+      )}
       {isBlocked && (
-        <Notice tone="warning" icon="hourglass-outline" message={t('account.queue.blocked', {count: blockingRequestCount})} />
+        <Notice
+          tone="warning"
+          icon="hourglass-outline"
+          message={t('account.queue.blocked', {count: blockingRequestCount})}
+        />
       )}
       {/* The list recycles cards, so the key keeps a mutation's state with its account. */}
-      <DeletionRequestActions key={userId} userId={userId} name={name} consequences={consequences} isBlocked={isBlocked} />
+      <DeletionRequestActions
+        key={userId}
+        userId={userId}
+        name={name}
+        consequences={consequences}
+        isBlocked={isBlocked}
+      />
     </Card>
   );
 }

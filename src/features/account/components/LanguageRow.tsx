@@ -19,7 +19,10 @@ export function LanguageRow() {
   const update = useUpdateProfile();
 
   function handleChange(locale: Language) {
-    update.mutate({body: {locale}}, {onError: error => showToast(getErrorMessage(error), 'error')});
+    update.mutate(
+      {body: {locale}},
+      {onError: error => showToast(getErrorMessage(error), 'error')},
+    );
   }
 
   return (
@@ -27,7 +30,9 @@ export function LanguageRow() {
       <Row
         icon="language-outline"
         title={t('account.language')}
-        trailing={<Text color="secondaryText">{LANGUAGE_NAMES[user.locale]}</Text>}
+        trailing={
+          <Text color="secondaryText">{LANGUAGE_NAMES[user.locale]}</Text>
+        }
         isDisabled={isOffline || update.isPending}
         onPress={sheet.open}
       />

@@ -23,7 +23,9 @@ export function ProfileCard() {
           <Text variant="title">{name}</Text>
           <Text variant="caption">
             {role === 'customer'
-              ? t('account.customerSince', {date: formatDate(createdAt, 'monthYear')})
+              ? t('account.customerSince', {
+                  date: formatDate(createdAt, 'monthYear'),
+                })
               : joinDetails(t(`staff.roles.${role}.name`), firm.name)}
           </Text>
         </View>

@@ -14,7 +14,9 @@ export function RequestDeletionButton() {
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       title: t('account.deletion.title'),
-      message: t(`account.deletion.${role === 'customer' ? 'customerMessage' : 'staffMessage'}`),
+      message: t(
+        `account.deletion.${role === 'customer' ? 'customerMessage' : 'staffMessage'}`,
+      ),
       confirmLabel: t('account.deletion.confirm'),
       cancelLabel: t('account.deletion.keep'),
       isDestructive: true,

@@ -20,5 +20,12 @@ export function SignOutRow() {
     }
   }
 
-  return <Row icon="log-out-outline" title={t('auth.signOut')} hasChevron={false} onPress={handlePress} />;
+  return (
+    <Row
+      icon="log-out-outline"
+      title={t('auth.signOut')}
+      hasChevron={false}
+      onPress={handlePress}
+    />
+  );
 }

@@ -19,7 +19,8 @@ export function useRequestDeletion() {
 
   return useMutation({
     async mutationFn() {
-      const appleAuthorizationCode = await identity.requestAppleAuthorizationCode();
+      const appleAuthorizationCode =
+        await identity.requestAppleAuthorizationCode();
       await requestDeletion({body: {appleAuthorizationCode}});
     },
     onSuccess: () => signOut({reason: 'deletionRequested'}),
@@ -35,7 +36,17 @@ export function useProcessDeletion({onSuccess}: MutationCallbacks) {
     ...processDeletionMutation(),
     onSuccess,
     meta: {
-      invalidates: ['account-deletion', 'contracts', 'customers', 'dispatch', 'extra-charges', 'payments', 'reports', 'requests', 'users'],
+      invalidates: [
+        'account-deletion',
+        'contracts',
+        'customers',
+        'dispatch',
+        'extra-charges',
+        'payments',
+        'reports',
+        'requests',
+        'users',
+      ],
     },
   });
 }

@@ -12,8 +12,13 @@ export function useErasureConsequences({
   const {formatMoney} = useFormatters();
 
   return [
-    cancellableRequestCount > 0 && t('account.queue.cancelledVisits', {count: cancellableRequestCount}),
-    activeContractCount > 0 && t('account.queue.cancelledContracts', {count: activeContractCount}),
-    unpaidChargeTotal > 0 && t('account.queue.withdrawnCharges', {amount: formatMoney(unpaidChargeTotal)}),
+    cancellableRequestCount > 0 &&
+      t('account.queue.cancelledVisits', {count: cancellableRequestCount}),
+    activeContractCount > 0 &&
+      t('account.queue.cancelledContracts', {count: activeContractCount}),
+    unpaidChargeTotal > 0 &&
+      t('account.queue.withdrawnCharges', {
+        amount: formatMoney(unpaidChargeTotal),
+      }),
   ].filter(sentence => sentence !== false);
 }

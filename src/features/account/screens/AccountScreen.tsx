@@ -18,14 +18,30 @@ export function AccountScreen() {
       <ProfileCard />
       {role === 'customer' && (
         <ListCard>
-          <Row icon="home-outline" title={t('properties.title')} onPress={() => navigation.navigate('Properties')} />
-          <Row icon="link-outline" title={t('customers.link.title')} onPress={() => navigation.navigate('LinkAccount')} />
+          <Row
+            icon="home-outline"
+            title={t('properties.title')}
+            onPress={() => navigation.navigate('Properties')}
+          />
+          <Row
+            icon="link-outline"
+            title={t('customers.link.title')}
+            onPress={() => navigation.navigate('LinkAccount')}
+          />
         </ListCard>
       )}
       <ListCard>
         <LanguageRow />
-        <Row icon="help-circle-outline" title={t('auth.publicPages.help')} onPress={() => openPublicPage('help')} />
-        <Row icon="lock-closed-outline" title={t('auth.publicPages.privacy')} onPress={() => openPublicPage('privacy')} />
+        <Row
+          icon="help-circle-outline"
+          title={t('auth.publicPages.help')}
+          onPress={() => openPublicPage('help')}
+        />
+        <Row
+          icon="lock-closed-outline"
+          title={t('auth.publicPages.privacy')}
+          onPress={() => openPublicPage('privacy')}
+        />
         <SignOutRow />
       </ListCard>
       <RequestDeletionButton />

@@ -1,9 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {BackHeader, Note, Screen, SubmitButton} from '../../../shared/components';
+import {
+  BackHeader,
+  Note,
+  Screen,
+  SubmitButton,
+} from '../../../shared/components';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useToast} from '../../../shared/hooks/useToast';
 import type {ScreenProps} from '../../../shared/navigation';
-import {ProfileForm, useCurrentUser, useProfileForm, useUpdateProfile} from '../../auth';
+import {
+  ProfileForm,
+  useCurrentUser,
+  useProfileForm,
+  useUpdateProfile,
+} from '../../auth';
 
 export function ProfileEditScreen({navigation}: ScreenProps<'ProfileEdit'>) {
   const {t} = useTranslation();
@@ -19,15 +29,34 @@ export function ProfileEditScreen({navigation}: ScreenProps<'ProfileEdit'>) {
     navigation.goBack();
   }
 
-  const handleSave = handleSubmit(body => update.mutate({body}, {onSuccess: handleSaved}));
+  const handleSave = handleSubmit(body =>
+    update.mutate({body}, {onSuccess: handleSaved}),
+  );
 
   return (
     <Screen
       header={<BackHeader title={t('account.editProfile')} />}
-      footer={<SubmitButton label={t('common.save')} error={update.error} isLoading={update.isPending} onPress={handleSave} />}>
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          error={update.error}
+          isLoading={update.isPending}
+          onPress={handleSave}
+        />
+      }>
       <ProfileForm control={control} onSubmit={handleSave} />
-      {user.role === 'customer' && <Note icon="lock-closed-outline" text={t('auth.profileSetup.privacyNote')} />}
-      {user.email && <Note icon="mail-outline" text={t('account.emailNote', {email: user.email})} />}
+      {user.role === 'customer' && (
+        <Note
+          icon="lock-closed-outline"
+          text={t('auth.profileSetup.privacyNote')}
+        />
+      )}
+      {user.email && (
+        <Note
+          icon="mail-outline"
+          text={t('account.emailNote', {email: user.email})}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,9 @@ export function CancelContractButton({contract}: CancelContractButtonProps) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const cancellation = useCancelContract({onSuccess: () => showToast(t('contracts.cancel.done'))});
+  const cancellation = useCancelContract({
+    onSuccess: () => showToast(t('contracts.cancel.done')),
+  });
 
   async function handlePress() {
     const isConfirmed = await confirm({

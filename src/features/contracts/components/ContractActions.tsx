@@ -1,10 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import type {ContractRead} from '../../../services/api';
-import {Button, ButtonRow, ErrorNotice, SubmitButton} from '../../../shared/components';
+import {
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  SubmitButton,
+} from '../../../shared/components';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useStackNavigation} from '../../../shared/navigation';
+import {useRenewContract} from '../hooks/useContracts';
 
 interface ContractActionsProps {
   contract: ContractRead;
@@ -19,7 +25,9 @@ export function ContractActions({contract}: ContractActionsProps) {
   const renewal = useRenewContract();
 
   function handleRenewed({endDate}: ContractRead) {
-    showToast(t('contracts.renew.done', {date: formatDate(endDate, 'dayMonthYear')}));
+    showToast(
+      t('contracts.renew.done', {date: formatDate(endDate, 'dayMonthYear')}),
+    );
   }
 
   async function handleRenew() {
@@ -41,7 +49,9 @@ export function ContractActions({contract}: ContractActionsProps) {
           variant="tinted"
           icon="create-outline"
           label={t('common.edit')}
-          onPress={() => navigation.push('ContractEdit', {contractId: contract.id})}
+          onPress={() =>
+            navigation.push('ContractEdit', {contractId: contract.id})
+          }
         />
         {contract.renewalId === null && (
           <SubmitButton

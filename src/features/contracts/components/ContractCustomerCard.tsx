@@ -7,7 +7,10 @@ interface ContractCustomerCardProps {
   onPress?: () => void;
 }
 
-export function ContractCustomerCard({name, onPress}: ContractCustomerCardProps) {
+export function ContractCustomerCard({
+  name,
+  onPress,
+}: ContractCustomerCardProps) {
   const {t} = useTranslation();
 
   return (

@@ -18,13 +18,17 @@ interface ContractDetailViewProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function ContractDetailView({contract, onRefresh}: ContractDetailViewProps) {
+export function ContractDetailView({
+  contract,
+  onRefresh,
+}: ContractDetailViewProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {role} = useCurrentUser();
   const visitsQuery = useContractVisits(contract.id);
   const {customerId, customerName, status, units} = contract;
-  const canManage = role === 'manager' && status !== 'cancelled' && customerName !== '';
+  const canManage =
+    role === 'manager' && status !== 'cancelled' && customerName !== '';
 
   return (
     <Screen
@@ -32,7 +36,10 @@ export function ContractDetailView({contract, onRefresh}: ContractDetailViewProp
       footer={<ScheduleVisitButton contract={contract} />}
       onRefresh={() => Promise.all([onRefresh(), visitsQuery.refetch()])}>
       {role !== 'customer' && (
-        <ContractCustomerCard name={customerName} onPress={() => navigation.navigate('CustomerDetail', {customerId})} />
+        <ContractCustomerCard
+          name={customerName}
+          onPress={() => navigation.navigate('CustomerDetail', {customerId})}
+        />
       )}
       <RenewalNotice contract={contract} />
       {canManage && <ContractActions contract={contract} />}
@@ -41,7 +48,9 @@ export function ContractDetailView({contract, onRefresh}: ContractDetailViewProp
         {visits => <VisitListCard contract={contract} visits={visits} />}
       </QueryView>
       {units.length > 0 && <CoveredUnitsSection units={units} />}
-      {canManage && status === 'active' && <CancelContractButton contract={contract} />}
+      {canManage && status === 'active' && (
+        <CancelContractButton contract={contract} />
+      )}
     </Screen>
   );
 }

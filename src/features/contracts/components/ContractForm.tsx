@@ -1,5 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {BackHeader, FormDateField, Notice, Screen, SectionHeader, SubmitButton} from '../../../shared/components';
+import {
+  BackHeader,
+  FormDateField,
+  Notice,
+  Screen,
+  SectionHeader,
+  SubmitButton,
+} from '../../../shared/components';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useContractForm, type ContractTerms} from '../hooks/useContractForm';
 import {ContractCustomerCard} from './ContractCustomerCard';
@@ -15,7 +22,14 @@ interface ContractFormProps {
   onSubmit: (terms: ContractTerms, disableDiscardGuard: () => void) => void;
 }
 
-export function ContractForm({title, submitLabel, customer, initialTerms, mutation, onSubmit}: ContractFormProps) {
+export function ContractForm({
+  title,
+  submitLabel,
+  customer,
+  initialTerms,
+  mutation,
+  onSubmit,
+}: ContractFormProps) {
   const {t} = useTranslation();
   const {control, handleSubmit, formState} = useContractForm(initialTerms);
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
@@ -32,7 +46,9 @@ export function ContractForm({title, submitLabel, customer, initialTerms, mutati
             label={submitLabel}
             error={mutation.error}
             isLoading={mutation.isPending}
-            onPress={handleSubmit(terms => onSubmit(terms, disableDiscardGuard))}
+            onPress={handleSubmit(terms =>
+              onSubmit(terms, disableDiscardGuard),
+            )}
           />
         </>
       }>
@@ -40,7 +56,11 @@ export function ContractForm({title, submitLabel, customer, initialTerms, mutati
       <ContractUnitsField control={control} ownerId={customer.id} />
       <SectionHeader title={t('contracts.form.terms')} />
       <VisitCountFields control={control} />
-      <FormDateField control={control} name="startDate" label={t('contracts.form.startDate')} />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={t('contracts.form.startDate')}
+      />
       <FormDateField
         control={control}
         name="endDate"

@@ -18,16 +18,23 @@ export function ContractHeader({contract}: ContractHeaderProps) {
   const {visitsUsed, visitsIncluded, openVisitCount} = contract;
 
   return (
-    <BackHeader variant="brand" title={t('contracts.name')} accessory={<ContractStatusBadge contract={contract} />}>
+    <BackHeader
+      variant="brand"
+      title={t('contracts.name')}
+      accessory={<ContractStatusBadge contract={contract} />}>
       <View style={styles.summary}>
         <View style={styles.text}>
           <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.3}>
-            {t('contracts.visitsUsed', {used: visitsUsed, count: visitsIncluded})}
+            {t('contracts.visitsUsed', {
+              used: visitsUsed,
+              count: visitsIncluded,
+            })}
           </Text>
           <Text variant="caption" color="onHeaderSecondary">
             {joinDetails(
               formatDateRange(contract.startDate, contract.endDate),
-              openVisitCount > 0 && t('contracts.scheduledCount', {count: openVisitCount}),
+              openVisitCount > 0 &&
+                t('contracts.scheduledCount', {count: openVisitCount}),
             )}
           </Text>
         </View>
@@ -38,6 +45,11 @@ export function ContractHeader({contract}: ContractHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   text: {flex: 1},
 });

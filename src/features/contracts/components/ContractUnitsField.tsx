@@ -12,7 +12,10 @@ interface ContractUnitsFieldProps {
   ownerId: string;
 }
 
-export function ContractUnitsField({control, ownerId}: ContractUnitsFieldProps) {
+export function ContractUnitsField({
+  control,
+  ownerId,
+}: ContractUnitsFieldProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {field} = useController({control, name: 'unitIds'});
@@ -25,7 +28,11 @@ export function ContractUnitsField({control, ownerId}: ContractUnitsFieldProps) 
       units.length > 0 && (
         <Fragment key={id}>
           <SectionHeader title={t('contracts.unitsAt', {label})} />
-          <UnitChecklist units={units} selectedIds={field.value} onChange={field.onChange} />
+          <UnitChecklist
+            units={units}
+            selectedIds={field.value}
+            onChange={field.onChange}
+          />
         </Fragment>
       )
     );
@@ -38,7 +45,10 @@ export function ContractUnitsField({control, ownerId}: ContractUnitsFieldProps) 
         illustration="units"
         title={t('contracts.form.noUnitsTitle')}
         message={t('contracts.form.noUnitsMessage')}
-        action={{label: t('contracts.form.openProperties'), onPress: () => navigation.navigate('Properties', {ownerId})}}
+        action={{
+          label: t('contracts.form.openProperties'),
+          onPress: () => navigation.navigate('Properties', {ownerId}),
+        }}
       />
     );
   }
@@ -46,7 +56,9 @@ export function ContractUnitsField({control, ownerId}: ContractUnitsFieldProps) 
     <QueryView query={unitsQuery} isCompact>
       {units => (
         <QueryView query={propertiesQuery} isCompact>
-          {properties => properties.map(property => renderProperty(property, units))}
+          {properties =>
+            properties.map(property => renderProperty(property, units))
+          }
         </QueryView>
       )}
     </QueryView>

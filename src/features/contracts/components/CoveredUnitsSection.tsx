@@ -22,7 +22,11 @@ export function CoveredUnitsSection({units}: CoveredUnitsSectionProps) {
           <UnitRow
             key={unit.id}
             unit={unit}
-            subtitle={joinDetails(unit.propertyLabel, unit.brand, formatCapacity(unit.capacityTons))}
+            subtitle={joinDetails(
+              unit.propertyLabel,
+              unit.brand,
+              formatCapacity(unit.capacityTons),
+            )}
             onPress={() => navigation.navigate('UnitDetail', {unitId: unit.id})}
           />
         ))}

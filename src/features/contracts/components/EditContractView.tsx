@@ -17,7 +17,9 @@ export function EditContractView({contractId}: EditContractViewProps) {
   const query = useContract(contractId);
 
   return (
-    <QueryScreen query={query} header={<BackHeader title={t('contracts.form.editTitle')} />}>
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('contracts.form.editTitle')} />}>
       {contract => <EditContractForm contract={contract} />}
     </QueryScreen>
   );
@@ -29,11 +31,20 @@ function EditContractForm({contract}: {contract: ContractDetail}) {
   const showToast = useToast();
   const mutation = useUpdateContract();
   const {startDate, endDate, visitsIncluded, visitsUsed, units} = contract;
-  const [initialTerms] = useState({startDate, endDate, visitsIncluded, visitsUsed, unitIds: units.map(unit => unit.id)});
+  const [initialTerms] = useState({
+    startDate,
+    endDate,
+    visitsIncluded,
+    visitsUsed,
+    unitIds: units.map(unit => unit.id),
+  });
 
   function handleSubmit(terms: ContractTerms, disableDiscardGuard: () => void) {
     // An unchanged `visitsUsed` is omitted, because a visit can be completed while the form is open.
-    const body = terms.visitsUsed === initialTerms.visitsUsed ? {...terms, visitsUsed: undefined} : terms;
+    const body =
+      terms.visitsUsed === initialTerms.visitsUsed
+        ? {...terms, visitsUsed: undefined}
+        : terms;
     mutation.mutate(
       {path: {id: contract.id}, body},
       {

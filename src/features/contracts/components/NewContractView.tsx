@@ -9,7 +9,12 @@ import type {ContractTerms} from '../hooks/useContractForm';
 import {useContractCustomer, useCreateContract} from '../hooks/useContracts';
 import {ContractForm} from './ContractForm';
 
-const DEFAULT_TERMS = {unitIds: [], endDate: '', visitsIncluded: 4, visitsUsed: 0};
+const DEFAULT_TERMS = {
+  unitIds: [],
+  endDate: '',
+  visitsIncluded: 4,
+  visitsUsed: 0,
+};
 
 interface NewContractViewProps {
   customerId: string;

@@ -28,7 +28,8 @@ export function RenewalNotice({contract}: RenewalNoticeProps) {
         message={t('contracts.detail.renewed')}
         action={{
           label: t('contracts.detail.viewRenewal'),
-          onPress: () => navigation.push('ContractDetail', {contractId: renewalId}),
+          onPress: () =>
+            navigation.push('ContractDetail', {contractId: renewalId}),
         }}
       />
     );
@@ -40,9 +41,19 @@ export function RenewalNotice({contract}: RenewalNoticeProps) {
     <Notice
       tone="warning"
       icon="hourglass-outline"
-      title={isEnding ? t('contracts.detail.ending', {date: formatDate(contract.endDate)}) : undefined}
-      message={t(`contracts.detail.${isCustomer ? 'callToRenew' : 'notRenewed'}`)}
-      action={isCustomer ? {label: t('common.call'), onPress: () => openDialer(firm.phone)} : undefined}
+      title={
+        isEnding
+          ? t('contracts.detail.ending', {date: formatDate(contract.endDate)})
+          : undefined
+      }
+      message={t(
+        `contracts.detail.${isCustomer ? 'callToRenew' : 'notRenewed'}`,
+      )}
+      action={
+        isCustomer
+          ? {label: t('common.call'), onPress: () => openDialer(firm.phone)}
+          : undefined
+      }
     />
   );
 }

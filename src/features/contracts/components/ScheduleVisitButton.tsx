@@ -20,7 +20,9 @@ export function ScheduleVisitButton({contract}: ScheduleVisitButtonProps) {
         label={t('contracts.schedule.title')}
         isDisabled={blockReason !== null}
         offlineMessage={blockReason ? null : undefined}
-        onPress={() => navigation.navigate('ScheduleVisit', {contractId: contract.id})}
+        onPress={() =>
+          navigation.navigate('ScheduleVisit', {contractId: contract.id})
+        }
       />
       {blockReason && (
         <Text variant="caption" align="center">

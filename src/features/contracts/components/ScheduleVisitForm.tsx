@@ -1,6 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import type {ContractDetail, ServiceTypeRead} from '../../../services/api';
-import {BackHeader, FormTextField, Note, QueryView, Screen, SectionHeader, SubmitButton} from '../../../shared/components';
+import {
+  BackHeader,
+  FormTextField,
+  Note,
+  QueryView,
+  Screen,
+  SectionHeader,
+  SubmitButton,
+} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useStackNavigation} from '../../../shared/navigation';
 import {useCurrentUser} from '../../auth';
@@ -17,7 +25,10 @@ interface ScheduleVisitFormProps {
   serviceType: ServiceTypeRead;
 }
 
-export function ScheduleVisitForm({contract, serviceType}: ScheduleVisitFormProps) {
+export function ScheduleVisitForm({
+  contract,
+  serviceType,
+}: ScheduleVisitFormProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const getServiceName = useServiceName();
@@ -25,7 +36,11 @@ export function ScheduleVisitForm({contract, serviceType}: ScheduleVisitFormProp
   const slotSheet = useDisclosure();
   const selection = useVisitSelection(contract);
   const {form, quoteQuery, mutation, bookSlot} = useVisitBooking(
-    {contractId: contract.id, serviceTypeId: serviceType.id, unitIds: selection.unitIds},
+    {
+      contractId: contract.id,
+      serviceTypeId: serviceType.id,
+      unitIds: selection.unitIds,
+    },
     requestId => {
       slotSheet.close();
       navigation.replace('BookingConfirmed', {requestId});
@@ -43,13 +58,21 @@ export function ScheduleVisitForm({contract, serviceType}: ScheduleVisitFormProp
           onPress={form.handleSubmit(slotSheet.open)}
         />
       }>
-      {role !== 'customer' && <ContractCustomerCard name={contract.customerName} />}
+      {role !== 'customer' && (
+        <ContractCustomerCard name={contract.customerName} />
+      )}
       <VisitUnitsSection selection={selection} />
       {selection.unitIds.length > 0 && (
         <>
           <SectionHeader title={t('contracts.schedule.price')} />
           <QueryView query={quoteQuery} isCompact>
-            {quote => <PriceBreakdown lines={quote.priceLines} total={quote.total} serviceName={getServiceName(serviceType)} />}
+            {quote => (
+              <PriceBreakdown
+                lines={quote.priceLines}
+                total={quote.total}
+                serviceName={getServiceName(serviceType)}
+              />
+            )}
           </QueryView>
           <Note
             icon="shield-checkmark-outline"

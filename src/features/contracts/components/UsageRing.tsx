@@ -8,7 +8,13 @@ const STROKE_WIDTH = 8;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = {cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH};
+const CIRCLE_PROPS = {
+  cx: CENTER,
+  cy: CENTER,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
 
 interface UsageRingProps {
   usedCount: number;
@@ -27,12 +33,18 @@ export function UsageRing({usedCount, totalCount}: UsageRingProps) {
             {...CIRCLE_PROPS}
             stroke={colors.headerAccent}
             strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * usedCount) / totalCount, CIRCUMFERENCE]}
+            strokeDasharray={[
+              (CIRCUMFERENCE * usedCount) / totalCount,
+              CIRCUMFERENCE,
+            ]}
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}
       </Svg>
-      <Text variant={totalCount < 100 ? 'heading' : 'badge'} color="onHeader" allowFontScaling={false}>
+      <Text
+        variant={totalCount < 100 ? 'heading' : 'badge'}
+        color="onHeader"
+        allowFontScaling={false}>
         {usedCount}/{totalCount}
       </Text>
     </View>
@@ -40,5 +52,10 @@ export function UsageRing({usedCount, totalCount}: UsageRingProps) {
 }
 
 const styles = StyleSheet.create({
-  ring: {width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center'},
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -14,17 +14,26 @@ export function VisitListCard({contract, visits}: VisitListCardProps) {
   const {formatDate} = useFormatters();
   const {nextVisitDueDate, isVisitDue, openVisitCount} = contract;
   const bookedVisits = visits.filter(visit => visit.status !== 'cancelled');
-  const earlierVisitCount = contract.visitsUsed + openVisitCount - bookedVisits.length;
+  const earlierVisitCount =
+    contract.visitsUsed + openVisitCount - bookedVisits.length;
   const dueDate = isVisitDue || openVisitCount === 0 ? nextVisitDueDate : null;
-  const isEmpty = !dueDate && bookedVisits.length === 0 && earlierVisitCount <= 0;
+  const isEmpty =
+    !dueDate && bookedVisits.length === 0 && earlierVisitCount <= 0;
 
   return (
     <ListCard>
       {dueDate && (
         <Row
-          leading={<IconTile icon="time-outline" tone={isVisitDue ? 'warning' : 'neutral'} />}
+          leading={
+            <IconTile
+              icon="time-outline"
+              tone={isVisitDue ? 'warning' : 'neutral'}
+            />
+          }
           title={t('contracts.detail.nextVisit')}
-          subtitle={t(`contracts.detail.${isVisitDue ? 'dueSince' : 'dueOn'}`, {date: formatDate(dueDate)})}
+          subtitle={t(`contracts.detail.${isVisitDue ? 'dueSince' : 'dueOn'}`, {
+            date: formatDate(dueDate),
+          })}
         />
       )}
       {bookedVisits.map(visit => (
@@ -33,12 +42,17 @@ export function VisitListCard({contract, visits}: VisitListCardProps) {
       {earlierVisitCount > 0 && (
         <Row
           leading={<IconTile icon="checkmark-done" tone="success" />}
-          title={t('contracts.detail.earlierVisits', {count: earlierVisitCount})}
+          title={t('contracts.detail.earlierVisits', {
+            count: earlierVisitCount,
+          })}
           subtitle={t('contracts.detail.earlierVisitsHint')}
         />
       )}
       {isEmpty && (
-        <Row leading={<IconTile icon="calendar-outline" tone="neutral" />} title={t('contracts.detail.noVisits')} />
+        <Row
+          leading={<IconTile icon="calendar-outline" tone="neutral" />}
+          title={t('contracts.detail.noVisits')}
+        />
       )}
     </ListCard>
   );

@@ -15,9 +15,16 @@ export function VisitRow({visit}: VisitRowProps) {
 
   return (
     <Row
-      leading={<IconTile icon={status === 'completed' ? 'checkmark' : 'calendar-outline'} tone={STATUS_TONES[status]} />}
+      leading={
+        <IconTile
+          icon={status === 'completed' ? 'checkmark' : 'calendar-outline'}
+          tone={STATUS_TONES[status]}
+        />
+      }
       title={formatDay(visit.date)}
-      subtitle={visit.workNotes ?? formatTimeRange(visit.startTime, visit.endTime)}
+      subtitle={
+        visit.workNotes ?? formatTimeRange(visit.startTime, visit.endTime)
+      }
       numberOfLines={1}
       trailing={<StatusBadge status={status} />}
       hasChevron={false}

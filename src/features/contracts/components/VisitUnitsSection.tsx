@@ -1,5 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {IconTile, ListCard, Note, SectionHeader, SelectionRow} from '../../../shared/components';
+import {
+  IconTile,
+  ListCard,
+  Note,
+  SectionHeader,
+  SelectionRow,
+} from '../../../shared/components';
 import {UnitChecklist} from '../../properties';
 import type {VisitSelection} from '../hooks/useVisitSelection';
 
@@ -33,12 +39,27 @@ export function VisitUnitsSection({selection}: VisitUnitsSectionProps) {
       )}
       {property ? (
         <>
-          <SectionHeader title={t('contracts.unitsAt', {label: property.label})} />
-          <UnitChecklist units={property.units} selectedIds={unitIds} onChange={selection.selectUnits} />
-          {unitIds.length === 0 && <Note icon="alert-circle-outline" color="danger" text={t('contracts.unitsRequired')} />}
+          <SectionHeader
+            title={t('contracts.unitsAt', {label: property.label})}
+          />
+          <UnitChecklist
+            units={property.units}
+            selectedIds={unitIds}
+            onChange={selection.selectUnits}
+          />
+          {unitIds.length === 0 && (
+            <Note
+              icon="alert-circle-outline"
+              color="danger"
+              text={t('contracts.unitsRequired')}
+            />
+          )}
         </>
       ) : (
-        <Note icon="information-circle-outline" text={t('contracts.schedule.propertyRequired')} />
+        <Note
+          icon="information-circle-outline"
+          text={t('contracts.schedule.propertyRequired')}
+        />
       )}
     </>
   );

@@ -22,7 +22,10 @@ export function useContractForm(defaultValues: ContractTerms) {
       unitIds: z
         .array(z.string())
         .min(1, t('contracts.unitsRequired'))
-        .max(MAX_UNIT_COUNT, t('contracts.form.tooManyUnits', {max: MAX_UNIT_COUNT})),
+        .max(
+          MAX_UNIT_COUNT,
+          t('contracts.form.tooManyUnits', {max: MAX_UNIT_COUNT}),
+        ),
       startDate: z.string(),
       endDate: z.string(),
       visitsIncluded: z.number(),

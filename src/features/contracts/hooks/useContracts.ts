@@ -1,4 +1,9 @@
-import {keepPreviousData, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   cancelContractMutation,
   createContractMutation,
@@ -30,7 +35,9 @@ export function useContracts({customerId}: {customerId?: string} = {}) {
   });
 }
 
-export function useContractPages(query: {search?: string; filter?: ContractFilter} = {}) {
+export function useContractPages(
+  query: {search?: string; filter?: ContractFilter} = {},
+) {
   return usePaginatedQuery({
     ...listContractsInfiniteOptions({query}),
     placeholderData: keepPreviousData,
@@ -57,35 +64,66 @@ function useSavedContractOptions() {
   const queryClient = useQueryClient();
   return {
     onSuccess: (contract: ContractDetail) =>
-      queryClient.setQueryData(getContractQueryKey({path: {id: contract.id}}), contract),
+      queryClient.setQueryData(
+        getContractQueryKey({path: {id: contract.id}}),
+        contract,
+      ),
     meta: MUTATION_META,
   };
 }
 
 export function useCreateContract() {
-  return useMutation({...createContractMutation(), ...useSavedContractOptions()});
+  return useMutation({
+    ...createContractMutation(),
+    ...useSavedContractOptions(),
+  });
 }
 
 export function useUpdateContract() {
-  return useMutation({...updateContractMutation(), ...useSavedContractOptions()});
+  return useMutation({
+    ...updateContractMutation(),
+    ...useSavedContractOptions(),
+  });
 }
 
 export function useRenewContract() {
-  return useMutation({...renewContractMutation(), ...useSavedContractOptions()});
+  return useMutation({
+    ...renewContractMutation(),
+    ...useSavedContractOptions(),
+  });
 }
 
 export function useCancelContract({onSuccess}: {onSuccess: () => void}) {
-  return useMutation({...cancelContractMutation(), onSuccess, meta: MUTATION_META});
+  return useMutation({
+    ...cancelContractMutation(),
+    onSuccess,
+    meta: MUTATION_META,
+  });
 }
 
-export function useScheduleVisit({onSuccess}: {onSuccess: (requestId: string) => void}) {
+export function useScheduleVisit({
+  onSuccess,
+}: {
+  onSuccess: (requestId: string) => void;
+}) {
   const queryClient = useQueryClient();
   return useMutation({
     ...createRequestMutation(),
     onSuccess(visit) {
-      queryClient.setQueryData(getRequestQueryKey({path: {id: visit.id}}), visit);
+      queryClient.setQueryData(
+        getRequestQueryKey({path: {id: visit.id}}),
+        visit,
+      );
       onSuccess(visit.id);
     },
-    meta: {invalidates: ['contracts', 'dispatch', 'requests', 'service-types', 'slots']},
+    meta: {
+      invalidates: [
+        'contracts',
+        'dispatch',
+        'requests',
+        'service-types',
+        'slots',
+      ],
+    },
   });
 }

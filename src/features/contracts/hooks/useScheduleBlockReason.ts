@@ -9,16 +9,25 @@ export function useScheduleBlockReason(contract: ContractRead): string | null {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const {currentDate, bookingWindowDays} = useFirmConfig();
-  const firstBookingDate = addDaysToDate(contract.startDate, -bookingWindowDays);
+  const firstBookingDate = addDaysToDate(
+    contract.startDate,
+    -bookingWindowDays,
+  );
 
   if (contract.status !== 'active') {
-    return t(`contracts.blocked.${contract.status}`, {date: formatDate(contract.endDate, 'dayMonthYear')});
+    return t(`contracts.blocked.${contract.status}`, {
+      date: formatDate(contract.endDate, 'dayMonthYear'),
+    });
   }
   if (contract.nextVisitDueDate === null) {
-    return t(`contracts.blocked.${contract.openVisitCount > 0 ? 'allScheduled' : 'allUsed'}`);
+    return t(
+      `contracts.blocked.${contract.openVisitCount > 0 ? 'allScheduled' : 'allUsed'}`,
+    );
   }
   if (currentDate < firstBookingDate) {
-    return t('contracts.blocked.notOpen', {date: formatDate(firstBookingDate, 'dayMonthYear')});
+    return t('contracts.blocked.notOpen', {
+      date: formatDate(firstBookingDate, 'dayMonthYear'),
+    });
   }
   return null;
 }

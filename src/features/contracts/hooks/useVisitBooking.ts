@@ -3,7 +3,11 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {createIdempotencyKey, type QuoteCreate, type SlotRead} from '../../../services/api';
+import {
+  createIdempotencyKey,
+  type QuoteCreate,
+  type SlotRead,
+} from '../../../services/api';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useQuote} from '../../serviceTypes';
@@ -12,14 +16,19 @@ import {useScheduleVisit} from './useContracts';
 // Leaves room for the standard sentence within the 1000 characters of a description.
 export const MAX_NOTE_LENGTH = 900;
 
-export function useVisitBooking(order: QuoteCreate, onBooked: (requestId: string) => void) {
+export function useVisitBooking(
+  order: QuoteCreate,
+  onBooked: (requestId: string) => void,
+) {
   const {t} = useTranslation();
   const fields = useFieldSchemas();
   // One key for the screen: after a lost response, another slot cannot book a second visit.
   const [idempotencyKey] = useState(createIdempotencyKey);
   const quoteQuery = useQuote(order.unitIds.length > 0 ? order : undefined);
   const form = useForm({
-    resolver: zodResolver(z.object({note: fields.optionalText({max: MAX_NOTE_LENGTH})})),
+    resolver: zodResolver(
+      z.object({note: fields.optionalText({max: MAX_NOTE_LENGTH})}),
+    ),
     defaultValues: {note: ''},
   });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
@@ -36,7 +45,8 @@ export function useVisitBooking(order: QuoteCreate, onBooked: (requestId: string
       body: {
         ...order,
         slotId: slot.id,
-        description: `${t('contracts.schedule.description')}\n${form.getValues('note')}`.trim(),
+        description:
+          `${t('contracts.schedule.description')}\n${form.getValues('note')}`.trim(),
         expectedTotal: quoteQuery.data?.total ?? 0,
       },
     });

@@ -11,7 +11,9 @@ export function useVisitSelection(contract: ContractDetail) {
     return {id, label: units[0].propertyLabel, units};
   });
   const property =
-    properties.length === 1 ? properties[0] : properties.find(({id}) => id === chosenPropertyId);
+    properties.length === 1
+      ? properties[0]
+      : properties.find(({id}) => id === chosenPropertyId);
   const coveredUnitIds = property?.units.map(unit => unit.id) ?? [];
 
   return {

@@ -9,8 +9,12 @@ export function ContractDetailScreen({route}: ScreenProps<'ContractDetail'>) {
   const query = useContract(route.params.contractId);
 
   return (
-    <QueryScreen query={query} header={<BackHeader variant="brand" title={t('contracts.name')} />}>
-      {contract => <ContractDetailView contract={contract} onRefresh={query.refetch} />}
+    <QueryScreen
+      query={query}
+      header={<BackHeader variant="brand" title={t('contracts.name')} />}>
+      {contract => (
+        <ContractDetailView contract={contract} onRefresh={query.refetch} />
+      )}
     </QueryScreen>
   );
 }

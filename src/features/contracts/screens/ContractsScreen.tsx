@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState, QueryList, Screen, TitleHeader} from '../../../shared/components';
+import {
+  EmptyState,
+  QueryList,
+  Screen,
+  TitleHeader,
+} from '../../../shared/components';
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {ContractCard} from '../components/ContractCard';
@@ -12,7 +17,9 @@ export function ContractsScreen() {
   const query = useContractPages();
 
   return (
-    <Screen isScrollable={false} header={<TitleHeader title={t('contracts.title')} />}>
+    <Screen
+      isScrollable={false}
+      header={<TitleHeader title={t('contracts.title')} />}>
       <QueryList
         query={query}
         getKey={contract => contract.id}
@@ -22,7 +29,11 @@ export function ContractsScreen() {
             illustration="contracts"
             title={t('contracts.empty.title')}
             message={t('contracts.empty.customerMessage')}
-            action={{icon: 'call-outline', label: t('contracts.callOffice'), onPress: () => openDialer(firm.phone)}}
+            action={{
+              icon: 'call-outline',
+              label: t('contracts.callOffice'),
+              onPress: () => openDialer(firm.phone),
+            }}
           />
         }
       />

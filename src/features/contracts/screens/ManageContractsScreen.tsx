@@ -1,7 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ContractFilter} from '../../../services/api';
-import {BackHeader, EmptyState, PillBar, QueryList, Screen, SearchField, SubmitButton} from '../../../shared/components';
+import {
+  BackHeader,
+  EmptyState,
+  PillBar,
+  QueryList,
+  Screen,
+  SearchField,
+  SubmitButton,
+} from '../../../shared/components';
 import {useDebouncedValue} from '../../../shared/hooks/useDebouncedValue';
 import type {ScreenProps} from '../../../shared/navigation';
 import {ContractCard} from '../components/ContractCard';
@@ -9,21 +17,33 @@ import {useContractPages} from '../hooks/useContracts';
 
 const FILTERS = ['all', 'due', 'ending', 'active', 'ended'] as const;
 
-export function ManageContractsScreen({navigation}: ScreenProps<'ManageContracts'>) {
+export function ManageContractsScreen({
+  navigation,
+}: ScreenProps<'ManageContracts'>) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ContractFilter | 'all'>('all');
   const search = useDebouncedValue(searchText.trim());
-  const query = useContractPages({search, filter: filter === 'all' ? undefined : filter});
+  const query = useContractPages({
+    search,
+    filter: filter === 'all' ? undefined : filter,
+  });
 
   return (
     <Screen
       isScrollable={false}
       header={
         <BackHeader title={t('contracts.title')}>
-          <SearchField label={t('contracts.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label={t('contracts.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
           <PillBar
-            options={FILTERS.map(value => ({value, label: t(`contracts.filters.${value}`)}))}
+            options={FILTERS.map(value => ({
+              value,
+              label: t(`contracts.filters.${value}`),
+            }))}
             value={filter}
             onChange={setFilter}
           />
@@ -33,7 +53,9 @@ export function ManageContractsScreen({navigation}: ScreenProps<'ManageContracts
         <SubmitButton
           icon="add"
           label={t('contracts.form.createTitle')}
-          onPress={() => navigation.navigate('Customers', {purpose: 'contract'})}
+          onPress={() =>
+            navigation.navigate('Customers', {purpose: 'contract'})
+          }
         />
       }>
       <QueryList
@@ -41,10 +63,17 @@ export function ManageContractsScreen({navigation}: ScreenProps<'ManageContracts
         getKey={contract => contract.id}
         isFiltered={search !== '' || filter !== 'all'}
         renderItem={contract => (
-          <ContractCard contract={contract} title={contract.customerName || t('contracts.deletedCustomer')} />
+          <ContractCard
+            contract={contract}
+            title={contract.customerName || t('contracts.deletedCustomer')}
+          />
         )}
         empty={
-          <EmptyState illustration="contracts" title={t('contracts.empty.title')} message={t('contracts.empty.managerMessage')} />
+          <EmptyState
+            illustration="contracts"
+            title={t('contracts.empty.title')}
+            message={t('contracts.empty.managerMessage')}
+          />
         }
       />
     </Screen>

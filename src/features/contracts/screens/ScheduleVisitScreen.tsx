@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {ContractDetail} from '../../../services/api';
-import {BackHeader, EmptyState, QueryScreen, Screen} from '../../../shared/components';
+import {
+  BackHeader,
+  EmptyState,
+  QueryScreen,
+  Screen,
+} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServiceTypes} from '../../serviceTypes';
 import {ScheduleVisitForm} from '../components/ScheduleVisitForm';
@@ -12,7 +17,9 @@ export function ScheduleVisitScreen({route}: ScreenProps<'ScheduleVisit'>) {
   const query = useContract(route.params.contractId);
 
   return (
-    <QueryScreen query={query} header={<BackHeader title={t('contracts.schedule.title')} />}>
+    <QueryScreen
+      query={query}
+      header={<BackHeader title={t('contracts.schedule.title')} />}>
       {contract => <ScheduleVisitView contract={contract} />}
     </QueryScreen>
   );
@@ -27,12 +34,18 @@ function ScheduleVisitView({contract}: {contract: ContractDetail}) {
   return (
     <QueryScreen query={serviceTypesQuery} header={header}>
       {serviceTypes => {
-        const serviceType = serviceTypes.find(({kind}) => kind === 'contract_visit');
+        const serviceType = serviceTypes.find(
+          ({kind}) => kind === 'contract_visit',
+        );
         return serviceType && !blockReason ? (
           <ScheduleVisitForm contract={contract} serviceType={serviceType} />
         ) : (
           <Screen header={header}>
-            <EmptyState illustration="calendar" title={t('contracts.blocked.title')} message={blockReason ?? undefined} />
+            <EmptyState
+              illustration="calendar"
+              title={t('contracts.blocked.title')}
+              message={blockReason ?? undefined}
+            />
           </Screen>
         );
       }}

@@ -15,12 +15,25 @@ export function ManageHeader({figures}: ManageHeaderProps) {
   const {formatRate, formatRating} = useFigureFormatters();
 
   return (
-    <TitleHeader variant="brand" overline={t('manage.period')} title={t('navigation.tabs.Manage')} accessory={<NotificationBell />}>
+    <TitleHeader
+      variant="brand"
+      overline={t('manage.period')}
+      title={t('navigation.tabs.Manage')}
+      accessory={<NotificationBell />}>
       <HeaderCounters
         counters={[
-          {label: t('reports.figures.jobsDone'), value: figures && formatNumber(figures.doneJobCount)},
-          {label: t('reports.figures.onTime'), value: figures && formatRate(figures.onTimeRate)},
-          {label: t('reports.figures.rating'), value: figures && formatRating(figures.averageRating)},
+          {
+            label: t('reports.figures.jobsDone'),
+            value: figures && formatNumber(figures.doneJobCount),
+          },
+          {
+            label: t('reports.figures.onTime'),
+            value: figures && formatRate(figures.onTimeRate),
+          },
+          {
+            label: t('reports.figures.rating'),
+            value: figures && formatRating(figures.averageRating),
+          },
         ]}
       />
     </TitleHeader>

@@ -15,7 +15,12 @@ export function ManageMenu({overview}: ManageMenuProps) {
 
   function renderBadge({badge}: MenuItem) {
     const count = badge && overview?.[badge.counter];
-    return count ? <Badge label={t(`manage.badges.${badge.counter}`, {count})} tone={badge.tone} /> : null;
+    return count ? (
+      <Badge
+        label={t(`manage.badges.${badge.counter}`, {count})}
+        tone={badge.tone}
+      />
+    ) : null;
   }
 
   return MENU_GROUPS.map(group => (

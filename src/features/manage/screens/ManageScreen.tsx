@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {ErrorNotice, QueryView, Screen} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
-import {calculatePeriod, RevenueCard, RevenueCardSkeleton, useReport} from '../../reports';
+import {
+  calculatePeriod,
+  RevenueCard,
+  RevenueCardSkeleton,
+  useReport,
+} from '../../reports';
 import {ManageHeader} from '../components/ManageHeader';
 import {ManageMenu} from '../components/ManageMenu';
 import {SetupChecklist} from '../components/SetupChecklist';
@@ -17,14 +22,27 @@ export function ManageScreen() {
   return (
     <Screen
       header={<ManageHeader figures={reportQuery.data?.totals} />}
-      onRefresh={() => Promise.all([reportQuery.refetch(), overviewQuery.refetch()])}>
+      onRefresh={() =>
+        Promise.all([reportQuery.refetch(), overviewQuery.refetch()])
+      }>
       {overview ? (
         <SetupChecklist overview={overview} />
       ) : (
-        <ErrorNotice error={overviewQuery.error} onRetry={overviewQuery.refetch} />
+        <ErrorNotice
+          error={overviewQuery.error}
+          onRetry={overviewQuery.refetch}
+        />
       )}
-      <QueryView query={reportQuery} isCompact skeleton={<RevenueCardSkeleton />}>
-        {report => <RevenueCard report={report} onPress={() => navigation.navigate('Reports')} />}
+      <QueryView
+        query={reportQuery}
+        isCompact
+        skeleton={<RevenueCardSkeleton />}>
+        {report => (
+          <RevenueCard
+            report={report}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
       </QueryView>
       <ManageMenu overview={overview} />
     </Screen>

@@ -16,8 +16,14 @@ export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
   const {formatRate, formatRating} = useFigureFormatters();
   const cells = [
     {label: t('reports.figures.onTime'), value: formatRate(figures.onTimeRate)},
-    {label: t('reports.figures.firstVisit'), value: formatRate(figures.firstVisitResolutionRate)},
-    {label: t('reports.figures.rating'), value: formatRating(figures.averageRating)},
+    {
+      label: t('reports.figures.firstVisit'),
+      value: formatRate(figures.firstVisitResolutionRate),
+    },
+    {
+      label: t('reports.figures.rating'),
+      value: formatRating(figures.averageRating),
+    },
   ];
 
   return (
@@ -26,12 +32,17 @@ export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
         leading={<Avatar name={figures.engineerName} />}
         title={figures.engineerName || t('reports.formerEngineer')}
         subtitle={t('reports.jobsDone', {count: figures.doneJobCount})}
-        trailing={<Text variant="bodyStrong">{formatMoney(figures.revenue)}</Text>}
+        trailing={
+          <Text variant="bodyStrong">{formatMoney(figures.revenue)}</Text>
+        }
       />
       <View style={styles.cells}>
         {cells.map(({label, value}) => (
           <Text key={label} variant="caption">
-            {label} <Text variant="captionStrong" color="text">{value}</Text>
+            {label}{' '}
+            <Text variant="captionStrong" color="text">
+              {value}
+            </Text>
           </Text>
         ))}
       </View>
@@ -41,5 +52,10 @@ export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
 
 const styles = StyleSheet.create({
   container: {gap: spacing.sm},
-  cells: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm},
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -23,7 +23,11 @@ export function EngineersSection({engineers}: EngineersSectionProps) {
         ))}
       </ListCard>
       {engineers.length > visibleCount && (
-        <Button variant="link" label={t('reports.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          variant="link"
+          label={t('reports.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </>
   );

@@ -1,7 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ExportKind} from '../../../services/api';
-import {IconTile, ListCard, Note, SelectionRow, Sheet, SubmitButton} from '../../../shared/components';
+import {
+  IconTile,
+  ListCard,
+  Note,
+  SelectionRow,
+  Sheet,
+  SubmitButton,
+} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useOpenExport} from '../hooks/useReports';
 import type {Period} from '../utils/period.utils';
@@ -34,7 +41,12 @@ export function ExportSheet({period, isOpen, onClose}: ExportSheetProps) {
           label={t('reports.export.download')}
           error={openExport.error}
           isLoading={openExport.isPending}
-          onPress={() => openExport.mutate({body: {...period, kind: selectedKind}}, {onSuccess: onClose})}
+          onPress={() =>
+            openExport.mutate(
+              {body: {...period, kind: selectedKind}},
+              {onSuccess: onClose},
+            )
+          }
         />
       }>
       <ListCard>
@@ -50,7 +62,10 @@ export function ExportSheet({period, isOpen, onClose}: ExportSheetProps) {
           />
         ))}
       </ListCard>
-      <Note icon="calendar-outline" text={formatDateRange(period.fromDate, period.toDate)} />
+      <Note
+        icon="calendar-outline"
+        text={formatDateRange(period.fromDate, period.toDate)}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ReportFigures} from '../../../services/api';
-import {Card, Grid, Icon, Text, type IconName} from '../../../shared/components';
+import {
+  Card,
+  Grid,
+  Icon,
+  Text,
+  type IconName,
+} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import type {Tone} from '../../../theme';
 import {useFigureFormatters} from '../hooks/useFigureFormatters';
@@ -31,7 +37,12 @@ export function FigureGrid({figures}: FigureGridProps) {
         value={formatRating(figures.averageRating)}
         caption={t('reports.ratingCount', {count: figures.ratingCount})}
       />
-      <FigureCard icon="time-outline" tone="info" label={t('reports.figures.onTime')} value={formatRate(figures.onTimeRate)} />
+      <FigureCard
+        icon="time-outline"
+        tone="info"
+        label={t('reports.figures.onTime')}
+        value={formatRate(figures.onTimeRate)}
+      />
       <FigureCard
         icon="construct-outline"
         tone="purple"
@@ -67,5 +78,10 @@ function FigureCard({icon, tone, label, value, caption}: FigureCardProps) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1},
-  valueRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

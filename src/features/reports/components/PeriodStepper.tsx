@@ -12,7 +12,12 @@ interface PeriodStepperProps {
   onOffsetChange: (offset: number) => void;
 }
 
-export function PeriodStepper({unit, period, offset, onOffsetChange}: PeriodStepperProps) {
+export function PeriodStepper({
+  unit,
+  period,
+  offset,
+  onOffsetChange,
+}: PeriodStepperProps) {
   const {t} = useTranslation();
   const {formatDate, formatDateRange} = useFormatters();
   const titles = {
@@ -23,8 +28,17 @@ export function PeriodStepper({unit, period, offset, onOffsetChange}: PeriodStep
 
   return (
     <View style={styles.row}>
-      <IconButton variant="tinted" icon="chevron-back" label={t('reports.previous')} onPress={() => onOffsetChange(offset - 1)} />
-      <Text variant="heading" align="center" aria-live="polite" style={styles.title}>
+      <IconButton
+        variant="tinted"
+        icon="chevron-back"
+        label={t('reports.previous')}
+        onPress={() => onOffsetChange(offset - 1)}
+      />
+      <Text
+        variant="heading"
+        align="center"
+        aria-live="polite"
+        style={styles.title}>
         {titles[unit]}
       </Text>
       <IconButton

@@ -4,7 +4,13 @@ import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import type {Period} from '../utils/period.utils';
 import {ExportSheet} from './ExportSheet';
 
-const FIGURE_NAMES = ['revenue', 'jobsDone', 'onTime', 'firstVisit', 'rating'] as const;
+const FIGURE_NAMES = [
+  'revenue',
+  'jobsDone',
+  'onTime',
+  'firstVisit',
+  'rating',
+] as const;
 
 interface ReportActionsProps {
   period: Period;
@@ -17,16 +23,36 @@ export function ReportActions({period}: ReportActionsProps) {
 
   return (
     <>
-      <IconButton icon="information-circle-outline" label={t('reports.definitions.title')} onPress={definitionsSheet.open} />
-      <IconButton variant="tinted" icon="download-outline" label={t('reports.export.title')} onPress={exportSheet.open} />
-      <Sheet title={t('reports.definitions.title')} isOpen={definitionsSheet.isOpen} onClose={definitionsSheet.close}>
+      <IconButton
+        icon="information-circle-outline"
+        label={t('reports.definitions.title')}
+        onPress={definitionsSheet.open}
+      />
+      <IconButton
+        variant="tinted"
+        icon="download-outline"
+        label={t('reports.export.title')}
+        onPress={exportSheet.open}
+      />
+      <Sheet
+        title={t('reports.definitions.title')}
+        isOpen={definitionsSheet.isOpen}
+        onClose={definitionsSheet.close}>
         <ListCard>
           {FIGURE_NAMES.map(name => (
-            <Row key={name} title={t(`reports.figures.${name}`)} subtitle={t(`reports.definitions.${name}`)} />
+            <Row
+              key={name}
+              title={t(`reports.figures.${name}`)}
+              subtitle={t(`reports.definitions.${name}`)}
+            />
           ))}
         </ListCard>
       </Sheet>
-      <ExportSheet period={period} isOpen={exportSheet.isOpen} onClose={exportSheet.close} />
+      <ExportSheet
+        period={period}
+        isOpen={exportSheet.isOpen}
+        onClose={exportSheet.close}
+      />
     </>
   );
 }

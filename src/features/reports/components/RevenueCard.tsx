@@ -2,7 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Report} from '../../../services/api';
-import {Card, Divider, Skeleton, SkeletonGroup, Text, ValueRow} from '../../../shared/components';
+import {
+  Card,
+  Divider,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  ValueRow,
+} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {DAYS_PER_WEEK} from '../../../shared/utils/date.utils';
@@ -20,12 +27,15 @@ export function RevenueCard({report, onPress}: RevenueCardProps) {
   const {formatDate, formatDay, formatMoney} = useFormatters();
   const {interval, revenueSeries: points} = report;
   const [touchedIndex, setTouchedIndex] = useState<number>();
-  const latestIndex = points.filter(point => point.date <= currentDate).length - 1;
+  const latestIndex =
+    points.filter(point => point.date <= currentDate).length - 1;
   const selectedIndex = touchedIndex ?? latestIndex;
   const selectedPoint = points.at(selectedIndex);
 
   function formatInterval(date: string): string {
-    return interval === 'month' ? formatDate(date, 'monthYear') : formatDay(date);
+    return interval === 'month'
+      ? formatDate(date, 'monthYear')
+      : formatDay(date);
   }
 
   function formatAxisLabel(date: string, index: number): string {
@@ -46,16 +56,25 @@ export function RevenueCard({report, onPress}: RevenueCardProps) {
   }));
 
   return (
-    <Card onPress={onPress} accessibilityLabel={`${t('reports.figures.revenue')}: ${total}`}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${t('reports.figures.revenue')}: ${total}`}>
       <View style={styles.heading}>
         <Text variant="heading">{t('reports.figures.revenue')}</Text>
         <Text variant="title">{total}</Text>
       </View>
-      <RevenueChart bars={bars} selectedIndex={selectedIndex} onSelect={onPress ? undefined : setTouchedIndex} />
+      <RevenueChart
+        bars={bars}
+        selectedIndex={selectedIndex}
+        onSelect={onPress ? undefined : setTouchedIndex}
+      />
       {!onPress && selectedPoint && (
         <>
           <Divider />
-          <ValueRow label={formatInterval(selectedPoint.date)} value={formatMoney(selectedPoint.revenue)} />
+          <ValueRow
+            label={formatInterval(selectedPoint.date)}
+            value={formatMoney(selectedPoint.revenue)}
+          />
         </>
       )}
     </Card>
@@ -74,5 +93,10 @@ export function RevenueCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

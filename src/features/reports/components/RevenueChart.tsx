@@ -22,7 +22,11 @@ interface RevenueChartProps {
   onSelect?: (index: number) => void;
 }
 
-export function RevenueChart({bars, selectedIndex, onSelect}: RevenueChartProps) {
+export function RevenueChart({
+  bars,
+  selectedIndex,
+  onSelect,
+}: RevenueChartProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(1);
   const maxValue = Math.max(1, ...bars.map(bar => bar.value));
@@ -34,21 +38,38 @@ export function RevenueChart({bars, selectedIndex, onSelect}: RevenueChartProps)
 
   return (
     <View
+      testID="revenue-chart"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => onSelect !== undefined}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
       style={styles.chart}>
       {bars.map(({value, axisLabel, description}, index) => (
-        <View key={description} accessible role="img" aria-label={description} style={styles.column}>
+        <View
+          key={description}
+          accessible
+          role="img"
+          aria-label={description}
+          style={styles.column}>
           <View
             style={[
-              bars.length > MAX_WIDE_BAR_COUNT ? styles.narrowBar : styles.wideBar,
+              bars.length > MAX_WIDE_BAR_COUNT
+                ? styles.narrowBar
+                : styles.wideBar,
               index === selectedIndex ? styles.selected : styles.unselected,
-              {height: Math.max((value / maxValue) * PLOT_HEIGHT, MIN_BAR_HEIGHT)},
+              {
+                height: Math.max(
+                  (value / maxValue) * PLOT_HEIGHT,
+                  MIN_BAR_HEIGHT,
+                ),
+              },
             ]}
           />
-          <Text variant="caption" align="center" allowFontScaling={false} style={styles.axisLabel}>
+          <Text
+            variant="caption"
+            align="center"
+            allowFontScaling={false}
+            style={styles.axisLabel}>
             {axisLabel}
           </Text>
         </View>
@@ -60,12 +81,25 @@ export function RevenueChart({bars, selectedIndex, onSelect}: RevenueChartProps)
 const useStyles = createStyleHook(({colors}) =>
   StyleSheet.create({
     // With `box-only`, `locationX` is relative to the chart and not to a bar.
-    chart: {flexDirection: 'row', height: PLOT_HEIGHT + 22, pointerEvents: 'box-only'},
-    column: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs},
+    chart: {
+      flexDirection: 'row',
+      height: PLOT_HEIGHT + 22,
+      pointerEvents: 'box-only',
+    },
+    column: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      gap: spacing.xs,
+    },
     wideBar: {width: '80%', borderRadius: 6},
     narrowBar: {width: '70%', borderRadius: 3},
     selected: {backgroundColor: colors.primary},
     unselected: {backgroundColor: colors.primaryMuted},
-    axisLabel: {width: AXIS_LABEL_WIDTH, minWidth: AXIS_LABEL_WIDTH, height: 18},
+    axisLabel: {
+      width: AXIS_LABEL_WIDTH,
+      minWidth: AXIS_LABEL_WIDTH,
+      height: 18,
+    },
   }),
 );

@@ -1,5 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {createExportLinkMutation, getReportOptions} from '../../../services/api';
+import {
+  createExportLinkMutation,
+  getReportOptions,
+} from '../../../services/api';
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import type {Period} from '../utils/period.utils';
 
@@ -10,5 +13,8 @@ export function useReport(period: Period) {
 /** Opens the export in the phone's browser, which can save and share a download. */
 export function useOpenExport() {
   const {openUrl} = useExternalLinks();
-  return useMutation({...createExportLinkMutation(), onSuccess: ({url}) => openUrl(url)});
+  return useMutation({
+    ...createExportLinkMutation(),
+    onSuccess: ({url}) => openUrl(url),
+  });
 }

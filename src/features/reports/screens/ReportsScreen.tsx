@@ -1,7 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../services/api';
-import {BackHeader, EmptyState, PillBar, QueryView, Screen} from '../../../shared/components';
+import {
+  BackHeader,
+  EmptyState,
+  PillBar,
+  QueryView,
+  Screen,
+} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {EngineersSection} from '../components/EngineersSection';
 import {FigureGrid} from '../components/FigureGrid';
@@ -9,7 +15,11 @@ import {PeriodStepper} from '../components/PeriodStepper';
 import {ReportActions} from '../components/ReportActions';
 import {RevenueCard, RevenueCardSkeleton} from '../components/RevenueCard';
 import {useReport} from '../hooks/useReports';
-import {calculatePeriod, PERIOD_UNITS, type PeriodUnit} from '../utils/period.utils';
+import {
+  calculatePeriod,
+  PERIOD_UNITS,
+  type PeriodUnit,
+} from '../utils/period.utils';
 
 export function ReportsScreen() {
   const {t} = useTranslation();
@@ -28,15 +38,25 @@ export function ReportsScreen() {
     <Screen
       onRefresh={query.refetch}
       header={
-        <BackHeader title={t('reports.title')} accessory={<ReportActions period={period} />}>
+        <BackHeader
+          title={t('reports.title')}
+          accessory={<ReportActions period={period} />}>
           <PillBar
-            options={PERIOD_UNITS.map(value => ({value, label: t(`reports.units.${value}`)}))}
+            options={PERIOD_UNITS.map(value => ({
+              value,
+              label: t(`reports.units.${value}`),
+            }))}
             value={unit}
             onChange={handleUnitChange}
           />
         </BackHeader>
       }>
-      <PeriodStepper unit={unit} period={period} offset={offset} onOffsetChange={setOffset} />
+      <PeriodStepper
+        unit={unit}
+        period={period}
+        offset={offset}
+        onOffsetChange={setOffset}
+      />
       <QueryView query={query} skeleton={<RevenueCardSkeleton />}>
         {report => <ReportContent key={`${unit}:${offset}`} report={report} />}
       </QueryView>
@@ -48,7 +68,13 @@ function ReportContent({report}: {report: Report}) {
   const {t} = useTranslation();
 
   if (report.engineers.length === 0) {
-    return <EmptyState illustration="money" title={t('reports.emptyTitle')} message={t('reports.emptyMessage')} />;
+    return (
+      <EmptyState
+        illustration="money"
+        title={t('reports.emptyTitle')}
+        message={t('reports.emptyMessage')}
+      />
+    );
   }
   return (
     <>

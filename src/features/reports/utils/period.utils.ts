@@ -1,4 +1,9 @@
-import {addDaysToDate, addMonthsToDate, DAYS_PER_WEEK, getMonthStart} from '../../../shared/utils/date.utils';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  DAYS_PER_WEEK,
+  getMonthStart,
+} from '../../../shared/utils/date.utils';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -12,13 +17,24 @@ export interface Period {
   toDate: string;
 }
 
-function calculateMonthsPeriod(startDate: string, monthCount: number, offset: number): Period {
+function calculateMonthsPeriod(
+  startDate: string,
+  monthCount: number,
+  offset: number,
+): Period {
   const fromDate = addMonthsToDate(startDate, offset * monthCount);
-  return {fromDate, toDate: addDaysToDate(addMonthsToDate(fromDate, monthCount), -1)};
+  return {
+    fromDate,
+    toDate: addDaysToDate(addMonthsToDate(fromDate, monthCount), -1),
+  };
 }
 
 /** `offset` is 0 for the current period and -1 for the previous one. The current week ends on `currentDate`. */
-export function calculatePeriod(unit: PeriodUnit, currentDate: string, offset = 0): Period {
+export function calculatePeriod(
+  unit: PeriodUnit,
+  currentDate: string,
+  offset = 0,
+): Period {
   switch (unit) {
     case 'week': {
       const toDate = addDaysToDate(currentDate, offset * DAYS_PER_WEEK);

@@ -7,8 +7,8 @@ export const contracts = {
   visitsUsed_other: '{{used}} of {{count}} visits used',
   scheduledCount_one: '{{count}} scheduled',
   scheduledCount_other: '{{count}} scheduled',
-    unitsRequired: 'Choose at least one unit',
-    unitsAt: 'Units at {{label}}',
+  unitsRequired: 'Choose at least one unit',
+  unitsAt: 'Units at {{label}}',
   status: {
     active: 'Active',
     upcoming: 'Upcoming',
@@ -87,11 +87,11 @@ export const contracts = {
     saved: 'Contract saved',
   },
   renew: {
-    action: 'Renew for a year',
+    action: 'Renew',
     title: 'Renew this contract?',
     message:
       'The new contract runs for one year, with the same units and the same number of visits.',
-    confirm: 'Renew',
+    confirm: 'Renew for a year',
     done: 'Renewed until {{date}}',
   },
   cancel: {

@@ -1,31 +1,31 @@
 export const manage = {
-  "period": "Last 7 days",
-  "customers": "Customers",
-  "groups": {
-    "firm": "Services and team",
-    "customers": "Customer care",
-    "money": "Money"
+  period: 'Last 7 days',
+  customers: 'Customers',
+  groups: {
+    firm: 'Services and team',
+    customers: 'Customer care',
+    money: 'Money',
   },
-  "badges": {
-    "endingContractCount": "{{count}} ending soon",
-    "deletionRequestCount": "{{count}}",
-    "refundToReviewCount": "{{count}} to review",
-    "unpaidChargeCount": "{{count}}"
+  badges: {
+    endingContractCount: '{{count}} ending soon',
+    deletionRequestCount: '{{count}}',
+    refundToReviewCount: '{{count}} to review',
+    unpaidChargeCount: '{{count}}',
   },
-  "setup": {
-    "title": "Get ready for bookings",
-    "progress": "{{current}} of {{total}} done",
-    "hasServiceTypes": {
-      "title": "Add a service",
-      "hint": "What customers can book, and its price"
+  setup: {
+    title: 'Get ready for bookings',
+    progress: '{{current}} of {{total}} done',
+    hasServiceTypes: {
+      title: 'Add a service',
+      hint: 'What customers can book, and its price',
     },
-    "hasSlots": {
-      "title": "Set your hours",
-      "hint": "The time slots that you offer each week"
+    hasSlots: {
+      title: 'Set your hours',
+      hint: 'The time slots that you offer each week',
     },
-    "hasEngineers": {
-      "title": "Add an engineer",
-      "hint": "They sign in once, then you give them the role"
-    }
-  }
+    hasEngineers: {
+      title: 'Add an engineer',
+      hint: 'They sign in once, then you give them the role',
+    },
+  },
 };

@@ -9,8 +9,8 @@ export const contracts: typeof en = {
   visitsUsed_other: '{{used}} de {{count}} visitas usadas',
   scheduledCount_one: '{{count}} programada',
   scheduledCount_other: '{{count}} programadas',
-    unitsRequired: 'Elige al menos un equipo',
-    unitsAt: 'Equipos en {{label}}',
+  unitsRequired: 'Elige al menos un equipo',
+  unitsAt: 'Equipos en {{label}}',
   status: {
     active: 'Activo',
     upcoming: 'Próximo',
@@ -89,11 +89,11 @@ export const contracts: typeof en = {
     saved: 'Contrato guardado',
   },
   renew: {
-    action: 'Renovar por un año',
+    action: 'Renovar',
     title: '¿Renovar este contrato?',
     message:
       'El nuevo contrato dura un año, con los mismos equipos y el mismo número de visitas.',
-    confirm: 'Renovar',
+    confirm: 'Renovar por un año',
     done: 'Renovado hasta el {{date}}',
   },
   cancel: {

@@ -9,8 +9,8 @@ export const contracts: typeof en = {
   visitsUsed_other: 'Visites utilisées : {{used}} sur {{count}}',
   scheduledCount_one: '{{count}} planifiée',
   scheduledCount_other: '{{count}} planifiées',
-    unitsRequired: 'Choisissez au moins un appareil',
-    unitsAt: 'Appareils : {{label}}',
+  unitsRequired: 'Choisissez au moins un appareil',
+  unitsAt: 'Appareils : {{label}}',
   status: {
     active: 'Actif',
     upcoming: 'À venir',
@@ -89,11 +89,11 @@ export const contracts: typeof en = {
     saved: 'Contrat enregistré',
   },
   renew: {
-    action: 'Renouveler pour un an',
+    action: 'Renouveler',
     title: 'Renouveler ce contrat ?',
     message:
       'Le nouveau contrat dure un an, avec les mêmes appareils et le même nombre de visites.',
-    confirm: 'Renouveler',
+    confirm: 'Renouveler pour un an',
     done: 'Renouvelé jusqu’au {{date}}',
   },
   cancel: {

@@ -1,33 +1,33 @@
 import type {manage as en} from '../en/manage';
 
 export const manage: typeof en = {
-  "period": "7 derniers jours",
-  "customers": "Clients",
-  "groups": {
-    "firm": "Prestations et équipe",
-    "customers": "Relation client",
-    "money": "Finances"
+  period: '7 derniers jours',
+  customers: 'Clients',
+  groups: {
+    firm: 'Prestations et équipe',
+    customers: 'Relation client',
+    money: 'Finances',
   },
-  "badges": {
-    "endingContractCount": "{{count}} à renouveler",
-    "deletionRequestCount": "{{count}}",
-    "refundToReviewCount": "{{count}} à traiter",
-    "unpaidChargeCount": "{{count}}"
+  badges: {
+    endingContractCount: '{{count}} à renouveler',
+    deletionRequestCount: '{{count}}',
+    refundToReviewCount: '{{count}} à traiter',
+    unpaidChargeCount: '{{count}}',
   },
-  "setup": {
-    "title": "Préparez les réservations",
-    "progress": "{{current}} sur {{total}}",
-    "hasServiceTypes": {
-      "title": "Ajoutez une prestation",
-      "hint": "Ce que vos clients réservent, et son prix"
+  setup: {
+    title: 'Préparez les réservations',
+    progress: '{{current}} sur {{total}}',
+    hasServiceTypes: {
+      title: 'Ajoutez une prestation',
+      hint: 'Ce que vos clients réservent, et son prix',
     },
-    "hasSlots": {
-      "title": "Définissez vos horaires",
-      "hint": "Les créneaux proposés chaque semaine"
+    hasSlots: {
+      title: 'Définissez vos horaires',
+      hint: 'Les créneaux proposés chaque semaine',
     },
-    "hasEngineers": {
-      "title": "Ajoutez un technicien",
-      "hint": "Il se connecte une fois, puis vous lui donnez le rôle"
-    }
-  }
+    hasEngineers: {
+      title: 'Ajoutez un technicien',
+      hint: 'Il se connecte une fois, puis vous lui donnez le rôle',
+    },
+  },
 };

@@ -1,0 +1,267 @@
+import {screen, waitFor, within} from '@testing-library/react-native';
+import {
+  buildCoveredUnit,
+  seedContract,
+} from '../../../dev/fakes/api/handlers/contracts';
+import {seedCustomer} from '../../../dev/fakes/api/handlers/customers';
+import {
+  createErrorResponse,
+  getApiCalls,
+  mockApi,
+  mockApiOnce,
+  renderScreen,
+  seedProperty,
+  seedServiceRequest,
+  seedServiceType,
+  seedSlot,
+  seedUnit,
+} from '../../support';
+
+type User = Awaited<ReturnType<typeof renderScreen>>['user'];
+
+async function pressButton(user: User, name: string) {
+  await user.press(await screen.findByRole('button', {name, disabled: false}));
+}
+
+describe('Contracts', () => {
+  it('shows "No contracts yet" to a customer without one', async () => {
+    await renderScreen('Tabs', {screen: 'Contracts'});
+
+    expect(await screen.findByText('No contracts yet')).toBeVisible();
+  });
+
+  it('shows the status, period and visits of each contract', async () => {
+    seedContract();
+    await renderScreen('Tabs', {screen: 'Contracts'});
+
+    const card = within(
+      await screen.findByRole('button', {name: /Maintenance contract/}),
+    );
+
+    expect(card.getByText('Active')).toBeVisible();
+    expect(card.getByText('1 Jan – 31 Dec 2027')).toBeVisible();
+    expect(card.getByText('1 of 4 visits used')).toBeVisible();
+  });
+});
+
+describe('Contract detail', () => {
+  it('lists the visits that are not cancelled', async () => {
+    const {id: contractId} = seedContract();
+    seedServiceRequest({contractId, status: 'assigned', date: '2027-04-24'});
+    seedServiceRequest({contractId, status: 'cancelled', date: '2027-04-20'});
+
+    await renderScreen('ContractDetail', {contractId});
+
+    expect(await screen.findByText('Sat 24 Apr')).toBeVisible();
+    expect(screen.queryByText('Tue 20 Apr')).toBeNull();
+  });
+
+  it.each([
+    [
+      {status: 'expired', endDate: '2027-03-31'},
+      'This contract ended on 31 Mar 2027.',
+    ],
+    [
+      {visitsUsed: 4, nextVisitDueDate: null},
+      'All the visits in this contract are used.',
+    ],
+    [
+      {openVisitCount: 3, nextVisitDueDate: null},
+      'All the remaining visits are already scheduled.',
+    ],
+    [{startDate: '2027-07-01'}, 'Visits can be scheduled from 1 Jun 2027.'],
+  ] as const)(
+    'disables Schedule visit and says why with %j',
+    async (fields, expectedReason) => {
+      await renderScreen('ContractDetail', {
+        contractId: seedContract(fields).id,
+      });
+
+      expect(await screen.findByText(expectedReason)).toBeVisible();
+      expect(
+        screen.getByRole('button', {name: 'Schedule visit'}),
+      ).toBeDisabled();
+    },
+  );
+
+  it('lets a dispatcher schedule a visit but not edit the contract', async () => {
+    await renderScreen(
+      'ContractDetail',
+      {contractId: seedContract().id},
+      {role: 'dispatcher'},
+    );
+
+    expect(
+      await screen.findByRole('button', {name: 'Schedule visit'}),
+    ).toBeEnabled();
+    expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
+  });
+
+  it('renews after the manager confirms', async () => {
+    const {user} = await renderScreen(
+      'ContractDetail',
+      {contractId: seedContract().id},
+      {role: 'manager'},
+    );
+
+    await pressButton(user, 'Renew');
+    await pressButton(user, 'Renew for a year');
+
+    expect(
+      await screen.findByText('Renewed until 31 Dec 2028'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the reason when cancelling is refused', async () => {
+    mockApi('cancelContract', () =>
+      createErrorResponse(409, 'has_open_visits'),
+    );
+    const {user} = await renderScreen(
+      'ContractDetail',
+      {contractId: seedContract().id},
+      {role: 'manager'},
+    );
+
+    await pressButton(user, 'Cancel contract');
+    await pressButton(user, 'Cancel contract');
+
+    expect(
+      await screen.findByText(/This contract has scheduled visits/),
+    ).toBeVisible();
+  });
+});
+
+describe('Schedule visit', () => {
+  beforeEach(() => {
+    seedServiceType({kind: 'contract_visit'});
+    seedSlot({date: '2027-04-13'});
+  });
+
+  async function confirmFirstSlot(user: User) {
+    await pressButton(user, 'Choose date and time');
+    await user.press(await screen.findByRole('radio', {name: /11\sam/}));
+    await pressButton(user, 'Confirm visit');
+  }
+
+  it('books the units of the chosen property when several are covered', async () => {
+    const studioUnit = buildCoveredUnit({
+      propertyId: 'studio',
+      propertyLabel: 'Studio',
+    });
+    const {id: contractId} = seedContract({
+      units: [buildCoveredUnit(), studioUnit],
+    });
+    const {user, navigation} = await renderScreen('ScheduleVisit', {
+      contractId,
+    });
+
+    await user.press(await screen.findByRole('radio', {name: /Studio/}));
+    await confirmFirstSlot(user);
+
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute()?.name).toBe('BookingConfirmed'),
+    );
+    expect(getApiCalls('createRequest')[0].body).toMatchObject({
+      contractId,
+      unitIds: [studioUnit.id],
+    });
+  });
+
+  it('asks only for slots inside the contract period', async () => {
+    const {id} = seedContract({startDate: '2027-04-15', endDate: '2027-04-20'});
+    const {user} = await renderScreen('ScheduleVisit', {contractId: id});
+
+    await pressButton(user, 'Choose date and time');
+
+    await waitFor(() => expect(getApiCalls('listSlots')).toHaveLength(1));
+    const [{query}] = getApiCalls('listSlots');
+    expect([query.get('fromDate'), query.get('toDate')]).toEqual([
+      '2027-04-15',
+      '2027-04-20',
+    ]);
+  });
+
+  it('repeats the idempotency key on Retry', async () => {
+    mockApiOnce('createRequest', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+    const {user} = await renderScreen('ScheduleVisit', {
+      contractId: seedContract().id,
+    });
+    await confirmFirstSlot(user);
+
+    await pressButton(user, 'Retry');
+
+    await screen.findByText('You are booked');
+    const [firstKey, secondKey] = getApiCalls('createRequest').map(
+      ({headers}) => headers.get('Idempotency-Key'),
+    );
+    expect(secondKey).toBe(firstKey);
+  });
+});
+
+describe('the manager’s contracts', () => {
+  it('sends the search and the filter to the server', async () => {
+    const {user} = await renderScreen('ManageContracts', undefined, {
+      role: 'manager',
+    });
+
+    await user.press(screen.getByRole('radio', {name: 'Ending soon'}));
+    await user.paste(screen.getByLabelText('Search by name or phone'), 'Rao ');
+
+    await waitFor(() =>
+      expect(
+        Object.fromEntries(getApiCalls('listContracts').at(-1)?.query ?? []),
+      ).toEqual({filter: 'ending', search: 'Rao'}),
+    );
+  });
+
+  async function renderNewContract() {
+    const {id: customerId} = seedCustomer();
+    seedUnit({id: 'unit', propertyId: seedProperty().id});
+    return renderScreen('ContractEdit', {customerId}, {role: 'manager'});
+  }
+
+  it('creates a contract with the chosen units and opening visits', async () => {
+    const {user} = await renderNewContract();
+
+    await user.press(
+      await screen.findByRole('checkbox', {name: /Living room/}),
+    );
+    await pressButton(user, 'Increase Visits already used');
+    await pressButton(user, 'Create contract');
+
+    await screen.findByText('Contract created');
+    expect(getApiCalls('createContract')[0].body).toEqual({
+      customerId: 'customer',
+      unitIds: ['unit'],
+      startDate: '2027-04-12',
+      endDate: null,
+      visitsIncluded: 4,
+      visitsUsed: 1,
+    });
+  });
+
+  it('asks for a unit when none is chosen', async () => {
+    const {user} = await renderNewContract();
+
+    await pressButton(user, 'Create contract');
+
+    expect(await screen.findByText('Choose at least one unit')).toBeVisible();
+  });
+
+  it('does not overwrite the visits used when an edit leaves them unchanged', async () => {
+    const {user} = await renderScreen(
+      'ContractEdit',
+      {contractId: seedContract().id},
+      {role: 'manager'},
+    );
+
+    await pressButton(user, 'Increase Visits included');
+    await pressButton(user, 'Save');
+
+    await screen.findByText('Contract saved');
+    const [{body}] = getApiCalls('updateContract');
+    expect([body.visitsIncluded, body.visitsUsed]).toEqual([5, undefined]);
+  });
+});

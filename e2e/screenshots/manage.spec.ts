@@ -1,0 +1,60 @@
+import type {Page} from '@playwright/test';
+import {openTab, pressButton, test, type api} from '../support';
+
+const NEW_FIRM_OVERVIEW: api.FirmOverview = {
+  hasServiceTypes: true,
+  hasSlots: false,
+  hasEngineers: false,
+  endingContractCount: 0,
+  refundToReviewCount: 0,
+  unpaidChargeCount: 0,
+  deletionRequestCount: 0,
+};
+
+async function openReport(page: Page, unitName: string) {
+  await openTab(page, 'Manage');
+  await pressButton(page, 'Reports');
+  await page.getByRole('radio', {name: unitName}).click();
+}
+
+test('captures Manage', async ({firm, captureScreen}) => {
+  await captureScreen('manage', {
+    account: await firm.signIn('manager'),
+    open: page => openTab(page, 'Manage'),
+    dataPath: /^\/reports\/overview$/,
+    states: ['error', 'empty'],
+    emptyResponse: NEW_FIRM_OVERVIEW,
+  });
+});
+
+test('captures Reports', async ({firm, captureScreen}) => {
+  await captureScreen('reports', {
+    account: await firm.signIn('manager'),
+    open: page => openReport(page, 'Month'),
+    dataPath: /^\/reports$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures the figures by engineer', async ({firm, captureScreen}) => {
+  await captureScreen('reports-engineers', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openReport(page, 'Week');
+      await page
+        .getByText(/\d+ jobs? done/)
+        .last()
+        .scrollIntoViewIfNeeded();
+    },
+  });
+});
+
+test('captures the export sheet', async ({firm, captureScreen}) => {
+  await captureScreen('reports-export', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openReport(page, 'Year');
+      await pressButton(page, 'Export');
+    },
+  });
+});
