@@ -5,13 +5,15 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, literal, null, select, union_all
+from sqlalchemy import SQLColumnExpression, func, literal, null, select, union_all
 from sqlalchemy.sql import Executable
 
 from coolside.core.pagination import AnySelect
 from coolside.core.translations import Locale, convert_to_major_units, load_catalog
 from coolside.models.payment import Payment, Refund
+from coolside.models.property import Property
 from coolside.models.service_request import ServiceRequest
+from coolside.models.service_type import ServiceType
 from coolside.models.user import Role, User
 from coolside.reports.definitions import (
     IS_ON_TIME,
@@ -20,16 +22,29 @@ from coolside.reports.definitions import (
     build_period_condition,
 )
 from coolside.reports.schemas import ExportKind
-from coolside.service_requests.summaries import Customer, select_summaries
+from coolside.service_requests.summaries import Customer, select_engineer_name, select_summaries
 
 
 def select_jobs(day: date) -> Executable:
     return (
         select_summaries(Role.MANAGER)
-        .add_columns(
+        .with_only_columns(
+            ServiceRequest.reference,
             ServiceRequest.completed_at,
-            ServiceRequest.description,
+            ServiceRequest.date,
+            ServiceRequest.start_time,
+            ServiceRequest.end_time,
+            ServiceRequest.outcome,
             ServiceRequest.rating,
+            ServiceRequest.currency,
+            ServiceRequest.description,
+            ServiceRequest.work_notes,
+            Property.address_text,
+            Customer.name.label("customer_name"),
+            ServiceType.kind.label("service_kind"),
+            ServiceType.name.label("service_name"),
+            func.cardinality(ServiceRequest.unit_ids).label("unit_count"),
+            select_engineer_name(ServiceRequest.engineer_id, Role.MANAGER).label("engineer_name"),
             IS_ON_TIME.label("is_on_time"),
             PAID_AMOUNT.label("paid_amount"),
             REFUNDED_AMOUNT.label("refunded_amount"),
@@ -50,9 +65,9 @@ def build_job_cells(job: Any, locale: Locale) -> dict[str, object]:
         "slot_start": job.start_time,
         "slot_end": job.end_time,
         "customer": job.customer_name,
-        "address": job.property["address_text"],
-        "service": service_names.get(job.service["kind"], job.service["name"]),
-        "unit_count": len(job.unit_ids),
+        "address": job.address_text,
+        "service": service_names.get(job.service_kind, job.service_name),
+        "unit_count": job.unit_count,
         "engineer": job.engineer_name,
         "outcome": texts["outcomes"][job.outcome],
         "on_time": texts["yes" if job.is_on_time else "no"],
