@@ -1,5 +1,6 @@
+import asyncio
 from codecs import BOM_UTF8
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from hashlib import sha256
 
 from fastapi.responses import StreamingResponse
@@ -67,10 +68,14 @@ async def generate_csv(
     table = EXPORT_TABLES[export.kind]
     headings: dict[str, str] = load_catalog(locale, "reports")["columns"][export.kind]
     encoder = CsvEncoder(locale, region=settings.phone_region)
+
+    def encode_day(rows: Sequence[object]) -> bytes:
+        records = (table.build_cells(row, locale) for row in rows)
+        return encoder.encode_rows([cells[column] for column in headings] for cells in records)
+
     # Without the byte order mark, Excel reads the file in a legacy encoding.
     yield BOM_UTF8 + encoder.encode_rows([headings.values()])
     for day in export.list_dates():
         async with database.open_session() as session:
             rows = await session.execute(table.select_rows(day))
-        records = [table.build_cells(row, locale) for row in rows]
-        yield encoder.encode_rows([cells[column] for column in headings] for cells in records)
+        yield await asyncio.to_thread(encode_day, rows.all())

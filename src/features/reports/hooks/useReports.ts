@@ -13,7 +13,8 @@ const MAX_LIVE_PERIOD_DAYS = 31;
 export function useReport(period: Period) {
   const options = getReportOptions({query: period});
   const [key] = options.queryKey;
-  const isLive = countDaysBetween(period.fromDate, period.toDate) < MAX_LIVE_PERIOD_DAYS;
+  const isLive =
+    countDaysBetween(period.fromDate, period.toDate) < MAX_LIVE_PERIOD_DAYS;
   return useQuery({...options, queryKey: [isLive ? key : {...key, tags: []}]});
 }
 
