@@ -9,13 +9,18 @@ import {convertToCoordinates} from './coordinates.utils';
 const MOVE_ANIMATION_MS = 1000;
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
 
+interface NativeMapMarkerProps extends MapMarker {
+  zIndex: number;
+}
+
 export function NativeMapMarker({
   coordinates: {lat, lng},
   label,
   children,
   onPress,
   onDragEnd,
-}: MapMarker) {
+  zIndex,
+}: NativeMapMarkerProps) {
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
   const isDraggable = onDragEnd !== undefined;
   const isAnimated = !useReducedMotion() && !isDraggable;
@@ -46,6 +51,7 @@ export function NativeMapMarker({
       ref={markerRef}
       coordinate={isAnimated ? settled : {latitude: lat, longitude: lng}}
       anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
       draggable={isDraggable}
       onPress={() => onPress?.()}
       onDragEnd={event =>

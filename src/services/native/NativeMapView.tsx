@@ -79,8 +79,8 @@ function FittedMap({
       onPoiClick={event =>
         onPress?.(convertToCoordinates(event.nativeEvent.coordinate))
       }>
-      {markers.map(marker => (
-        <NativeMapMarker key={marker.id} {...marker} />
+      {markers.map((marker, index) => (
+        <NativeMapMarker key={marker.id} zIndex={index} {...marker} />
       ))}
     </MapView>
   );

@@ -25,6 +25,7 @@ export interface MapViewProps {
   fitCoordinates: Coordinates[];
   /** The heights that overlays cover at the map's edges. */
   insets?: {top: number; bottom: number};
+  /** Later markers are drawn above earlier ones. */
   markers: MapMarker[];
   isDark: boolean;
   /** Defaults to true. With false, touches pass to the parent view. */
