@@ -24,6 +24,14 @@ class Locale(StrEnum):
 DATE_LOCALES = {Locale.EN: "en_GB", Locale.ES: "es", Locale.FR: "fr"}
 
 
+# The app's time formats, without and with minutes.
+TIME_PATTERNS = {
+    Locale.EN: ("h a", "h:mm a"),
+    Locale.ES: ("H:mm", "H:mm"),
+    Locale.FR: ("H 'h'", "H 'h' mm"),
+}
+
+
 @cache
 def load_catalog(locale: Locale, domain: str) -> dict[str, Any]:
     path = LOCALES_DIRECTORY / locale / f"{domain}.toml"
@@ -46,7 +54,11 @@ def format_long_date(day: date, locale: Locale) -> str:
     return format_date(day, "long", locale=DATE_LOCALES[locale])
 
 
+def format_time_of_day(value: time, locale: Locale) -> str:
+    hour_pattern, minute_pattern = TIME_PATTERNS[locale]
+    pattern = minute_pattern if value.minute else hour_pattern
+    return format_time(value, pattern, locale=locale).lower()
+
+
 def format_time_range(start_time: time, end_time: time, locale: Locale) -> str:
-    return " – ".join(
-        format_time(value, "short", locale=locale) for value in (start_time, end_time)
-    )
+    return f"{format_time_of_day(start_time, locale)} – {format_time_of_day(end_time, locale)}"

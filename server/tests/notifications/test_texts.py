@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, time
 from string import Formatter
 
 import pytest
@@ -48,9 +48,9 @@ async def test_every_request_kind_has_a_value_for_each_placeholder(session, loca
 @pytest.mark.parametrize(
     ("locale", "expected_body"),
     [
-        (Locale.EN, "Arun will visit on Tue 18 May, 9:00\u202fAM – 11:00\u202fAM for {}."),
-        (Locale.ES, "Arun te visitará el mar, 18 may, 9:00 – 11:00 para {}."),
-        (Locale.FR, "Arun passera le mar. 18 mai, 09:00 – 11:00 pour {}."),
+        (Locale.EN, "Arun will visit on Tue 18 May, 9 am – 1:30 pm for {}."),
+        (Locale.ES, "Arun te visitará el mar, 18 may, 9:00 – 13:30 para {}."),
+        (Locale.FR, "Arun passera le mar. 18 mai, 9 h – 13 h 30 pour {}."),
     ],
 )
 async def test_notification_is_written_in_the_recipients_language(
@@ -61,7 +61,7 @@ async def test_notification_is_written_in_the_recipients_language(
         status="assigned",
         customer=await create_user(session, locale=locale),
         engineer=engineer,
-        slot=await create_slot(session, date=date(2027, 5, 18)),
+        slot=await create_slot(session, date=date(2027, 5, 18), end_time=time(13, 30)),
     )
 
     await notify_customer(session, job, NotificationKind.ASSIGNED)
