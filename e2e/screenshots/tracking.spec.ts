@@ -1,0 +1,91 @@
+import type {Page} from '@playwright/test';
+import {
+  api,
+  createServiceRequest,
+  openTab,
+  pressButton,
+  test,
+} from '../support';
+
+async function selectPin(page: Page, name: RegExp) {
+  await openTab(page, 'Map');
+  // A neighbouring pin can cover the point that a click would use.
+  await page.getByRole('button', {name}).first().dispatchEvent('click');
+}
+
+test('captures the Map', async ({firm, captureScreen}) => {
+  await captureScreen('map', {
+    account: await firm.signIn('manager'),
+    open: page => openTab(page, 'Map'),
+    dataPath: /^\/map\/jobs$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures the Map with an engineer selected', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('map-engineer', {
+    account: await firm.signIn('manager'),
+    open: page => selectPin(page, /^Position of Imran/),
+  });
+});
+
+test('captures the Map with a job selected', async ({firm, captureScreen}) => {
+  await captureScreen('map-job', {
+    account: await firm.signIn('dispatcher'),
+    open: page => selectPin(page, /^CS-.* · Unassigned$/),
+  });
+});
+
+test("captures the customer's live map", async ({firm, captureScreen}) => {
+  await captureScreen('request-on-the-way', {
+    account: await firm.signIn('customer'),
+    open: page => pressButton(page, /Track Imran/),
+  });
+});
+
+test('captures a trip without a position', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account, {status: 'on_the_way'});
+  await captureScreen('request-no-location', {
+    account,
+    path: `/requests/${id}`,
+  });
+});
+
+test('captures a job whose location is shared', async ({
+  firm,
+  captureScreen,
+}) => {
+  const engineer = await firm.createUser('engineer');
+  const {id} = await createServiceRequest(await firm.createUser('customer'), {
+    status: 'on_the_way',
+    engineer,
+  });
+  await captureScreen('job-sharing', {
+    account: engineer,
+    path: `/requests/${id}`,
+  });
+});
+
+test('captures a job that was reassigned on the way', async ({
+  firm,
+  captureScreen,
+}) => {
+  const engineer = await firm.createUser('engineer');
+  const {client} = await firm.signIn('dispatcher');
+  const {id} = await createServiceRequest(await firm.createUser('customer'), {
+    status: 'on_the_way',
+  });
+  await api.reassignRequest({
+    client,
+    path: {id},
+    body: {engineerId: engineer.id},
+  });
+  await captureScreen('job-not-sharing', {
+    account: engineer,
+    path: `/requests/${id}`,
+  });
+});
