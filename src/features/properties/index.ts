@@ -1,7 +1,6 @@
 export {AddUnitRow} from './components/AddUnitRow';
 export {NoPropertiesState} from './components/NoPropertiesState';
 export {PropertyListCard} from './components/PropertyListCard';
-export {PropertyRow} from './components/PropertyRow';
 export {UnitChecklist} from './components/UnitChecklist';
 export {UnitRow} from './components/UnitRow';
 export {useProperties} from './hooks/useProperties';

@@ -1,4 +1,4 @@
 export {SlotPicker} from './components/SlotPicker';
 export {SlotPickerSheet} from './components/SlotPickerSheet';
-export {useBookableSlots, useSlotTemplate} from './hooks/useSlots';
+export {useBookableSlots} from './hooks/useSlots';
 export {slotsRoutes, type SlotsParamList} from './routes';

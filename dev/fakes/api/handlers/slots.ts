@@ -8,8 +8,8 @@ import {seedSlot, store} from '../store';
 export const templateEntries = createCollection<TemplateEntry>();
 const closedDates = createCollection<ClosedDateRead & {id: string}>();
 
-export function seedClosedDate(date: string, booked = 0): void {
-  closedDates.push({id: date, date, booked});
+export function seedClosedDate(date: string): void {
+  closedDates.push({id: date, date, booked: 0});
 }
 
 export const slotsHandlers: HttpHandler[] = [

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, SubmitButton, Text} from '../../../shared/components';
+import {getErrorCode} from '../../../services/api';
+import {Screen, SubmitButton, Text, ValueRow} from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {SlotPicker} from '../../slots';
 import type {Booking} from '../hooks/useBooking';
 import type {BookingSubmission} from '../hooks/useBookingSubmission';
@@ -22,9 +24,14 @@ export function ScheduleStep({
   onChangeWork,
 }: ScheduleStepProps) {
   const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
   const {scope, draft, slotsQuery, quoteQuery, updateDraft} = booking;
+  const quote = quoteQuery.data;
+  const hasNewPrice =
+    getErrorCode(submission.error) === 'price_changed' &&
+    !quoteQuery.isFetching;
   const isForCaller = scope.ownerId !== undefined;
-  const isFree = scope.isFollowUp || quoteQuery.data?.total === 0;
+  const isFree = scope.isFollowUp || quote?.total === 0;
 
   function handleSlotChange(slotId: string | null) {
     submission.clearError();
@@ -38,16 +45,25 @@ export function ScheduleStep({
         Promise.all([slotsQuery.refetch(), quoteQuery.refetch()])
       }
       footer={
-        <SubmitButton
-          label={t(
-            `booking.schedule.${isForCaller || isFree ? 'confirm' : 'confirmAndPay'}`,
+        <>
+          {hasNewPrice && quote && (
+            <ValueRow
+              variant="heading"
+              label={t('booking.schedule.newTotal')}
+              value={formatMoney(quote.total)}
+            />
           )}
-          offlineMessage={t('booking.schedule.offline')}
-          isDisabled={!submission.canSubmit && !submission.isPending}
-          isLoading={submission.isPending}
-          error={submission.error}
-          onPress={submission.submitBooking}
-        />
+          <SubmitButton
+            label={t(
+              `booking.schedule.${isForCaller || isFree ? 'confirm' : 'confirmAndPay'}`,
+            )}
+            offlineMessage={t('booking.schedule.offline')}
+            isDisabled={!submission.canSubmit && !submission.isPending}
+            isLoading={submission.isPending}
+            error={submission.error}
+            onPress={submission.submitBooking}
+          />
+        </>
       }>
       {scope.source && (
         <WorkSummaryCard booking={booking} onChange={onChangeWork} />

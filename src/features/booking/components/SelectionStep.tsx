@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pill, PillBar, Screen, Text} from '../../../shared/components';
+import {StyleSheet, View} from 'react-native';
+import {Screen, Text, TextLink} from '../../../shared/components';
+import {spacing} from '../../../theme';
 import {NoPropertiesState} from '../../properties';
 import type {Booking} from '../hooks/useBooking';
+import {PropertyPicker} from './PropertyPicker';
 import {QuoteFooter} from './QuoteFooter';
 import {RestoredDraftNotice} from './RestoredDraftNotice';
 import {ServiceSection} from './ServiceSection';
@@ -30,12 +33,6 @@ export function SelectionStep({
   const handleAddProperty = () =>
     navigation.navigate('PropertyEdit', {ownerId, isForBooking: true});
 
-  function handlePropertyChange(propertyId: string) {
-    if (propertyId !== property?.id) {
-      updateDraft({propertyId, unitIds: null});
-    }
-  }
-
   if (!property) {
     return (
       <Screen header={header}>
@@ -54,28 +51,30 @@ export function SelectionStep({
         />
       }>
       {booking.isRestored && <RestoredDraftNotice onStartOver={onStartOver} />}
-      <Text role="heading" variant="title">
-        {t('booking.selection.heading')}
-      </Text>
+      <View style={styles.headingRow}>
+        <Text role="heading" variant="title" style={styles.heading}>
+          {t('booking.selection.heading')}
+        </Text>
+        <TextLink
+          label={t('properties.title')}
+          onPress={() => navigation.navigate('Properties', {ownerId})}
+        />
+      </View>
       {!isFollowUp && (
-        <PillBar
-          options={properties.map(({id, label}) => ({value: id, label}))}
-          value={property.id}
-          onChange={handlePropertyChange}>
-          <Pill
-            icon="add"
-            label={t('properties.addProperty')}
-            onPress={handleAddProperty}
-          />
-          <Pill
-            icon="settings-outline"
-            label={t('booking.selection.manageProperties')}
-            onPress={() => navigation.navigate('Properties', {ownerId})}
-          />
-        </PillBar>
+        <PropertyPicker
+          properties={properties}
+          value={property}
+          onChange={propertyId => updateDraft({propertyId, unitIds: null})}
+          onAdd={handleAddProperty}
+        />
       )}
       <UnitsSection booking={booking} propertyId={property.id} />
       <ServiceSection booking={booking} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headingRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  heading: {flex: 1},
+});

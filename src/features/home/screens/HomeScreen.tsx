@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {invalidateTags, type PropertyRead} from '../../../services/api';
 import {
+  Button,
   ContentSkeleton,
   QueryView,
   Screen,
@@ -35,9 +36,16 @@ export function HomeScreen() {
   function renderContent(properties: PropertyRead[]) {
     if (properties.length === 0) {
       return (
-        <NoPropertiesState
-          onAdd={() => navigation.navigate('PropertyEdit', {})}
-        />
+        <>
+          <NoPropertiesState
+            onAdd={() => navigation.navigate('PropertyEdit', {})}
+          />
+          <Button
+            variant="link"
+            label={t('home.linkAccount')}
+            onPress={() => navigation.navigate('LinkAccount')}
+          />
+        </>
       );
     }
     return (

@@ -73,14 +73,15 @@ const useStyles = createStyleHook(({colors}) =>
       backgroundColor: colors.controlBorder,
     },
     progress: {flex: 1, backgroundColor: colors.onHeader},
+    // Overhangs the corner, so that a tap on the middle of the photo does not remove it.
     removeTarget: {
       position: 'absolute',
-      top: 0,
-      right: 0,
+      top: -spacing.md,
+      right: -spacing.md,
       width: sizes.touchTarget,
       height: sizes.touchTarget,
       alignItems: 'flex-end',
-      padding: spacing.xs,
+      padding: spacing.lg,
     },
     removeIcon: {
       width: 22,

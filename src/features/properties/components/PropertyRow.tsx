@@ -9,7 +9,7 @@ interface PropertyRowProps {
   property: PropertyRead;
   /** The owner's units. When some at this property are due for a service, the row says so. */
   units?: UnitRead[];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function PropertyRow({property, units = [], onPress}: PropertyRowProps) {

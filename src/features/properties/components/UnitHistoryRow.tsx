@@ -22,6 +22,7 @@ export function UnitHistoryRow({serviceRequest}: UnitHistoryRowProps) {
       subtitle={joinDetails(formatDay(date), workNotes)}
       numberOfLines={3}
       trailing={status !== 'completed' && <StatusBadge status={status} />}
+      hasChevron={status === 'completed'}
       onPress={() => navigation.navigate('RequestDetail', {requestId: id})}
     />
   );

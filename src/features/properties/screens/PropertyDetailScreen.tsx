@@ -32,7 +32,7 @@ export function PropertyDetailScreen({
           header={<BackHeader title={property.label} />}
           onRefresh={() => Promise.all([query.refetch(), unitsQuery.refetch()])}
           footer={
-            property.unitCount > 0 ? (
+            (unitsQuery.data?.length ?? property.unitCount) > 0 ? (
               <BookServiceButton property={property} />
             ) : (
               <SubmitButton

@@ -28,6 +28,7 @@ export function DaySlotsCard({slots}: DaySlotsCardProps) {
       {slots.map(slot => (
         <Row
           key={slot.id}
+          icon="time-outline"
           title={formatTimeRange(slot.startTime, slot.endTime)}
           subtitle={t('slots.day.booked', {
             booked: slot.booked,

@@ -43,10 +43,11 @@ export function SlotPicker({
   excludedSlotId,
 }: SlotPickerProps) {
   const {t} = useTranslation();
-  const [requestedDate, setRequestedDate] = useState<string>();
   const slots = query.data?.filter(slot => slot.id !== excludedSlotId) ?? [];
+  const selectedSlot = slots.find(slot => slot.id === selectedSlotId);
+  const [requestedDate, setRequestedDate] = useState(selectedSlot?.date);
   const date = (
-    slots.find(slot => slot.id === selectedSlotId) ??
+    selectedSlot ??
     slots.find(slot => slot.date === requestedDate) ??
     slots.at(0)
   )?.date;

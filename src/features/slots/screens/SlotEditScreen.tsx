@@ -21,7 +21,7 @@ import {buildNewHours} from '../utils/template.utils';
 export function SlotEditScreen({route, navigation}: ScreenProps<'SlotEdit'>) {
   const {date, slot} = route.params;
   const {t} = useTranslation();
-  const {formatDay, formatTimeRange} = useFormatters();
+  const {formatDate, formatTimeRange} = useFormatters();
   const showToast = useToast();
   const save = useSaveSlot(slot?.id);
   const form = useSlotHoursForm(slot ?? buildNewHours(), []);
@@ -58,7 +58,7 @@ export function SlotEditScreen({route, navigation}: ScreenProps<'SlotEdit'>) {
       <Card>
         <Row
           leading={<IconTile icon="calendar-outline" />}
-          title={formatDay(date, 'weekdayDayMonthLong')}
+          title={formatDate(date, 'full')}
           subtitle={slot && formatTimeRange(slot.startTime, slot.endTime)}
         />
       </Card>

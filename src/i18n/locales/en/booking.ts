@@ -2,7 +2,7 @@ export const booking = {
   title: 'New request',
   selection: {
     heading: 'What needs attention?',
-    manageProperties: 'Manage properties',
+    changeProperty: 'Change property',
     noUnits: 'Add the unit that needs attention. You only do this once.',
     service: 'Service',
     noServicesTitle: 'No services to book yet',
@@ -63,6 +63,7 @@ export const booking = {
     heading: 'When should we come?',
     change: 'Change',
     price: 'Price',
+    newTotal: 'New total',
     partsNote: 'Parts are extra, only with your approval',
     refundNote: 'Full refund until your engineer is on the way',
     confirmAndPay: 'Confirm & pay',

@@ -10,4 +10,5 @@ export const home = {
   noActiveRequestsHint: 'Book a visit and follow it here.',
   pricePerUnit: '{{price}} / unit',
   manageProperties: 'Manage',
+  linkAccount: 'Booked by phone? Enter your code',
 };

@@ -26,7 +26,6 @@ export const slots = {
   form: {
     newTitle: 'New slot',
     editTitle: 'Edit slot',
-    date: 'Date',
     startTime: 'Starts',
     endTime: 'Ends',
     capacity: 'Capacity',

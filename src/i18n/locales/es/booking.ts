@@ -4,7 +4,7 @@ export const booking: typeof en = {
   title: 'Nueva solicitud',
   selection: {
     heading: '¿Qué hay que revisar?',
-    manageProperties: 'Gestionar propiedades',
+    changeProperty: 'Cambiar de propiedad',
     noUnits: 'Añade el equipo que hay que revisar. Solo lo harás una vez.',
     service: 'Servicio',
     noServicesTitle: 'Aún no hay servicios',
@@ -67,6 +67,7 @@ export const booking: typeof en = {
     heading: '¿Cuándo quieres que vayamos?',
     change: 'Cambiar',
     price: 'Precio',
+    newTotal: 'Nuevo total',
     partsNote: 'Las piezas se cobran aparte, solo con tu aprobación',
     refundNote: 'Reembolso completo hasta que el técnico esté en camino',
     confirmAndPay: 'Confirmar y pagar',

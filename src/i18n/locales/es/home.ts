@@ -12,4 +12,5 @@ export const home: typeof en = {
   noActiveRequestsHint: 'Reserva una visita y síguela aquí.',
   pricePerUnit: '{{price}} / equipo',
   manageProperties: 'Gestionar',
+  linkAccount: '¿Reservaste por teléfono? Escribe tu código',
 };

@@ -29,7 +29,6 @@ export const slots: typeof en = {
   form: {
     newTitle: 'Nueva franja',
     editTitle: 'Editar franja',
-    date: 'Fecha',
     startTime: 'Empieza',
     endTime: 'Termina',
     capacity: 'Capacidad',
@@ -60,7 +59,7 @@ export const slots: typeof en = {
     closedMessage: 'Este día no se ofrecen franjas.',
     removeEntry: 'Quitar {{times}}',
     copy: 'Copiar a otros días',
-    copyTitle: 'Copiar el {{weekday}} a',
+    copyTitle: '{{weekday}}: copiar a',
     copyConfirm: 'Sustituir sus franjas',
     copied_one: 'Copiado a {{count}} día',
     copied_other: 'Copiado a {{count}} días',

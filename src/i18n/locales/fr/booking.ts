@@ -4,7 +4,7 @@ export const booking: typeof en = {
   title: 'Nouvelle demande',
   selection: {
     heading: 'Que faut-il examiner ?',
-    manageProperties: 'Gérer les adresses',
+    changeProperty: 'Changer d’adresse',
     noUnits: 'Ajoutez l’appareil à examiner. Vous ne le ferez qu’une fois.',
     service: 'Service',
     noServicesTitle: 'Aucun service à réserver',
@@ -66,6 +66,7 @@ export const booking: typeof en = {
     heading: 'Quand devons-nous venir ?',
     change: 'Modifier',
     price: 'Prix',
+    newTotal: 'Nouveau total',
     partsNote: 'Les pièces sont en sus, uniquement avec votre accord',
     refundNote:
       'Remboursement intégral tant que le technicien n’est pas en route',

@@ -29,7 +29,6 @@ export const slots: typeof en = {
   form: {
     newTitle: 'Nouveau créneau',
     editTitle: 'Modifier le créneau',
-    date: 'Date',
     startTime: 'Début',
     endTime: 'Fin',
     capacity: 'Capacité',
@@ -60,7 +59,7 @@ export const slots: typeof en = {
     closedMessage: 'Aucun créneau n’est proposé ce jour-là.',
     removeEntry: 'Retirer {{times}}',
     copy: 'Copier vers d’autres jours',
-    copyTitle: 'Copier le {{weekday}} vers',
+    copyTitle: '{{weekday}} : copier vers',
     copyConfirm: 'Remplacer leurs créneaux',
     copied_one: 'Copié vers {{count}} jour',
     copied_other: 'Copié vers {{count}} jours',
