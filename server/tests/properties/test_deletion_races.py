@@ -1,34 +1,10 @@
 """Each test locks a row that the first call needs last, so that the second overlaps it."""
 
-import asyncio
-
-from sqlalchemy import text
-
 from coolside.core.database import lock_record
 from coolside.models.property import Unit
 from coolside.models.slot import Slot
 from tests.helpers import build_booking_body, get_error, post_booking
-
-BLOCK_TIMEOUT_SECONDS = 30
-BLOCKED_COUNT_STATEMENT = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def count_blocked_connections(database):
-    async with database.open_session() as session:
-        return await session.scalar(BLOCKED_COUNT_STATEMENT)
-
-
-async def run_until_blocked(database, call):
-    """Start `call`, and return its task once it waits for a lock or has finished."""
-    initial_count = await count_blocked_connections(database)
-    task = asyncio.create_task(call)
-    async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS):
-        while True:
-            if task.done() or await count_blocked_connections(database) > initial_count:
-                return task
+from tests.locks import run_until_blocked
 
 
 async def test_deletion_during_a_booking_is_refused(

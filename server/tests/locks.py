@@ -1,0 +1,26 @@
+"""Orders the calls of a race test by the locks that they wait for."""
+
+import asyncio
+
+from sqlalchemy import text
+
+BLOCK_TIMEOUT_SECONDS = 30
+BLOCKED_COUNT_STATEMENT = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+async def count_blocked_connections(database):
+    async with database.open_session() as session:
+        return await session.scalar(BLOCKED_COUNT_STATEMENT)
+
+
+async def run_until_blocked(database, call):
+    """Start `call`, and return its task once it waits for a lock or has finished."""
+    initial_count = await count_blocked_connections(database)
+    task = asyncio.create_task(call)
+    async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS):
+        while True:
+            if task.done() or await count_blocked_connections(database) > initial_count:
+                return task
