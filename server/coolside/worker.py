@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Sequence
 
+import structlog
 import typer
 from celery import Celery, signals
 
@@ -14,6 +15,7 @@ from coolside.tasks import PeriodicTask, build_periodic_tasks
 
 TASK_NAME = "coolside.run_periodic_task"
 
+logger = structlog.get_logger()
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
 
@@ -27,7 +29,11 @@ def create_celery_app(settings: Settings, tasks: Sequence[PeriodicTask]) -> Cele
     tasks_by_name = {task.function.__name__: task for task in tasks}
 
     def run_periodic_task(name: str) -> None:
-        asyncio.run(run_task(settings, tasks_by_name[name]))
+        try:
+            asyncio.run(run_task(settings, tasks_by_name[name]))
+        except Exception:
+            # Celery would log the exception's message, which can quote personal data.
+            logger.exception("task_failed", task=name)
 
     app = Celery("coolside", broker=settings.redis_url)
     app.task(run_periodic_task, name=TASK_NAME, shared=False)
