@@ -38,7 +38,7 @@ class IdentityTokenRead(ApiModel):
 
 
 class CheckoutResult(ApiModel):
-    status: Literal["paid", "failed"]
+    status: Literal["paid", "failed", "processing"]
     send_webhook: bool = True
 
 
