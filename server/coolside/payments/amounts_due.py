@@ -71,6 +71,8 @@ async def get_amount_due(
 def check_payable(amount_due: AmountDue) -> None:
     if amount_due.is_cancelled:
         raise NotPayableError(f"amount_due_id={amount_due.id} is cancelled")
+    if amount_due.total == 0:
+        raise NotPayableError(f"amount_due_id={amount_due.id} has total=0")
     if amount_due.is_paid:
         raise AlreadyPaidError(f"amount_due_id={amount_due.id} is already paid")
 

@@ -37,7 +37,7 @@ class PaymentSummary(ApiModel):
     method: PaymentMethod
     recorded_by_name: Annotated[
         str | None, Field(description="The first name of who took a manual payment.")
-    ] = None
+    ]
     paid_at: datetime | None
     is_applied: Annotated[bool, Field(description="It settled the amount due.")]
     updated_at: datetime

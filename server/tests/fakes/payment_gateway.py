@@ -3,8 +3,9 @@
 import hmac
 import json
 from collections.abc import Mapping
+from dataclasses import replace
 from pathlib import Path
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
@@ -30,6 +31,7 @@ class FakeCheckout(BaseModel):
 
 
 class FakeRefund(BaseModel):
+    id: UUID
     session_id: str
     amount: int
     status: RefundStatus
@@ -42,6 +44,8 @@ class FakePaymentGateway:
         self._directory = directory
         self._base_url = base_url
         self.is_available = True
+        # A create takes effect, and then raises GatewayError.
+        self.is_losing_responses = False
         self.new_refund_status = RefundStatus.SUCCEEDED
 
     async def create_checkout(self, order: CheckoutOrder) -> Checkout:
@@ -49,6 +53,7 @@ class FakePaymentGateway:
         session_id = f"checkout_{order.payment_id.hex}"
         if self.find_checkout(session_id) is None:
             self._write_record(session_id, FakeCheckout(order=order))
+        self._check_response_delivered()
         return Checkout(session_id, f"{self._base_url}/dev/checkout/{session_id}")
 
     async def get_checkout_state(self, session_id: str) -> CheckoutState:
@@ -73,8 +78,11 @@ class FakePaymentGateway:
             return status
         is_covered = amount <= self.get_balance(payment_reference)
         status = self.new_refund_status if is_covered else RefundStatus.FAILED
-        refund = FakeRefund(session_id=payment_reference, amount=amount, status=status)
+        refund = FakeRefund(
+            id=refund_id, session_id=payment_reference, amount=amount, status=status
+        )
         self._write_record(f"refund_{refund_id.hex}", refund)
+        self._check_response_delivered()
         return status
 
     async def get_refund_status(self, refund_id: UUID) -> RefundStatus | None:
@@ -102,9 +110,17 @@ class FakePaymentGateway:
             raise GatewayError(f"session_id={session_id} does not exist")
         return checkout
 
-    def set_checkout_status(self, session_id: str, status: CheckoutStatus) -> None:
-        order = self.get_checkout(session_id).order
+    def set_checkout_status(
+        self, session_id: str, status: CheckoutStatus, **order_changes: Any
+    ) -> None:
+        order = replace(self.get_checkout(session_id).order, **order_changes)
         self._write_record(session_id, FakeCheckout(order=order, status=status))
+
+    def finish_pending_refunds(self, status: RefundStatus) -> None:
+        for refund in self.list_refunds():
+            if refund.status is RefundStatus.PENDING:
+                refund.status = status
+                self._write_record(f"refund_{refund.id.hex}", refund)
 
     def list_refunds(self) -> list[FakeRefund]:
         paths = self._directory.glob("refund_*.json")
@@ -123,6 +139,10 @@ class FakePaymentGateway:
     def _check_available(self) -> None:
         if not self.is_available:
             raise GatewayError("the fake gateway has is_available=False")
+
+    def _check_response_delivered(self) -> None:
+        if self.is_losing_responses:
+            raise GatewayError("the fake gateway has is_losing_responses=True")
 
     def _read_record(self, name: str, record_type: type[RecordT]) -> RecordT | None:
         path = self._directory / f"{name}.json"
