@@ -5,7 +5,6 @@ export {PriceBreakdown} from './components/PriceBreakdown';
 export {RecordPaymentButton} from './components/RecordPaymentButton';
 export {SharePaymentLinkButton} from './components/SharePaymentLinkButton';
 export {VisitSummaryCard} from './components/VisitSummaryCard';
-export {useUnsettledRefunds} from './hooks/useRefunds';
 export {useServiceRequest} from './hooks/useServiceRequest';
 export {paymentsRoutes, type PaymentsParamList} from './routes';
 export {

@@ -14,7 +14,7 @@ export function ChargeNoteCard({extraCharge}: ChargeNoteCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={proposedByName} tone="info" />
+      <Avatar name={proposedByName} />
       <View style={styles.text}>
         <Text variant="bodyStrong">
           {joinDetails(proposedByName, formatTimestamp(createdAt))}

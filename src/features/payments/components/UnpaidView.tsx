@@ -27,6 +27,7 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
   const {formatMoney} = useFormatters();
   const isCustomer = useCurrentUser().role === 'customer';
   const total = getTotal(amountDue);
+  const attemptStatus = getAttemptStatus(amountDue);
 
   return (
     <Screen
@@ -36,14 +37,14 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
           {isCustomer && (
             <PayButton {...amountDue} paymentCheck={paymentCheck} />
           )}
-          {getAttemptStatus(amountDue) !== 'processing' && (
+          {attemptStatus !== 'processing' && (
             <SharePaymentLinkButton {...amountDue} isPrimary={!isCustomer} />
           )}
           {!isCustomer && <RecordPaymentButton {...amountDue} />}
         </>
       }>
       <PaymentAttemptNotice {...amountDue} />
-      <View style={styles.amount}>
+      <View style={[styles.amount, attemptStatus && styles.amountBelowNotice]}>
         <Text variant="caption" align="center">
           {isCustomer
             ? t('payments.amountToPay')
@@ -63,7 +64,7 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
           <PaymentCountdown expiresAt={paymentExpiresAt} />
         )}
       </View>
-      {!extraCharge && <VisitSummaryCard serviceRequest={serviceRequest} />}
+      <VisitSummaryCard serviceRequest={serviceRequest} />
       <PriceBreakdown
         lines={extraCharge?.lines ?? serviceRequest.priceLines}
         total={total}
@@ -77,4 +78,5 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
 
 const styles = StyleSheet.create({
   amount: {alignItems: 'center', gap: 6, paddingVertical: spacing.xl},
+  amountBelowNotice: {paddingVertical: spacing.xs},
 });

@@ -1,0 +1,154 @@
+import type {Page} from '@playwright/test';
+import {
+  api,
+  changeStatus,
+  createProperty,
+  createServiceRequest,
+  expect,
+  getVisibleText,
+  openTab,
+  pressButton,
+  test,
+  type TestFirm,
+} from '../support';
+import {
+  finishCheckout,
+  hidePhoneNotices,
+  openPayment,
+} from '../support/checkout';
+
+const CHECKOUT_RESULTS = [
+  {name: 'booking-confirmed', buttonName: 'Pay', title: 'You are booked'},
+  {name: 'payment-failed', buttonName: 'Decline', title: 'Payment failed'},
+  {
+    name: 'payment-processing',
+    buttonName: 'Keep processing',
+    title: 'Payment still processing',
+  },
+] as const;
+
+async function bookUnpaidRequest(firm: TestFirm) {
+  const account = await firm.createUser('customer');
+  const {units} = await createProperty(account, {
+    roomLabels: ['Living room', 'Main bedroom'],
+  });
+  const {id} = await createServiceRequest(account, {
+    status: 'pending_payment',
+    unitIds: units.map(unit => unit.id),
+  });
+  return {id, account, path: `/requests/${id}`};
+}
+
+async function openCheckout(page: Page) {
+  await openPayment(page);
+  await pressButton(page, 'Pay ₹1,200');
+}
+
+async function openOfficePayment(page: Page) {
+  await pressButton(page, /₹1,200/);
+  await expect(getVisibleText(page, /^To collect from/)).toBeVisible();
+}
+
+test('captures Payment', async ({firm, captureScreen}) => {
+  await captureScreen('payment', {
+    ...(await bookUnpaidRequest(firm)),
+    open: openPayment,
+  });
+});
+
+test('captures the checkout', async ({firm, captureScreen}) => {
+  await captureScreen('checkout', {
+    ...(await bookUnpaidRequest(firm)),
+    open: openCheckout,
+  });
+});
+
+for (const {name, buttonName, title} of CHECKOUT_RESULTS) {
+  test(`captures "${title}"`, async ({firm, captureScreen}) => {
+    await captureScreen(name, {
+      ...(await bookUnpaidRequest(firm)),
+      async open(page) {
+        await openCheckout(page);
+        await finishCheckout(page, buttonName);
+        await expect(getVisibleText(page, title).first()).toBeVisible();
+        await hidePhoneNotices(page);
+      },
+    });
+  });
+}
+
+test('captures an expired Payment', async ({firm, captureScreen}) => {
+  const {account, path} = await bookUnpaidRequest(firm);
+  await captureScreen('payment-expired', {
+    account,
+    path,
+    async open(page) {
+      await expect(getVisibleText(page, /^Slot held for/)).toBeVisible();
+      // The shared firm has no worker, so the deadline is moved in the response.
+      await page.route(`**${path}`, async route => {
+        const detail = await (await route.fetch()).json();
+        await route.fulfill({
+          json: {...detail, paymentExpiresAt: detail.createdAt},
+        });
+      });
+      await pressButton(page, 'Pay ₹1,200');
+      await expect(
+        page.getByRole('button', {name: 'Book again'}),
+      ).toBeVisible();
+    },
+  });
+});
+
+test("captures the office's Payment", async ({firm, captureScreen}) => {
+  const {path} = await bookUnpaidRequest(firm);
+  const account = await firm.signIn('dispatcher');
+  await captureScreen('payment-office', {
+    account,
+    path,
+    open: openOfficePayment,
+  });
+});
+
+test('captures Record payment', async ({firm, captureScreen}) => {
+  const {path} = await bookUnpaidRequest(firm);
+  await captureScreen('record-payment', {
+    account: await firm.signIn('dispatcher'),
+    path,
+    async open(page) {
+      await openOfficePayment(page);
+      await pressButton(page, 'Record payment');
+    },
+  });
+});
+
+test('captures Refund a payment', async ({firm, captureScreen}) => {
+  const {id} = await createServiceRequest(await firm.createUser('customer'), {
+    status: 'completed',
+  });
+  await captureScreen('refund-payment', {
+    account: await firm.signIn('manager'),
+    path: `/requests/${id}`,
+    open: page => pressButton(page, /^Refund the payment/),
+  });
+});
+
+test('captures Refunds', async ({firm, captureScreen}) => {
+  const {id} = await bookUnpaidRequest(firm);
+  const manager = await firm.signIn('manager');
+  await api.recordManualPayment({
+    client: manager.client,
+    path: {id},
+    body: {method: 'cash'},
+  });
+  await changeStatus(manager, id, {status: 'cancelled'});
+
+  await captureScreen('refunds', {
+    account: manager,
+    async open(page) {
+      await openTab(page, 'Manage');
+      await pressButton(page, /^Refunds/);
+    },
+    dataPath: /^\/refunds$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
