@@ -85,7 +85,11 @@ async function renderWithSession(
     await launchApp(createApp(services), services);
   }
 
-  return {services, user: userEvent.setup(), restartApp};
+  return {
+    services,
+    user: userEvent.setup({advanceTimers: advanceTime}),
+    restartApp,
+  };
 }
 
 function AccountScope({children}: {children: ReactNode}) {
