@@ -5,35 +5,20 @@ from copy import copy
 from datetime import time
 
 import pytest
-from sqlalchemy import text
 
 from coolside.service_requests.cancellation import expire_request
 from tests.factories import create_service_request, create_slot
 from tests.helpers import get_booked_count, post_status, post_webhook
+from tests.locks import run_until_blocked
 from tests.payments.helpers import get_detail, set_checkout_status, sum_balances
-
-BLOCKED_CONNECTION_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_for_blocked_connections(database, expected_count):
-    async with asyncio.timeout(10), database.open_session() as session:
-        while await session.scalar(BLOCKED_CONNECTION_COUNT) < expected_count:
-            # The view is constant within a transaction.
-            await session.rollback()
 
 
 async def run_race(database, locked_records, *contenders):
     """Queue `contenders` in order behind `locked_records`, release them, and return the results."""
-    tasks = []
     async with database.open_session() as session:
         for record in locked_records:
             await session.get(type(record), record.id, with_for_update={"key_share": True})
-        for contender in contenders:
-            tasks.append(asyncio.create_task(contender))
-            await wait_for_blocked_connections(database, len(tasks))
+        tasks = [await run_until_blocked(database, contender) for contender in contenders]
     return await asyncio.gather(*tasks)
 
 
@@ -80,7 +65,7 @@ async def test_payment_that_loses_against_expiry_is_refunded(
 ):
     set_checkout_status(gateway, open_payment, "paid")
 
-    await run_race(
+    _, webhook_response = await run_race(
         database,
         [service_request],
         expire_during_outage(database, gateway, service_request.id),
@@ -88,6 +73,7 @@ async def test_payment_that_loses_against_expiry_is_refunded(
     )
 
     expected_outcome = {"transitions": ["cancelled"], "booked": 0, "balance": 0}
+    assert webhook_response.status_code == 204
     assert await get_outcome(open_payment) == expected_outcome
 
 
