@@ -22,6 +22,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when the content scrolls itself; it then gets no padding. */
   isScrollable?: boolean;
+  /** The space kept between the caret and the footer or keyboard. */
+  focusedFieldMargin?: number;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -32,6 +34,7 @@ export function Screen({
   banner,
   footer,
   isScrollable = true,
+  focusedFieldMargin = FOCUSED_FIELD_MARGIN,
   onRefresh,
   contentStyle,
 }: ScreenProps) {
@@ -57,7 +60,7 @@ export function Screen({
       {banner}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeight + focusedFieldMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}
