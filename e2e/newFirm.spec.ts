@@ -11,6 +11,12 @@ import {
   test,
   type Account,
 } from './support';
+import {
+  chooseSlot,
+  completeProblemStep,
+  completeSelectionStep,
+} from './support/booking';
+import {finishCheckout} from './support/checkout';
 
 async function runPromoteManager({firm, email}: Account) {
   await promisify(execFile)(
@@ -49,30 +55,17 @@ async function addEngineer(page: Page, name: string) {
   await pressButton(page, 'Back');
 }
 
-async function bookAndPay(page: Page) {
+async function bookAndPay(page: Page, {client}: Account) {
+  const {data} = await api.listSlots({client});
+  // The last slot is never today, so the test takes the same path at any hour.
+  const slot = data.items[data.items.length - 1];
   await pressButton(page, 'New request');
-  await page.getByRole('radio', {name: /AC repair/}).click();
-  await pressButton(page, 'Continue');
-  await page
-    .getByRole('textbox', {name: 'Problem description'})
-    .fill('The AC is leaking water.');
-  await pressButton(page, 'Continue');
-  // The last open date is never today, so the test takes the same path at any hour.
-  await page
-    .getByRole('radio', {name: /day \d+/, disabled: false})
-    .last()
-    .click();
-  await page
-    .getByRole('radio', {name: /\d\s[ap]m/})
-    .first()
-    .click();
+  await completeSelectionStep(page);
+  await completeProblemStep(page);
+  await chooseSlot(page, slot);
   await pressButton(page, 'Confirm & pay');
   await pressButton(page, 'Pay ₹700');
-  await page
-    .getByTitle('Secure checkout')
-    .contentFrame()
-    .getByRole('button', {name: 'Pay', exact: true})
-    .click();
+  await finishCheckout(page, 'Pay');
   await pressButton(page, 'View request');
 }
 
@@ -113,7 +106,7 @@ test('a new firm goes from an empty database to a completed job', async ({
   await expect(managerPage.getByText('Get ready for bookings')).toHaveCount(0);
 
   const customerPage = await openApp(customer);
-  await bookAndPay(customerPage);
+  await bookAndPay(customerPage, customer);
   const [{id}] = (await api.listRequests({client: customer.client})).data.items;
   await managerPage.goto(`/requests/${id}`);
   await assignJob(managerPage, engineer.name);

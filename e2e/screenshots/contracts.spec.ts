@@ -99,3 +99,16 @@ test('captures Contract edit', async ({firm, captureScreen}) => {
     },
   });
 });
+
+test('captures New contract', async ({firm, captureScreen}) => {
+  await firm.createUser('customer', {name: 'Aarav Bose'});
+  await captureScreen('contract-new', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openManagerList(page);
+      await pressButton(page, 'New contract');
+      await pressButton(page, /Aarav Bose/);
+      await pressButton(page, 'Create contract');
+    },
+  });
+});

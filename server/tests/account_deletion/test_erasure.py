@@ -1,9 +1,7 @@
-import io
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 from sqlalchemy import Text, cast
 
 from coolside.account_deletion.erasure import clear_provider_references
@@ -24,6 +22,7 @@ from tests.helpers import (
     post_booking,
     post_status,
 )
+from tests.media.images import build_jpeg
 from tests.reports.factories import create_payment, create_refund, create_visit
 
 # Every personal text below contains the word, and every phone number and coordinate the digits.
@@ -41,9 +40,7 @@ async def find_matching_columns(session, pattern):
 
 
 async def upload_photo(client):
-    content = io.BytesIO()
-    Image.new("RGB", (8, 8)).save(content, "JPEG")
-    response = await client.post("/media", files={"file": ("photo.jpg", content.getvalue())})
+    response = await client.post("/media", files={"file": ("photo.jpg", build_jpeg())})
     return response.raise_for_status().json()["key"]
 
 

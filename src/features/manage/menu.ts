@@ -1,33 +1,5 @@
+// The groups with badges come first, so that they are seen without scrolling.
 export const MENU_GROUPS = [
-  {
-    name: 'firm',
-    items: [
-      {
-        route: 'ServiceTypes',
-        icon: 'pricetags-outline',
-        titleKey: 'serviceTypes.list.title',
-        badge: null,
-      },
-      {
-        route: 'TimeSlots',
-        icon: 'time-outline',
-        titleKey: 'slots.title',
-        badge: null,
-      },
-      {
-        route: 'StaffRoles',
-        icon: 'people-outline',
-        titleKey: 'staff.list.title',
-        badge: null,
-      },
-      {
-        route: 'TimeOff',
-        icon: 'calendar-outline',
-        titleKey: 'staff.timeOff.title',
-        badge: null,
-      },
-    ],
-  },
   {
     name: 'customers',
     items: [
@@ -71,6 +43,35 @@ export const MENU_GROUPS = [
         icon: 'receipt-outline',
         titleKey: 'extraCharges.unpaid.title',
         badge: {counter: 'unpaidChargeCount', tone: 'warning'},
+      },
+    ],
+  },
+  {
+    name: 'firm',
+    items: [
+      {
+        route: 'ServiceTypes',
+        icon: 'pricetags-outline',
+        titleKey: 'serviceTypes.list.title',
+        badge: null,
+      },
+      {
+        route: 'TimeSlots',
+        icon: 'time-outline',
+        titleKey: 'slots.title',
+        badge: null,
+      },
+      {
+        route: 'StaffRoles',
+        icon: 'people-outline',
+        titleKey: 'staff.list.title',
+        badge: null,
+      },
+      {
+        route: 'TimeOff',
+        icon: 'calendar-outline',
+        titleKey: 'staff.timeOff.title',
+        badge: null,
       },
     ],
   },

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {ContractRead} from '../../../services/api';
 import {
   Card,
@@ -11,6 +12,7 @@ import {
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
+import {spacing} from '../../../theme';
 import {ContractStatusBadge} from './ContractStatusBadge';
 
 const MAX_SEGMENT_COUNT = 12;
@@ -53,24 +55,34 @@ export function ContractCard({contract, title}: ContractCardProps) {
         total={segmentCount}
         accessibilityLabel={usageText}
       />
-      <Text variant="label">
-        {joinDetails(
-          usageText,
-          contract.openVisitCount > 0 &&
-            t('contracts.scheduledCount', {count: contract.openVisitCount}),
+      <View style={styles.usage}>
+        <Text variant="label">
+          {joinDetails(
+            usageText,
+            contract.openVisitCount > 0 &&
+              t('contracts.scheduledCount', {count: contract.openVisitCount}),
+          )}
+        </Text>
+        {(isEnding || isVisitDue) && (
+          <Text variant="captionStrong" color="warning">
+            {t(`contracts.filters.${isEnding ? 'ending' : 'due'}`)}
+          </Text>
         )}
-      </Text>
+      </View>
       <Note
         icon="calendar-outline"
         text={formatDateRange(contract.startDate, contract.endDate)}
-        trailing={
-          (isEnding || isVisitDue) && (
-            <Text variant="captionStrong" color="warning">
-              {t(`contracts.filters.${isEnding ? 'ending' : 'due'}`)}
-            </Text>
-          )
-        }
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  usage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

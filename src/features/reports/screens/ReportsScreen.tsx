@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../services/api';
 import {
   BackHeader,
+  ContentSkeleton,
   EmptyState,
   PillBar,
   QueryView,
@@ -57,7 +58,14 @@ export function ReportsScreen() {
         offset={offset}
         onOffsetChange={setOffset}
       />
-      <QueryView query={query} skeleton={<RevenueCardSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <RevenueCardSkeleton />
+            <ContentSkeleton layout="rows" count={3} />
+          </>
+        }>
         {report => <ReportContent key={`${unit}:${offset}`} report={report} />}
       </QueryView>
     </Screen>

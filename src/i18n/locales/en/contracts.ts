@@ -81,7 +81,7 @@ export const contracts = {
     visitsIncluded: 'Visits included',
     visitsIncludedHint: 'Due at even intervals',
     visitsUsed: 'Visits already used',
-    visitsUsedHint: 'Count those done on paper too',
+    visitsUsedHint: 'Including any on paper',
     create: 'Create contract',
     created: 'Contract created',
     saved: 'Contract saved',

@@ -21,7 +21,7 @@ export const manage = {
     },
     hasSlots: {
       title: 'Set your hours',
-      hint: 'The time slots that you offer each week',
+      hint: 'The slots you offer each week',
     },
     hasEngineers: {
       title: 'Add an engineer',
