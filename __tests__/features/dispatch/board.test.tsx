@@ -93,6 +93,15 @@ it('shows a new booking when its live event arrives', async () => {
   expect(await screen.findByText('AC repair · 1 unit')).toBeVisible();
 });
 
+it('mounts only a window of rows when the day has hundreds of jobs', async () => {
+  Array.from({length: 600}, () => seedServiceRequest());
+
+  await renderBoard();
+
+  const rows = await screen.findAllByText('AC repair · 1 unit');
+  expect(rows.length).toBeLessThan(50);
+});
+
 it('moves to the new day when it stays open past midnight', async () => {
   seedServiceRequest({date: TOMORROW});
   await renderBoard();

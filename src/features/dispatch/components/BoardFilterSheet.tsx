@@ -7,6 +7,7 @@ import {
   PillGroup,
   SelectionRow,
   Sheet,
+  Text,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {STATUS_GROUPS, type BoardFilter} from '../hooks/useBoardFilter';
@@ -57,6 +58,9 @@ export function BoardFilterSheet({
         onChange={filter.setDate}
         markedDates={unassignedDates}
       />
+      <Text variant="caption" align="center">
+        {t('dispatch.filter.legend')}
+      </Text>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {BoardSummary} from '../../../services/api';
 import {
   HeaderCounters,
@@ -7,6 +8,7 @@ import {
   TitleHeader,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {spacing} from '../../../theme';
 import {NotificationBell} from '../../notifications';
 import type {BoardFilter} from '../hooks/useBoardFilter';
 import {formatCount} from '../utils/count.utils';
@@ -21,8 +23,10 @@ interface BoardHeaderProps {
 
 export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {formatDate} = useFormatters();
+  // An enlarged title does not fit beside four buttons.
+  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const actions = <BoardActions onOpenFilter={onOpenFilter} />;
 
   return (
     <TitleHeader
@@ -33,33 +37,8 @@ export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
           ? formatDate(filter.date, 'weekdayDayMonthLong')
           : t('dispatch.filter.allDates')
       }
-      accessory={
-        <>
-          <IconButton
-            variant="header"
-            icon="search"
-            label={t('dispatch.board.search')}
-            onPress={() =>
-              navigation.navigate('Customers', {purpose: 'search'})
-            }
-          />
-          <IconButton
-            variant="header"
-            icon="options-outline"
-            label={t('dispatch.filter.title')}
-            onPress={onOpenFilter}
-          />
-          <IconButton
-            variant="header"
-            icon="add"
-            label={t('dispatch.board.phoneBooking')}
-            onPress={() =>
-              navigation.navigate('Customers', {purpose: 'booking'})
-            }
-          />
-          <NotificationBell />
-        </>
-      }>
+      accessory={!hasLargeText && actions}>
+      {hasLargeText && actions}
       <HeaderCounters
         counters={COUNTER_GROUPS.map(group => ({
           label: t(`dispatch.statusGroups.${group}`),
@@ -72,3 +51,36 @@ export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
     </TitleHeader>
   );
 }
+
+function BoardActions({onOpenFilter}: Pick<BoardHeaderProps, 'onOpenFilter'>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        variant="header"
+        icon="search"
+        label={t('dispatch.board.search')}
+        onPress={() => navigation.navigate('Customers', {purpose: 'search'})}
+      />
+      <IconButton
+        variant="header"
+        icon="options-outline"
+        label={t('dispatch.filter.title')}
+        onPress={onOpenFilter}
+      />
+      <IconButton
+        variant="header"
+        icon="add"
+        label={t('dispatch.board.phoneBooking')}
+        onPress={() => navigation.navigate('Customers', {purpose: 'booking'})}
+      />
+      <NotificationBell />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: spacing.sm},
+});

@@ -19,7 +19,7 @@ export function BoardMenuButton() {
     <>
       <IconButton
         variant="tinted"
-        icon="ellipsis-horizontal"
+        icon="menu"
         label={title}
         onPress={sheet.open}
       />

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {EngineerFit} from '../../../services/api';
-import {Avatar, Badge, Row, SelectableCard} from '../../../shared/components';
+import {SelectableCard} from '../../../shared/components';
 import {spacing} from '../../../theme';
-import {useJobFormatters} from '../hooks/useJobFormatters';
+import {EngineerFitRow} from './EngineerFitRow';
 import {EngineerSlots} from './EngineerSlots';
 
 interface EngineerCardProps {
@@ -21,27 +20,12 @@ export function EngineerCard({
   isSelected,
   onPress,
 }: EngineerCardProps) {
-  const {t} = useTranslation();
-  const {formatFit} = useJobFormatters();
-
   return (
     <SelectableCard
       isSelected={isSelected}
       onPress={onPress}
       style={styles.card}>
-      <Row
-        leading={<Avatar name={engineer.name} />}
-        title={engineer.name}
-        subtitle={formatFit(engineer)}
-        numberOfLines={2}
-        trailing={
-          engineer.isBusy ? (
-            <Badge tone="warning" label={t('dispatch.fit.busy')} />
-          ) : (
-            isBestFit && <Badge tone="success" label={t('dispatch.fit.best')} />
-          )
-        }
-      />
+      <EngineerFitRow engineer={engineer} isBestFit={isBestFit} />
       <EngineerSlots
         startTimes={startTimes}
         bookedStartTimes={engineer.bookedStartTimes}

@@ -5,7 +5,7 @@ import {Button, EmptyState, Note} from '../../../shared/components';
 import {findBestFit} from '../utils/ranking.utils';
 import {EngineerCard} from './EngineerCard';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 50;
 
 interface EngineerPickerProps {
   ranking: EngineerRanking;

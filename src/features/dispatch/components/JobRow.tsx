@@ -6,7 +6,8 @@ import {Icon, Text, Touchable} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
-import {useJobFormatters} from '../hooks/useJobFormatters';
+import {useJobTitle} from '../hooks/useJobTitle';
+import {getAddressArea} from '../utils/address.utils';
 import {JobBadges} from './JobBadges';
 
 interface JobRowProps {
@@ -19,7 +20,7 @@ export function JobRow({job, hasDate = false}: JobRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate, formatTime} = useFormatters();
-  const {formatJobTitle} = useJobFormatters();
+  const title = useJobTitle(job);
   const isUnassigned = job.status === 'pending';
 
   function handlePress() {
@@ -39,11 +40,13 @@ export function JobRow({job, hasDate = false}: JobRowProps) {
       </View>
       <View style={styles.details}>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {formatJobTitle(job)}
+          {title}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {joinDetails(job.customerName, job.property.addressText) ||
-            job.reference}
+          {joinDetails(
+            job.customerName,
+            getAddressArea(job.property.addressText),
+          ) || job.reference}
         </Text>
         <JobBadges job={job} />
       </View>

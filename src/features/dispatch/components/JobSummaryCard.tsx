@@ -12,7 +12,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useStackNavigation} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {RescheduleSheet} from '../../requests';
-import {useJobFormatters} from '../hooks/useJobFormatters';
+import {useJobTitle} from '../hooks/useJobTitle';
 
 interface JobSummaryCardProps {
   job: ServiceRequestDetail;
@@ -22,7 +22,7 @@ export function JobSummaryCard({job}: JobSummaryCardProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {formatSlot} = useFormatters();
-  const {formatJobTitle} = useJobFormatters();
+  const title = useJobTitle(job);
   const sheet = useDisclosure();
 
   return (
@@ -30,7 +30,7 @@ export function JobSummaryCard({job}: JobSummaryCardProps) {
       <ListCard>
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
-          title={formatJobTitle(job)}
+          title={title}
           subtitle={joinDetails(job.customerName, job.property.addressText)}
           numberOfLines={2}
           onPress={() =>

@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import type {ProposedAssignment} from '../../../services/api';
 import {
-  Avatar,
   Badge,
   ListCard,
   Note,
-  Row,
   SelectionRow,
   ServiceTile,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {useJobFormatters} from '../hooks/useJobFormatters';
+import {useJobTitle} from '../hooks/useJobTitle';
+import {EngineerFitRow} from './EngineerFitRow';
 
 interface ProposalCardProps extends ProposedAssignment {
   isSelected: boolean;
@@ -26,14 +25,14 @@ export function ProposalCard({
 }: ProposalCardProps) {
   const {t} = useTranslation();
   const {formatTimeRange} = useFormatters();
-  const {formatFit, formatJobTitle} = useJobFormatters();
+  const title = useJobTitle(job);
 
   return (
     <ListCard>
       <SelectionRow
         role="checkbox"
         leading={<ServiceTile drawing={job.service.illustration} />}
-        title={formatJobTitle(job)}
+        title={title}
         subtitle={joinDetails(
           formatTimeRange(job.startTime, job.endTime),
           job.customerName,
@@ -45,17 +44,7 @@ export function ProposalCard({
         isSelected={isSelected}
         onPress={onToggle}
       />
-      <Row
-        leading={<Avatar name={engineer.name} />}
-        title={engineer.name}
-        subtitle={formatFit(engineer)}
-        numberOfLines={2}
-        trailing={
-          engineer.isBusy && (
-            <Badge tone="warning" label={t('dispatch.fit.busy')} />
-          )
-        }
-      />
+      <EngineerFitRow engineer={engineer} />
       {job.engineerName !== null && (
         <Note
           icon="swap-horizontal"

@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {
   getBoardSummaryOptions,
   listDispatchJobsInfiniteOptions,
@@ -9,8 +9,12 @@ import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
 // A live event refetches every loaded page, so a long day takes few, large pages.
 const PAGE_SIZE = 50;
 
+/** Only `counts` depends on `date`, so the queues stay in view while another date loads. */
 export function useBoardSummary(date: string | undefined) {
-  return useQuery(getBoardSummaryOptions({query: {date}}));
+  return useQuery({
+    ...getBoardSummaryOptions({query: {date}}),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useDispatchJobs(filters: ListDispatchJobsData['query']) {

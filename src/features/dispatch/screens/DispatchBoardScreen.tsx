@@ -45,7 +45,7 @@ export function DispatchBoardScreen() {
       header={
         <BoardHeader
           filter={filter}
-          summary={summary}
+          summary={summaryQuery.isPlaceholderData ? undefined : summary}
           onOpenFilter={filterSheet.open}
         />
       }>

@@ -27,6 +27,7 @@ export const dispatch = {
   filter: {
     title: 'Filter jobs',
     allDates: 'All dates',
+    legend: 'A dot marks a day with unassigned jobs.',
     apply: 'Show jobs',
   },
   menu: {

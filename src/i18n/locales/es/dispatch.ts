@@ -29,6 +29,7 @@ export const dispatch: typeof en = {
   filter: {
     title: 'Filtrar trabajos',
     allDates: 'Todas las fechas',
+    legend: 'El punto indica un día con trabajos sin asignar.',
     apply: 'Ver trabajos',
   },
   menu: {

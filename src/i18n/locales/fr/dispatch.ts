@@ -30,6 +30,7 @@ export const dispatch: typeof en = {
   filter: {
     title: 'Filtrer les interventions',
     allDates: 'Toutes les dates',
+    legend: 'Un point signale des interventions à attribuer.',
     apply: 'Voir les interventions',
   },
   menu: {
