@@ -5,10 +5,13 @@ import pytest
 import time_machine
 
 from coolside.core.clock import get_current_time
+from coolside.core.database import lock_record
 from coolside.customers.link_codes import hash_code
+from coolside.models.service_request import ServiceRequest
 from coolside.models.user import LinkCode
 from tests.factories import create_contract, create_service_request, create_unit, create_user
 from tests.helpers import get_error, get_json, list_records, post_status
+from tests.locks import run_until_blocked
 
 
 @pytest.fixture
@@ -88,6 +91,27 @@ async def test_concurrent_links_admit_one_account(session, create_client, code):
     responses = await asyncio.gather(*(post_link(client, code) for client in clients))
 
     assert sorted(response.status_code for response in responses) == [204, 422, 422, 422]
+
+
+async def test_property_added_to_the_caller_during_a_link_is_refused(
+    database, session, dispatcher_client, customer_client, caller, code
+):
+    service_request = await create_service_request(session, customer=caller)
+    body = {
+        "ownerId": str(caller.id),
+        "label": "Shop",
+        "addressText": "5 Cross Road",
+        "lat": 12,
+        "lng": 77,
+    }
+    # The link waits for this lock after it has moved the properties.
+    await lock_record(session, ServiceRequest, service_request.id)
+
+    link = await run_until_blocked(database, post_link(customer_client, code))
+    creation = await run_until_blocked(database, dispatcher_client.post("/properties", json=body))
+    await session.rollback()
+
+    assert ((await link).status_code, (await creation).status_code) == (204, 404)
 
 
 @pytest.mark.parametrize(

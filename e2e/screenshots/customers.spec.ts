@@ -1,0 +1,80 @@
+import type {Page} from '@playwright/test';
+import {api, openTab, pressButton, test} from '../support';
+
+async function searchCustomers(page: Page, search: string) {
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill(search);
+}
+
+async function openCustomer(page: Page, name: string) {
+  await searchCustomers(page, name);
+  await page.getByRole('button', {name}).first().click();
+}
+
+test('captures Customers', async ({firm, captureScreen}) => {
+  await captureScreen('customers', {
+    account: await firm.signIn('dispatcher'),
+    open: page => pressButton(page, 'Book for a caller'),
+    dataPath: /^\/customers$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures a search by reference', async ({firm, captureScreen}) => {
+  await captureScreen('customers-search', {
+    account: await firm.signIn('dispatcher'),
+    async open(page) {
+      await searchCustomers(page, 'cs 10042');
+      await page.getByRole('button', {name: 'Open CS-10042'}).waitFor();
+    },
+    dataPath: /^\/customers$/,
+    states: ['empty'],
+  });
+});
+
+test('captures the customer page', async ({firm, captureScreen}) => {
+  await captureScreen('customer-detail', {
+    account: await firm.signIn('manager'),
+    open: page => openCustomer(page, 'Meera Rao'),
+    dataPath: /^\/customers\//,
+    states: ['loading', 'error', 'denied'],
+  });
+});
+
+test("captures a caller's page", async ({firm, captureScreen}) => {
+  const account = await firm.signIn('dispatcher');
+  await api.createCustomer({
+    client: account.client,
+    body: {name: 'Gopal Verma', phone: '+919886012121'},
+  });
+
+  await captureScreen('customer-detail-caller', {
+    account,
+    open: page => openCustomer(page, 'Gopal Verma'),
+  });
+});
+
+test('captures New customer with a known number', async ({
+  firm,
+  captureScreen,
+}) => {
+  const {phone} = await firm.signIn('customer');
+
+  await captureScreen('customer-new', {
+    account: await firm.signIn('dispatcher'),
+    async open(page) {
+      await searchCustomers(page, phone);
+      await pressButton(page, 'New customer');
+    },
+  });
+});
+
+test('captures the link code form', async ({firm, captureScreen}) => {
+  await captureScreen('link-account', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openTab(page, 'Account');
+      await pressButton(page, 'Link phone bookings');
+    },
+  });
+});
