@@ -1,4 +1,4 @@
-import {isAxiosError} from 'axios';
+import {AxiosError, isAxiosError} from 'axios';
 import {createEmitter, type Unsubscribe} from '../platform';
 import {client} from './generated/client.gen';
 
@@ -7,6 +7,14 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const failures = createEmitter<unknown>();
 
 client.instance.interceptors.response.use(undefined, (error: unknown) => {
+  // Android reports an expired timeout as a network error with this response text.
+  if (
+    isAxiosError(error) &&
+    error.code === AxiosError.ERR_NETWORK &&
+    error.request?.responseText === 'timeout'
+  ) {
+    error.code = AxiosError.ETIMEDOUT;
+  }
   failures.emit(error);
   throw error;
 });
