@@ -1,7 +1,12 @@
 import {render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {NativeWebView} from '../../../src/services/native/NativeWebView';
 
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+jest.mock('react-native-safe-area-context', () => ({
+  useSafeAreaInsets: () => ({bottom: 24}),
+}));
 
 function renderWebView(props = {}) {
   render(
@@ -48,3 +53,21 @@ it.each([
 
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ['android', 300, 276],
+  ['android', 0, 0],
+  ['ios', 300, 0],
+])(
+  'on %s, a keyboard height of %i gives a bottom margin of %i',
+  (platform, height, expectedMargin) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest
+      .mocked(useKeyboardState)
+      .mockImplementationOnce(selector => selector({height}));
+
+    expect(renderWebView().containerStyle).toEqual({
+      marginBottom: expectedMargin,
+    });
+  },
+);
