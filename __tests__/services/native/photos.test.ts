@@ -1,11 +1,7 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
 import {photoService} from '../../../src/services/native/photos.service';
 
-jest.mock('@bam.tech/react-native-image-resizer', () => ({
-  createResizedImage: jest.fn(),
-}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -20,41 +16,38 @@ const pickFromGallery = () =>
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{uri: 'file:///a.heic'}, {uri: 'file:///b.png'}],
-    });
-  jest
-    .mocked(ImageResizer.createResizedImage)
-    .mockImplementation(async uri => ({uri: `${uri}.jpg`, size: 1234}));
+  jest.mocked(launchCamera).mockResolvedValue({didCancel: true});
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [
+      {uri: 'file:///a.jpg', fileSize: 1234, width: 1600},
+      {uri: 'file:///b.png', fileSize: 5678, width: 738},
+    ],
+  });
 });
 
 it('returns the compressed files in the order of selection', async () => {
   expect(await pickFromGallery()).toEqual({
     status: 'picked',
     photos: [
-      {uri: 'file:///a.heic.jpg', sizeBytes: 1234},
-      {uri: 'file:///b.png.jpg', sizeBytes: 1234},
+      {uri: 'file:///a.jpg', sizeBytes: 1234},
+      {uri: 'file:///b.png', sizeBytes: 5678},
     ],
   });
 });
 
-it('scales down to 1600 px at JPEG quality 70, without metadata', async () => {
-  await pickFromGallery();
+it.each([
+  ['camera', launchCamera],
+  ['gallery', launchImageLibrary],
+])(
+  'scales a %s photo to 1600 px at quality 0.7',
+  async (source, launchPicker) => {
+    await photoService.pickPhotos({source, limit: 3});
 
-  expect(ImageResizer.createResizedImage).toHaveBeenCalledWith(
-    'file:///a.heic',
-    1600,
-    1600,
-    'JPEG',
-    70,
-    0,
-    null,
-    false,
-    {mode: 'contain', onlyScaleDown: true},
-  );
-});
+    expect(launchPicker).toHaveBeenCalledWith(
+      expect.objectContaining({maxWidth: 1600, maxHeight: 1600, quality: 0.7}),
+    );
+  },
+);
 
 it('passes the limit to the gallery picker', async () => {
   await pickFromGallery();
@@ -88,10 +81,11 @@ it('returns denied without opening the camera when its permission is blocked', a
   expect(launchCamera).not.toHaveBeenCalled();
 });
 
-it('returns failed when a file cannot be decoded', async () => {
-  jest
-    .mocked(ImageResizer.createResizedImage)
-    .mockRejectedValue(new Error('Unable to load source image'));
+it.each([
+  ['Android cannot decode', {uri: 'file:///a.heic', fileSize: 1234, width: -1}],
+  ['iOS cannot download', {uri: 'file:///a.jpg', width: 0}],
+])('returns failed for a file that %s', async (_condition, asset) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({assets: [asset]});
 
   expect(await pickFromGallery()).toEqual({status: 'failed'});
 });

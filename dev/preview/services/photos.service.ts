@@ -1,5 +1,5 @@
 import {
-  PHOTO_JPEG_QUALITY_PERCENT,
+  PHOTO_JPEG_QUALITY,
   PHOTO_MAX_EDGE_PX,
 } from '../../../src/config/photos';
 import type {LocalPhoto, PhotoService} from '../../../src/services/platform';
@@ -48,7 +48,7 @@ async function compressPhoto(file: File): Promise<LocalPhoto> {
   canvas.width = Math.round(bitmap.width * scale);
   canvas.height = Math.round(bitmap.height * scale);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  const uri = canvas.toDataURL('image/jpeg', PHOTO_JPEG_QUALITY_PERCENT / 100);
+  const uri = canvas.toDataURL('image/jpeg', PHOTO_JPEG_QUALITY);
   return {uri, sizeBytes: decodeDataUrl(uri).size};
 }
 

@@ -1,16 +1,19 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import {
-  PHOTO_JPEG_QUALITY_PERCENT,
-  PHOTO_MAX_EDGE_PX,
-} from '../../config/photos';
+import {PHOTO_JPEG_QUALITY, PHOTO_MAX_EDGE_PX} from '../../config/photos';
 import type {LocalPhoto, PhotoService, PickPhotosResult} from '../platform';
 import {requestCameraAccess} from './permissions.service';
+
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_MAX_EDGE_PX,
+  maxHeight: PHOTO_MAX_EDGE_PX,
+  quality: PHOTO_JPEG_QUALITY,
+} as const;
 
 const STATUS_BY_ERROR_CODE = {
   camera_unavailable: 'unavailable',
@@ -21,6 +24,7 @@ const STATUS_BY_ERROR_CODE = {
 export const photoService: PhotoService = {
   pickPhotos: ({source, limit}) =>
     source === 'camera' ? takePhoto() : pickFromGallery(limit),
+  // Android requires a type. The server reads the actual format from the content.
   createFilePart: ({uri}) => ({uri, name: 'photo.jpg', type: 'image/jpeg'}),
 };
 
@@ -30,7 +34,7 @@ async function takePhoto(): Promise<PickPhotosResult> {
     return {status: access};
   }
   return convertResponse(
-    await launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
+    await launchCamera({...PICKER_OPTIONS, presentationStyle: 'fullScreen'}),
   );
 }
 
@@ -38,53 +42,31 @@ async function takePhoto(): Promise<PickPhotosResult> {
 async function pickFromGallery(limit: number): Promise<PickPhotosResult> {
   return convertResponse(
     await launchImageLibrary({
-      mediaType: 'photo',
+      ...PICKER_OPTIONS,
       selectionLimit: limit,
       assetRepresentationMode: 'compatible',
     }),
   );
 }
 
-async function convertResponse({
+function convertResponse({
   didCancel,
   errorCode,
   assets = [],
-}: ImagePickerResponse): Promise<PickPhotosResult> {
+}: ImagePickerResponse): PickPhotosResult {
   if (didCancel) {
     return {status: 'cancelled'};
   }
   if (errorCode) {
     return {status: STATUS_BY_ERROR_CODE[errorCode]};
   }
-  try {
-    const photos: LocalPhoto[] = [];
-    // Sequential, so that only one full-size bitmap is in memory.
-    for (const asset of assets) {
-      photos.push(await compressPhoto(asset));
-    }
-    return {status: 'picked', photos};
-  } catch {
-    return {status: 'failed'};
-  }
+  const photos = assets.map(convertAsset);
+  return photos.every(photo => photo !== null)
+    ? {status: 'picked', photos}
+    : {status: 'failed'};
 }
 
-async function compressPhoto(asset: Asset): Promise<LocalPhoto> {
-  if (!asset.uri) {
-    throw new Error('The image picker returned an asset without a uri');
-  }
-  const rotationDegrees = 0;
-  const outputPath = null;
-  const keepMetadata = false;
-  const {uri, size} = await ImageResizer.createResizedImage(
-    asset.uri,
-    PHOTO_MAX_EDGE_PX,
-    PHOTO_MAX_EDGE_PX,
-    'JPEG',
-    PHOTO_JPEG_QUALITY_PERCENT,
-    rotationDegrees,
-    outputPath,
-    keepMetadata,
-    {mode: 'contain', onlyScaleDown: true},
-  );
-  return {uri, sizeBytes: size};
+// The picker reports a file that it cannot decode as an asset with a width of 0 or -1.
+function convertAsset({uri, fileSize, width = 0}: Asset): LocalPhoto | null {
+  return uri && fileSize && width > 0 ? {uri, sizeBytes: fileSize} : null;
 }

@@ -1,6 +1,6 @@
 export type PhotoSource = 'camera' | 'gallery';
 
-/** A compressed JPEG on the device. It is JSON-serializable, so a draft can store it. */
+/** A compressed image on the device. It is JSON-serializable, so a draft can store it. */
 export interface LocalPhoto {
   uri: string;
   sizeBytes: number;
@@ -20,7 +20,7 @@ export type PickPhotosResult =
   | {status: 'cancelled' | 'denied' | 'unavailable' | 'failed'};
 
 export interface PhotoService {
-  /** Compresses each photo to JPEG quality 70, with at most 1600 px on the long edge. */
+  /** Scales each photo to at most 1600 px on the long edge, as a JPEG of quality 0.7. A PNG can keep its format. */
   pickPhotos(options: PickPhotosOptions): Promise<PickPhotosResult>;
   /** Returns the value to pass to `FormData.append`. */
   createFilePart(photo: LocalPhoto): FilePart;
