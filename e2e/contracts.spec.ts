@@ -43,7 +43,9 @@ test('acceptance check 3: a contract visit has no visit charge and is used once 
     .first()
     .click();
   await pressButton(page, 'Confirm visit');
-  await expect(getVisibleText(page, 'You are booked')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'You are booked'}),
+  ).toBeVisible();
   await completeOnlyRequest(customer);
 
   await page.goto('/');
