@@ -1,0 +1,79 @@
+import {screen} from '@testing-library/react-native';
+import {emitLiveEvent, getApiCalls, setOnline} from '../../support';
+import {renderAsEngineer, seedJob} from './support';
+
+function renderMyJobs() {
+  return renderAsEngineer('Tabs', {screen: 'Jobs'});
+}
+
+it('groups jobs into Overdue, Up next, Later today and each later day', async () => {
+  for (const date of [
+    '2027-04-10',
+    '2027-04-12',
+    '2027-04-12',
+    '2027-04-13',
+    '2027-04-15',
+  ]) {
+    seedJob({date});
+  }
+
+  await renderMyJobs();
+  await screen.findByText('Overdue');
+
+  expect(
+    screen.getAllByRole('heading').map(heading => heading.props.children),
+  ).toEqual([
+    'My jobs',
+    'Overdue',
+    'Up next',
+    'Later today',
+    'Tomorrow',
+    'Thu 15 Apr',
+  ]);
+});
+
+it('offers the action of a job under way before that of an earlier job', async () => {
+  seedJob();
+  seedJob({
+    startTime: '14:00',
+    endTime: '16:00',
+    status: 'in_progress',
+    allowedTransitions: ['completed'],
+  });
+
+  await renderMyJobs();
+
+  expect(await screen.findByRole('button', {name: 'Complete'})).toBeEnabled();
+  expect(screen.queryByRole('button', {name: 'On the way'})).toBeNull();
+});
+
+it('shows a newly assigned job without a refresh', async () => {
+  await renderMyJobs();
+  await screen.findByText('No jobs right now');
+
+  await emitLiveEvent({type: 'request_changed', requestId: seedJob().id});
+
+  expect(await screen.findByText('Up next')).toBeOnTheScreen();
+});
+
+it('opens a job offline after a restart, although its detail was never requested', async () => {
+  seedJob({date: '2027-04-13', accessNotes: 'Ring the side gate.'});
+  const {pressButton, restartApp, services} = await renderMyJobs();
+  await screen.findByText('Tomorrow');
+  await setOnline(services, false);
+  await restartApp();
+
+  await pressButton(/AC repair/);
+
+  expect(await screen.findByText('Ring the side gate.')).toBeOnTheScreen();
+  expect(getApiCalls('getRequest')).toEqual([]);
+});
+
+it('lists completed jobs with their outcome under Done jobs', async () => {
+  seedJob({status: 'completed', outcome: 'no_access'});
+  const {pressButton} = await renderMyJobs();
+
+  await pressButton('Done jobs');
+
+  expect(await screen.findByText('Visit missed')).toBeOnTheScreen();
+});

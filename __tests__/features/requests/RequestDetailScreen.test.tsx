@@ -1,0 +1,209 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import type {Role, ServiceRequestDetail} from '../../../src/services/api';
+import {
+  buildExtraCharge,
+  buildPayment,
+  createErrorResponse,
+  getApiCalls,
+  mockApi,
+  renderScreen,
+  seedServiceRequest,
+  seedSlot,
+  START_TIME,
+} from '../../support';
+import {pressControl} from '../../support/pressControl';
+
+const MISSED_VISIT: Partial<ServiceRequestDetail> = {
+  status: 'completed',
+  outcome: 'no_access',
+  needsFollowUp: true,
+};
+
+async function renderRequest(
+  fields: Partial<ServiceRequestDetail>,
+  role: Role = 'customer',
+) {
+  seedServiceRequest({id: 'request', ...fields});
+  const view = await renderScreen(
+    'RequestDetail',
+    {requestId: 'request'},
+    {role},
+  );
+  await screen.findByText('CS-10482');
+  const pressButton = async (name: string) =>
+    pressControl(view.user, 'button', name);
+  return {...view, pressButton};
+}
+
+describe('for the customer', () => {
+  it('opens Payment from an unpaid request', async () => {
+    const {pressButton, navigation} = await renderRequest({
+      status: 'pending_payment',
+      paymentExpiresAt: '2027-04-12T08:30:00+05:30',
+    });
+
+    await pressButton('Pay ₹700');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Payment',
+      params: {requestId: 'request'},
+    });
+  });
+
+  it('explains an expired request and offers Book again', async () => {
+    await renderRequest({
+      status: 'cancelled',
+      cancellationReason: 'payment_timeout',
+    });
+
+    expect(screen.getByText('This request expired')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Book again'})).toBeEnabled();
+  });
+
+  it('names the refund before cancelling a paid request', async () => {
+    const {pressButton} = await renderRequest({
+      allowedTransitions: ['cancelled'],
+      payments: [
+        buildPayment({status: 'paid', paidAt: START_TIME, isApplied: true}),
+      ],
+    });
+
+    await pressButton('Cancel request');
+
+    expect(
+      await screen.findByText(/₹700 will be refunded in full/),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not cancel when the confirmation is declined', async () => {
+    const {pressButton} = await renderRequest({
+      allowedTransitions: ['cancelled'],
+    });
+
+    await pressButton('Cancel request');
+    await pressButton('Keep request');
+
+    expect(getApiCalls('changeRequestStatus')).toEqual([]);
+  });
+
+  it('omits Cancel when the server does not allow it', async () => {
+    await renderRequest({canReschedule: true, allowedTransitions: []});
+
+    expect(screen.queryByRole('button', {name: 'Cancel request'})).toBeNull();
+  });
+
+  it('offers to call the office when it is too late to reschedule', async () => {
+    const {pressButton, services} = await renderRequest({
+      canReschedule: false,
+      allowedTransitions: ['cancelled'],
+    });
+
+    await pressButton('Call office');
+
+    expect(services.links.openedLinks).toEqual([
+      {type: 'dialer', phoneNumber: '+918040001234'},
+    ]);
+  });
+
+  it('shows the refusal in the sheet when the new slot has filled', async () => {
+    seedSlot({date: '2027-04-14', startTime: '14:00', endTime: '16:00'});
+    mockApi('rescheduleRequest', () => createErrorResponse(409, 'slot_full'));
+    const {pressButton, user} = await renderRequest({canReschedule: true});
+
+    await pressButton('Reschedule');
+    await user.press(await screen.findByRole('radio', {name: /Afternoon/}));
+    await pressButton('Confirm new time');
+
+    expect(
+      await screen.findByText('Slot just filled, pick another'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks for approval when the engineer proposes an extra charge', async () => {
+    await renderRequest({
+      status: 'in_progress',
+      engineerName: 'Arun',
+      extraCharges: [buildExtraCharge()],
+    });
+
+    expect(
+      screen.getByRole('button', {name: 'Approve & pay ₹850'}),
+    ).toBeEnabled();
+  });
+
+  it('sends the rating with its comment', async () => {
+    const {pressButton, user} = await renderRequest({
+      status: 'completed',
+      outcome: 'resolved',
+    });
+
+    await user.press(screen.getByRole('radio', {name: '4 stars'}));
+    await user.paste(screen.getByLabelText(/Comment/), ' Very tidy. ');
+    await pressButton('Send rating');
+
+    await waitFor(() =>
+      expect(getApiCalls('rateRequest')).toMatchObject([
+        {body: {rating: 4, comment: 'Very tidy.'}},
+      ]),
+    );
+  });
+
+  it('does not describe a missed visit as done', async () => {
+    await renderRequest(MISSED_VISIT);
+
+    expect(screen.getByText('We missed you')).toBeOnTheScreen();
+    expect(screen.queryByText('Job done')).toBeNull();
+  });
+});
+
+describe('for the office', () => {
+  it('dials the customer', async () => {
+    const {pressButton, services} = await renderRequest({}, 'dispatcher');
+
+    await pressButton('Call Meera Rao');
+
+    expect(services.links.openedLinks).toEqual([
+      {type: 'dialer', phoneNumber: '+919845012345'},
+    ]);
+  });
+
+  it('opens Assign when the server allows a reassignment', async () => {
+    const {pressButton, navigation} = await renderRequest(
+      {status: 'assigned', engineerName: 'Arun Kumar', canReassign: true},
+      'dispatcher',
+    );
+
+    await pressButton('Reassign');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Assign',
+      params: {requestId: 'request'},
+    });
+  });
+
+  it('starts a follow-up from a missed visit', async () => {
+    const {pressButton, navigation} = await renderRequest(
+      MISSED_VISIT,
+      'dispatcher',
+    );
+
+    await pressButton('Book a follow-up');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'NewRequest',
+      params: {followUpOfId: 'request'},
+    });
+  });
+
+  it('dismisses a follow-up after confirmation', async () => {
+    const {pressButton} = await renderRequest(MISSED_VISIT, 'dispatcher');
+
+    await pressButton('Dismiss');
+    await screen.findByText('Dismiss the follow-up?');
+    await pressButton('Dismiss');
+
+    expect(
+      await screen.findByText('No follow-up visit is planned.'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,38 @@
+import {screen} from '@testing-library/react-native';
+import {renderScreen, seedServiceRequest, setOnline} from '../../support';
+
+function renderRequests() {
+  return renderScreen('Tabs', {screen: 'Requests'});
+}
+
+it('lists only closed requests under Past', async () => {
+  seedServiceRequest({status: 'assigned'});
+  seedServiceRequest({status: 'completed', outcome: 'resolved'});
+  const {user} = await renderRequests();
+
+  await user.press(await screen.findByRole('radio', {name: 'Past'}));
+
+  expect(await screen.findByText('Job done')).toBeOnTheScreen();
+  expect(screen.queryByText('Assigned')).toBeNull();
+});
+
+it('shows the refund date on a cancelled request', async () => {
+  seedServiceRequest({
+    status: 'cancelled',
+    refund: {status: 'succeeded', refundedAt: '2027-02-09T10:00:00+05:30'},
+  });
+
+  await renderRequests();
+
+  expect(await screen.findByText('Refunded on 9 Feb')).toBeOnTheScreen();
+});
+
+it('disables New request when offline', async () => {
+  const {services} = await renderRequests();
+  await screen.findByText('No requests yet');
+
+  await setOnline(services, false);
+
+  expect(screen.getByRole('button', {name: 'New request'})).toBeDisabled();
+  expect(screen.getByText('Connect to the internet to book')).toBeOnTheScreen();
+});
