@@ -1,0 +1,139 @@
+import {createServiceRequest, openTab, pressButton, test} from '../support';
+import {findDemoRequestPath} from './demoRequests';
+
+test('captures Requests', async ({firm, captureScreen}) => {
+  await captureScreen('requests', {
+    account: await firm.signIn('customer'),
+    open: page => openTab(page, 'Requests'),
+    dataPath: /^\/requests$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test.describe('Request detail for the customer', () => {
+  test('captures an unpaid request', async ({firm, captureScreen}) => {
+    const account = await firm.createUser('customer');
+    const {id} = await createServiceRequest(account, {
+      status: 'pending_payment',
+    });
+    await captureScreen('request-unpaid', {account, path: `/requests/${id}`});
+  });
+
+  test('captures a pending request', async ({firm, captureScreen}) => {
+    const account = await firm.createUser('customer');
+    const {id} = await createServiceRequest(account);
+    await captureScreen('request-pending', {account, path: `/requests/${id}`});
+  });
+
+  test('captures an assigned request', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-assigned', {
+      account,
+      path: await findDemoRequestPath(account, 'assigned'),
+      dataPath: /^\/requests\/[^/]+$/,
+      states: ['loading', 'error', 'denied'],
+    });
+  });
+
+  test('captures a completed request', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-done', {
+      account,
+      path: await findDemoRequestPath(account, 'completed'),
+    });
+  });
+
+  test('captures the rating form', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-rating', {
+      account,
+      path: await findDemoRequestPath(account, 'completed'),
+      open: page => page.getByRole('radio', {name: '4 stars'}).click(),
+    });
+  });
+
+  test('captures a missed visit', async ({firm, captureScreen}) => {
+    const account = await firm.createUser('customer');
+    const {id} = await createServiceRequest(account, {
+      status: 'completed',
+      outcome: 'no_access',
+    });
+    await captureScreen('request-missed', {account, path: `/requests/${id}`});
+  });
+
+  test('captures a refunded request', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-cancelled', {
+      account,
+      path: await findDemoRequestPath(
+        account,
+        'cancelled',
+        ({refund}) => refund !== null,
+      ),
+    });
+  });
+
+  test('captures an expired request', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-expired', {
+      account,
+      path: await findDemoRequestPath(
+        account,
+        'cancelled',
+        ({cancellationReason}) => cancellationReason === 'payment_timeout',
+      ),
+    });
+  });
+
+  test('captures Reschedule', async ({firm, captureScreen}) => {
+    const account = await firm.createUser('customer');
+    const {id} = await createServiceRequest(account);
+    await captureScreen('request-reschedule', {
+      account,
+      path: `/requests/${id}`,
+      open: page => pressButton(page, 'Reschedule'),
+    });
+  });
+
+  test('captures the cancellation dialog', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('request-cancel', {
+      account,
+      path: await findDemoRequestPath(account, 'assigned'),
+      open: page => pressButton(page, 'Cancel request'),
+    });
+  });
+});
+
+test.describe('Request detail for the office', () => {
+  test('captures a pending request', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('dispatcher');
+    await captureScreen('request-office-pending', {
+      account,
+      path: await findDemoRequestPath(account, 'pending'),
+    });
+  });
+
+  test('captures a request in progress', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('dispatcher');
+    await captureScreen('request-office-in-progress', {
+      account,
+      path: await findDemoRequestPath(account, 'in_progress'),
+    });
+  });
+
+  test('captures a request that needs a follow-up', async ({
+    firm,
+    captureScreen,
+  }) => {
+    const account = await firm.signIn('dispatcher');
+    await captureScreen('request-office-follow-up', {
+      account,
+      path: await findDemoRequestPath(
+        account,
+        'completed',
+        ({outcome}) => outcome === 'follow_up_required',
+      ),
+    });
+  });
+});
