@@ -9,6 +9,9 @@ import {useRequestFooter} from '../hooks/useRequestFooter';
 import type {ServiceRequestProps} from '../requests.types';
 import {OPEN_STATUSES} from '../utils/status.utils';
 
+// Keeps the rest of the comment field, its counter and Send rating above the keyboard.
+const RATING_COMMENT_MARGIN = 176;
+
 export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
   const {t} = useTranslation();
   const query = useServiceRequest(route.params.requestId);
@@ -47,6 +50,7 @@ function LoadedRequest({serviceRequest, onRefresh}: LoadedRequestProps) {
         />
       }
       footer={footer}
+      focusedFieldMargin={RATING_COMMENT_MARGIN}
       onRefresh={onRefresh}>
       <RequestSections serviceRequest={serviceRequest} />
     </Screen>
