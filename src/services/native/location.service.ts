@@ -34,7 +34,7 @@ interface PositionWatch {
 }
 
 export function createLocationService(): LocationService {
-  // A stop must wait for a start that is still displaying the permission prompt.
+  // The library has one native watch, and a stop must wait for a start that is displaying the permission prompt.
   const enqueue = createTaskQueue();
   let watch: PositionWatch | null = null;
 
@@ -60,9 +60,8 @@ export function createLocationService(): LocationService {
 
   return {
     hasPermission: hasLocationAccess,
-    // On iOS, Geolocation.getCurrentPosition ends an active watch.
-    getCurrentPosition: async () =>
-      watch?.getLatestResult() ?? requestPosition(),
+    getCurrentPosition: () =>
+      enqueue(async () => watch?.getLatestResult() ?? requestPosition()),
     startSharing: options => enqueue(() => startSharing(options)),
     stopSharing: () => enqueue(stopSharing),
   };
@@ -74,18 +73,37 @@ async function requestPosition(): Promise<PositionResult> {
     return {status: access};
   }
   configureGeolocation('whenInUse');
+  return watchFirstPosition();
+}
+
+// On Android, Geolocation.getCurrentPosition crashes when it is repeated after a failure:
+// https://github.com/michalchudziak/react-native-geolocation/issues/357
+function watchFirstPosition(): Promise<PositionResult> {
   return new Promise(resolve => {
-    // The Play services provider ignores the timeout option.
-    setTimeout(() => resolve({status: 'unavailable'}), POSITION_TIMEOUT_MS);
-    Geolocation.getCurrentPosition(
-      position =>
-        resolve({
-          status: 'located',
-          coordinates: convertToCoordinates(position.coords),
-        }),
-      error => resolve({status: getFailure(error)}),
-      {...FIX_OPTIONS, timeout: POSITION_TIMEOUT_MS},
+    const timer = setTimeout(
+      () => finishWatch({status: 'unavailable'}),
+      POSITION_TIMEOUT_MS,
     );
+    const watchId = Geolocation.watchPosition(
+      ({coords}) =>
+        finishWatch({
+          status: 'located',
+          coordinates: convertToCoordinates(coords),
+        }),
+      error => {
+        // Both platforms can report `unavailable` while they are still acquiring a fix.
+        if (getFailure(error) === 'denied') {
+          finishWatch({status: 'denied'});
+        }
+      },
+      FIX_OPTIONS,
+    );
+
+    function finishWatch(result: PositionResult) {
+      clearTimeout(timer);
+      Geolocation.clearWatch(watchId);
+      resolve(result);
+    }
   });
 }
 
