@@ -1,7 +1,9 @@
+import {StyleSheet, View} from 'react-native';
 import type {UnpaidCharge} from '../../../services/api';
-import {Avatar, Card, Note, Row, Text} from '../../../shared/components';
+import {Avatar, Card, Row, Text} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
+import {spacing} from '../../../theme';
 import {summarizeLines} from '../utils/extraCharges.utils';
 import {ChargeStatusBadge} from './ChargeStatusBadge';
 
@@ -25,11 +27,17 @@ export function UnpaidChargeCard({
         subtitle={joinDetails(reference, formatDate(createdAt))}
         trailing={<Text variant="heading">{formatMoney(total)}</Text>}
       />
-      <Note
-        icon="construct-outline"
-        text={summarizeLines(extraCharge)}
-        trailing={<ChargeStatusBadge extraCharge={extraCharge} />}
-      />
+      <View style={styles.summary}>
+        <Text variant="caption" numberOfLines={2} style={styles.lines}>
+          {summarizeLines(extraCharge)}
+        </Text>
+        <ChargeStatusBadge extraCharge={extraCharge} />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  lines: {flex: 1},
+});

@@ -57,27 +57,21 @@ export function UnsettledRefundCard({refund}: UnsettledRefundCardProps) {
       <Row
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={joinDetails(
-          reference,
-          formatDate(refund.createdAt),
-          t(`payments.refundReason.${reason}`),
-        )}
-        trailing={
-          <>
-            <Text variant="heading">{amount}</Text>
-            <Badge
-              tone={STATE_TONES[state]}
-              label={t(`payments.refunds.state.${state}.label`)}
-            />
-          </>
-        }
-        hasChevron={false}
+        subtitle={joinDetails(reference, formatDate(refund.createdAt))}
+        trailing={<Text variant="heading">{amount}</Text>}
         onPress={() => navigation.navigate('RequestDetail', {requestId})}
       />
       <Note
         icon={PAYMENT_METHOD_ICONS[method]}
-        text={t(`payments.refunds.state.${state}.hint`)}
+        text={t(`payments.refundReason.${reason}`)}
+        trailing={
+          <Badge
+            tone={STATE_TONES[state]}
+            label={t(`payments.refunds.state.${state}.label`)}
+          />
+        }
       />
+      <Text variant="caption">{t(`payments.refunds.state.${state}.hint`)}</Text>
       <ErrorNotice error={retryMutation.error ?? confirmMutation.error} />
       {state !== 'inProgress' && (
         <ButtonRow>
