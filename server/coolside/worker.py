@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
+from datetime import UTC, datetime
 
 import structlog
 import typer
@@ -43,6 +44,8 @@ def create_celery_app(settings: Settings, tasks: Sequence[PeriodicTask]) -> Cele
                 "task": TASK_NAME,
                 "args": [name],
                 "schedule": task.interval_seconds,
+                # Beat keeps no state, so every task is due when it starts.
+                "last_run_at": datetime.fromtimestamp(0, UTC),
                 # A later run does the same work, so messages need not outlive an outage.
                 "options": {"expires": task.interval_seconds},
             }

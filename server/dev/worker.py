@@ -64,7 +64,8 @@ def start_worker() -> None:
     )
     app = create_celery_app(settings, build_periodic_tasks(settings, create_dev_adapters(settings)))
     signals.worker_ready.connect(print_ready_message)
-    EmbeddedService(app, thread=True).start()
+    # EmbeddedService ignores `beat_scheduler`, and its default scheduler writes state files.
+    EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler).start()
     app.Worker(quiet=True, redirect_stdouts=False).start()
 
 

@@ -57,13 +57,14 @@ def start_module(settings, log_path):
 
 @pytest.fixture
 def expiry_beat(settings, adapters):
-    """Beat, scheduling the expiry of unpaid requests every second."""
+    """Beat, scheduling the expiry of unpaid requests at its start and then hourly."""
     tasks = [
-        replace(task, interval_seconds=1)
+        replace(task, interval_seconds=3600)
         for task in build_periodic_tasks(settings, adapters)
         if task.function.__name__ == "expire_unpaid_requests"
     ]
-    beat = EmbeddedService(create_celery_app(settings, tasks), thread=True)
+    app = create_celery_app(settings, tasks)
+    beat = EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler)
     beat.start()
     yield
     beat.stop()
@@ -82,7 +83,7 @@ def get_request_status(settings):
         return connection.execute("SELECT status FROM service_requests").fetchone()[0]
 
 
-async def test_production_worker_runs_the_task_that_beat_schedules(
+async def test_production_worker_runs_the_task_that_beat_sends_at_its_start(
     session, settings, start_module, expiry_beat
 ):
     await create_service_request(
