@@ -8,7 +8,10 @@ import {
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {createStyleHook, radius, spacing} from '../../../theme';
 import {IconButton} from '../ui/IconButton';
 import {Text} from '../ui/Text';
@@ -31,12 +34,16 @@ interface SheetProps extends BaseSheetProps {
 export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const {modalRef, handleDismiss, handleIndexChange} = useSheetModal(
+  const {modalRef, hasOpened, handleDismiss, handleIndexChange} = useSheetModal(
     isOpen,
     onClose,
   );
   const [footerHeight, setFooterHeight] = useState(0);
+  // The library ignores a resize during the opening animation, so a 1 px resize follows it.
+  const extraHeight = hasOpened ? 1 : 0;
+  const bottomInset = footer ? footerHeight : insets.bottom;
 
   return (
     <BottomSheetModal
@@ -44,7 +51,10 @@ export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
       onChange={handleIndexChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + spacing.lg}
+      topInset={insets.top}
+      maxDynamicContentSize={
+        frame.height - insets.top - spacing.lg + extraHeight
+      }
       animationConfigs={ANIMATION_CONFIG}
       // The defaults expose the whole sheet as one slider with an English label.
       accessible={false}
@@ -76,10 +86,7 @@ export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
           <View
             style={[
               styles.content,
-              {
-                paddingBottom:
-                  spacing.lg + (footer ? footerHeight : insets.bottom),
-              },
+              {paddingBottom: spacing.lg + bottomInset + extraHeight},
             ]}>
             {children}
           </View>

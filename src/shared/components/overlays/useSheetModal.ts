@@ -1,6 +1,6 @@
 import type {BottomSheetModal} from '@gorhom/bottom-sheet';
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect, useRef} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useBackHandler} from '../../hooks/useBackHandler';
 import {useOverlayContext} from '../../hooks/useOverlayContext';
@@ -12,6 +12,7 @@ const OPEN_INDEX = 0;
 export function useSheetModal(isOpen: boolean, onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isOpenRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
   const registerOpenSheet = useOverlayContext(SheetContext);
   // Undefined in a nested sheet, which renders outside the navigator.
   const navigation = useContext(NavigationContext);
@@ -41,22 +42,23 @@ export function useSheetModal(isOpen: boolean, onClose: () => void) {
 
   // onDismiss also follows a close by the parent, which may have opened another sheet since.
   function handleDismiss() {
+    setHasOpened(false);
     if (isOpenRef.current) {
       onClose();
     }
   }
 
-  // The library ignores a content resize during the opening animation, and a dismiss before it.
+  // The library ignores a dismiss that precedes the opening animation.
   function handleIndexChange(index: number) {
     if (index !== OPEN_INDEX) {
       return;
     }
     if (isOpenRef.current) {
-      modalRef.current?.snapToIndex(OPEN_INDEX);
+      setHasOpened(true);
     } else {
       modalRef.current?.dismiss();
     }
   }
 
-  return {modalRef, handleDismiss, handleIndexChange};
+  return {modalRef, hasOpened, handleDismiss, handleIndexChange};
 }
