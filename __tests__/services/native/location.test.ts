@@ -174,12 +174,24 @@ describe('startSharing', () => {
     expect(options.onFailure).toHaveBeenCalledWith('denied');
   });
 
-  it('replaces the active watch on a second call', async () => {
+  it('keeps the native watch on a second call', async () => {
     await service.startSharing(options);
 
     await service.startSharing(options);
 
-    expect(clearWatch).toHaveBeenCalledTimes(1);
+    expect(watchPosition).toHaveBeenCalledTimes(1);
+    expect(clearWatch).not.toHaveBeenCalled();
+  });
+
+  it("reports the next fix at once to a second call's callback", async () => {
+    const onPosition = jest.fn();
+    await service.startSharing(options);
+    emitPosition(buildPosition(10, 0));
+
+    await service.startSharing({...options, onPosition});
+    emitPosition(buildPosition(11, 5_000));
+
+    expect(onPosition.mock.calls).toEqual([[{lat: 11, lng: 77}]]);
   });
 
   it('restarts the watch when the app returns to the foreground', async () => {

@@ -30,6 +30,8 @@ const FIX_OPTIONS = {
 
 interface PositionWatch {
   getLatestResult(): PositionResult;
+  /** The next fix is reported at once, to the new callbacks. */
+  setOptions(options: LocationSharingOptions): void;
   stop(): void;
 }
 
@@ -45,8 +47,12 @@ export function createLocationService(): LocationService {
       return access;
     }
     await startLocationForegroundService(options.notification);
-    watch?.stop();
-    watch = startWatch(options);
+    if (watch) {
+      // Android starts a watch asynchronously, and never ends one that is cleared before it has started.
+      watch.setOptions(options);
+    } else {
+      watch = startWatch(options);
+    }
     return 'started';
   }
 
@@ -107,10 +113,8 @@ function watchFirstPosition(): Promise<PositionResult> {
   });
 }
 
-function startWatch({
-  onPosition,
-  onFailure,
-}: LocationSharingOptions): PositionWatch {
+function startWatch(initialOptions: LocationSharingOptions): PositionWatch {
+  let options = initialOptions;
   let latestResult: PositionResult = {status: 'unavailable'};
   let reportedAtMs = -Infinity;
 
@@ -120,14 +124,14 @@ function startWatch({
     latestResult = {status: 'located', coordinates};
     if (position.timestamp - reportedAtMs >= LOCATION_INTERVAL_MS) {
       reportedAtMs = position.timestamp;
-      onPosition(coordinates);
+      options.onPosition(coordinates);
     }
   }
 
   const watchPosition = () =>
     Geolocation.watchPosition(
       handlePosition,
-      error => onFailure(getFailure(error)),
+      error => options.onFailure(getFailure(error)),
       FIX_OPTIONS,
     );
 
@@ -141,6 +145,10 @@ function startWatch({
 
   return {
     getLatestResult: () => latestResult,
+    setOptions(nextOptions) {
+      options = nextOptions;
+      reportedAtMs = -Infinity;
+    },
     stop() {
       unsubscribe();
       Geolocation.clearWatch(watchId);
