@@ -35,7 +35,6 @@ const LAYERS = [
 ];
 
 const NATIVE_ONLY_LIBRARIES = [
-  '@bam.tech/react-native-image-resizer',
   '@invertase/react-native-apple-authentication',
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
@@ -107,6 +106,13 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {
+            paths: [
+              {
+                name: 'zod',
+                message:
+                  'Import zod/v3: the default entry adds 450 KB to the release bundle.',
+              },
+            ],
             patterns: [
               {
                 group: [...NATIVE_ONLY_LIBRARIES, '**/services/native'],

@@ -14,9 +14,7 @@ import {
   extraChargesRoutes,
   type ExtraChargesParamList,
 } from '../../features/extraCharges';
-import {homeRoutes, type HomeParamList} from '../../features/home';
 import {jobsRoutes, type JobsParamList} from '../../features/jobs';
-import {manageRoutes, type ManageParamList} from '../../features/manage';
 import {
   notificationsRoutes,
   type NotificationsParamList,
@@ -35,7 +33,6 @@ import {
 } from '../../features/serviceTypes';
 import {slotsRoutes, type SlotsParamList} from '../../features/slots';
 import {staffRoutes, type StaffParamList} from '../../features/staff';
-import {trackingRoutes, type TrackingParamList} from '../../features/tracking';
 import type {FeatureRoute} from '../../shared/navigation';
 
 export type FeatureParamList = AccountParamList &
@@ -45,9 +42,7 @@ export type FeatureParamList = AccountParamList &
   CustomersParamList &
   DispatchParamList &
   ExtraChargesParamList &
-  HomeParamList &
   JobsParamList &
-  ManageParamList &
   NotificationsParamList &
   PaymentsParamList &
   PhotosParamList &
@@ -56,8 +51,7 @@ export type FeatureParamList = AccountParamList &
   RequestsParamList &
   ServiceTypesParamList &
   SlotsParamList &
-  StaffParamList &
-  TrackingParamList;
+  StaffParamList;
 
 export const featureRoutes: FeatureRoute[] = [
   ...accountRoutes,
@@ -67,9 +61,7 @@ export const featureRoutes: FeatureRoute[] = [
   ...customersRoutes,
   ...dispatchRoutes,
   ...extraChargesRoutes,
-  ...homeRoutes,
   ...jobsRoutes,
-  ...manageRoutes,
   ...notificationsRoutes,
   ...paymentsRoutes,
   ...photosRoutes,
@@ -79,5 +71,4 @@ export const featureRoutes: FeatureRoute[] = [
   ...serviceTypesRoutes,
   ...slotsRoutes,
   ...staffRoutes,
-  ...trackingRoutes,
 ];

@@ -1,2 +1,1 @@
-export {homeRoutes, type HomeParamList} from './routes';
 export {HomeScreen} from './screens/HomeScreen';

@@ -1,2 +1,1 @@
-export {manageRoutes, type ManageParamList} from './routes';
 export {ManageScreen} from './screens/ManageScreen';

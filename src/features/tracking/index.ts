@@ -2,5 +2,4 @@ export {LiveTrackingSection} from './components/LiveTrackingSection';
 export {LocationSharingBanner} from './components/LocationSharingBanner';
 export {LocationSharingProvider} from './components/LocationSharingProvider';
 export {useSharedRequestId} from './hooks/useLocationSharing';
-export {trackingRoutes, type TrackingParamList} from './routes';
 export {StaffMapScreen} from './screens/StaffMapScreen';

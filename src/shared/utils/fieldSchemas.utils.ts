@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {Formatters} from './formatters.utils';
 import {countCodePoints} from './text.utils';
 
@@ -55,7 +55,7 @@ export function createFieldSchemas(
       limitLength(trimmedText, max).transform(text => text || null),
     requiredChoice: () =>
       z
-        .string(t('common.validation.choice'))
+        .string({message: t('common.validation.choice')})
         .min(1, t('common.validation.choice')),
     phone: () => nonEmptyText.transform(transformPhone),
     optionalPhone: () =>

@@ -5,7 +5,6 @@ import {contractsHandlers} from './contracts';
 import {customersHandlers} from './customers';
 import {dispatchHandlers} from './dispatch';
 import {extraChargesHandlers} from './extraCharges';
-import {homeHandlers} from './home';
 import {jobsHandlers} from './jobs';
 import {manageHandlers} from './manage';
 import {notificationsHandlers} from './notifications';
@@ -27,7 +26,6 @@ export const handlers = [
   ...customersHandlers,
   ...dispatchHandlers,
   ...extraChargesHandlers,
-  ...homeHandlers,
   ...jobsHandlers,
   ...manageHandlers,
   ...notificationsHandlers,

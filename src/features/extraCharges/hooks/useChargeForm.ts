@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 
 export const MAX_LINE_COUNT = 20;

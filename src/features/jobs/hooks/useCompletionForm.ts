@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {getErrorCode, type Outcome} from '../../../services/api';
 import {useDraft} from '../../../shared/hooks/useDraft';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
@@ -10,12 +10,12 @@ import {useChangeStatus} from '../../requests';
 
 export const MAX_WORK_NOTES_LENGTH = 2000;
 
-export const OUTCOMES: Outcome[] = [
+export const OUTCOMES = [
   'resolved',
   'follow_up_required',
   'no_access',
   'customer_cancelled',
-];
+] as const satisfies Outcome[];
 
 interface CompletionValues {
   outcome: Outcome;

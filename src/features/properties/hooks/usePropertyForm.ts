@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {PropertyRead} from '../../../services/api';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
@@ -21,7 +21,7 @@ export function usePropertyForm(property?: PropertyRead) {
       addressText: fields.requiredText({max: MAX_ADDRESS_LENGTH}),
       pin: z.object(
         {lat: z.number(), lng: z.number()},
-        t('properties.pin.required'),
+        {message: t('properties.pin.required')},
       ),
       accessNotes: fields.optionalText({max: MAX_NOTES_LENGTH}),
       contactName: fields.optionalText({max: MAX_CONTACT_NAME_LENGTH}),
@@ -29,7 +29,7 @@ export function usePropertyForm(property?: PropertyRead) {
     })
     .refine(({contactName, contactPhone}) => contactPhone || !contactName, {
       path: ['contactPhone'],
-      error: t('properties.property.contactPhoneRequired'),
+      message: t('properties.property.contactPhoneRequired'),
     });
 
   return useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {UnitRead, UnitType} from '../../../services/api';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFormatters} from '../../../shared/hooks/useFormatters';

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import type {SlotHours} from '../utils/template.utils';
 
@@ -25,11 +25,11 @@ export function useSlotHoursForm(
     })
     .refine(hours => hours.startTime < hours.endTime, {
       path: ['endTime'],
-      error: t('errors.codes.invalid_time_range'),
+      message: t('errors.codes.invalid_time_range'),
     })
     .refine(isUnique, {
       path: ['endTime'],
-      error: t('errors.codes.slot_duplicate'),
+      message: t('errors.codes.slot_duplicate'),
     });
 
   return useForm<SlotHours>({

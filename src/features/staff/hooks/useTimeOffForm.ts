@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {addDaysToDate} from '../../../shared/utils/date.utils';

@@ -1,5 +1,0 @@
-import type {FeatureRoute} from '../../shared/navigation';
-
-export type ManageParamList = {};
-
-export const manageRoutes: FeatureRoute[] = [];
