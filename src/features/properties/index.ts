@@ -1,6 +1,7 @@
 export {AddUnitRow} from './components/AddUnitRow';
 export {NoPropertiesState} from './components/NoPropertiesState';
 export {PropertyListCard} from './components/PropertyListCard';
+export {SiteNotes} from './components/SiteNotes';
 export {UnitChecklist} from './components/UnitChecklist';
 export {UnitRow} from './components/UnitRow';
 export {useProperties} from './hooks/useProperties';

@@ -1,3 +1,3 @@
 export type * from './navigation.types';
-export {ALL_ROLES, DISPATCH_ROLES} from './roles';
+export {ALL_ROLES, BOOKING_ROLES, DISPATCH_ROLES} from './roles';
 export {useStackNavigation} from './useStackNavigation';

@@ -44,6 +44,7 @@ export const common = {
     upcoming: 'Upcoming step',
     cancelled: 'Stopped here',
   },
+  deletedAccount: 'Deleted account',
   loadFailed: 'We could not load this',
   offline: {
     label: 'Offline',

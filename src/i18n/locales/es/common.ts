@@ -46,6 +46,7 @@ export const common: typeof en = {
     upcoming: 'Paso pendiente',
     cancelled: 'Se detuvo aquí',
   },
+  deletedAccount: 'Cuenta eliminada',
   loadFailed: 'No pudimos cargar esto',
   offline: {
     label: 'Sin conexión',

@@ -46,6 +46,7 @@ export const common: typeof en = {
     upcoming: 'Étape à venir',
     cancelled: 'Arrêt à cette étape',
   },
+  deletedAccount: 'Compte supprimé',
   loadFailed: 'Chargement impossible',
   offline: {
     label: 'Hors ligne',
