@@ -39,25 +39,33 @@ async def fill_booking_window(session: AsyncSession, settings: Settings) -> None
 async def apply_template(session: AsyncSession, template: SlotTemplate, *, today: date) -> None:
     """Make the window's slots match `template`, except those edited by hand."""
     expected_slots = {slot.template_key: slot for slot in build_template_slots(template, today)}
-    existing_slots = await session.scalars(
+    result = await session.scalars(
         select(Slot)
         .where((Slot.date >= today) | Slot.template_key.in_(expected_slots))
         .order_by(Slot.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    occupied_keys = set()
-    for slot in sorted(existing_slots, key=lambda slot: not slot.is_edited):
-        expected_slot = expected_slots.pop(slot.template_key, None)
+    slots = result.all()
+    existing_keys = {slot.template_key for slot in slots}
+    new_slots = [slot for key, slot in expected_slots.items() if key not in existing_keys]
+    session.add_all(new_slots)
+
+    edited_keys = {
+        build_template_key(slot) for slot in slots if slot.is_edited and slot.deleted_at is None
+    }
+    for slot in [*slots, *new_slots]:
         if slot.is_edited:
-            if slot.deleted_at is None:
-                occupied_keys.add(build_template_key(slot))
-        elif expected_slot is None or slot.template_key in occupied_keys:
+            continue
+        if slot.template_key in edited_keys:
+            # A slot edited by hand replaces this one, even if it is later moved or deleted.
             withdraw_slot(slot)
-        else:
+            slot.is_edited = True
+        elif expected_slot := expected_slots.get(slot.template_key):
             slot.capacity = max(expected_slot.capacity, slot.booked)
             slot.deleted_at = None
-    session.add_all(slot for key, slot in expected_slots.items() if key not in occupied_keys)
+        else:
+            withdraw_slot(slot)
 
 
 def withdraw_slot(slot: Slot) -> None:
@@ -75,7 +83,11 @@ def build_template_slots(template: SlotTemplate, today: date) -> list[Slot]:
     days = [today + timedelta(days=offset) for offset in range(BOOKING_WINDOW_DAYS + 1)]
     slots = [
         Slot(
-            date=day, start_time=entry.start_time, end_time=entry.end_time, capacity=entry.capacity
+            date=day,
+            start_time=entry.start_time,
+            end_time=entry.end_time,
+            capacity=entry.capacity,
+            booked=0,
         )
         for day in days
         for entry in template.entries

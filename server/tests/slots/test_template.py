@@ -45,6 +45,13 @@ async def slot_id(manager_client):
     return (await get_json(manager_client, "/slots"))["items"][0]["id"]
 
 
+@pytest.fixture
+async def added_slot_id(manager_client):
+    """A slot added by hand on the first Tuesday, from 09:00 to 11:00, with a capacity of 1."""
+    response = await manager_client.post("/slots", json=build_entry(date=FIRST_TUESDAY, capacity=1))
+    return response.raise_for_status().json()["id"]
+
+
 async def test_template_is_returned_in_weekday_order(manager_client):
     await put_template(manager_client, build_entry(weekday=THURSDAY), build_entry())
 
@@ -114,12 +121,32 @@ async def test_slot_deleted_by_hand_is_not_created_again(
     assert await list_tuesday_slots(manager_client) == []
 
 
-async def test_slot_added_by_hand_is_not_duplicated(manager_client):
-    await manager_client.post("/slots", json=build_entry(date=FIRST_TUESDAY, capacity=1))
-
+async def test_slot_added_by_hand_is_not_duplicated(manager_client, added_slot_id):
     await put_template(manager_client, build_entry())
 
     assert await list_tuesday_slots(manager_client) == [("09:00", 1)]
+
+
+async def test_slot_added_and_deleted_by_hand_is_not_created_again(
+    session, settings, manager_client, added_slot_id
+):
+    await put_template(manager_client, build_entry())
+    await manager_client.delete(f"/slots/{added_slot_id}")
+
+    await fill_booking_window(session, settings)
+
+    assert await list_tuesday_slots(manager_client) == []
+
+
+async def test_slot_added_and_moved_by_hand_is_not_created_again(
+    session, settings, manager_client, added_slot_id
+):
+    await put_template(manager_client, build_entry())
+    await manager_client.patch(f"/slots/{added_slot_id}", json={"startTime": "08:00"})
+
+    await fill_booking_window(session, settings)
+
+    assert await list_tuesday_slots(manager_client) == [("08:00", 1)]
 
 
 async def test_dropped_slot_keeps_capacity_only_for_its_bookings(session, manager_client, slot_id):
