@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from coolside.auth.dependencies import CustomerOrOfficeActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.idempotency import OptionalIdempotencyKey
 from coolside.core.pagination import Page
 from coolside.properties import queries, service
 from coolside.properties.schemas import (
@@ -30,9 +31,14 @@ async def list_properties(
 
 @router.post("/properties", status_code=201)
 async def create_property(
-    body: PropertyCreate, actor: CustomerOrOfficeActor, session: DatabaseSession
+    body: PropertyCreate,
+    actor: CustomerOrOfficeActor,
+    session: DatabaseSession,
+    idempotency_key: OptionalIdempotencyKey = None,
 ) -> PropertyRead:
-    property_id = await service.create_property(session, body=body, actor=actor)
+    property_id = await service.create_property(
+        session, body=body, idempotency_key=idempotency_key, actor=actor
+    )
     return await queries.get_property(session, property_id=property_id, actor=actor)
 
 
@@ -67,9 +73,14 @@ async def list_units(
 
 @router.post("/units", status_code=201)
 async def create_unit(
-    body: UnitCreate, actor: CustomerOrOfficeActor, session: DatabaseSession
+    body: UnitCreate,
+    actor: CustomerOrOfficeActor,
+    session: DatabaseSession,
+    idempotency_key: OptionalIdempotencyKey = None,
 ) -> UnitRead:
-    unit_id = await service.create_unit(session, body=body, actor=actor)
+    unit_id = await service.create_unit(
+        session, body=body, idempotency_key=idempotency_key, actor=actor
+    )
     return await queries.get_unit(session, unit_id=unit_id, actor=actor)
 
 

@@ -8,6 +8,7 @@ from coolside.auth.customers import lock_customer
 from coolside.core.clock import get_current_time
 from coolside.core.database import count_rows, get_record, lock_record
 from coolside.core.errors import ConflictError, NotFoundError
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract, build_active_condition
 from coolside.models.property import Property, Unit
@@ -63,17 +64,22 @@ async def lock_open_requests(session: AsyncSession, *, property_id: UUID) -> lis
     return list(open_requests)
 
 
-async def create_property(session: AsyncSession, *, body: PropertyCreate, actor: Actor) -> UUID:
+async def create_property(
+    session: AsyncSession, *, body: PropertyCreate, idempotency_key: str | None, actor: Actor
+) -> UUID:
     owner = await lock_customer(session, customer_id=body.owner_id or actor.id, actor=actor)
+    property_id = derive_record_id(actor.id, idempotency_key)
+    fields = dict(body) | {"owner_id": owner.id}
+    if await is_repeated_create(session, Property, property_id, fields):
+        return property_id
     property_count = await count_rows(
         session, Property.owner_id == owner.id, Property.deleted_at.is_(None)
     )
     if property_count >= MAX_PROPERTY_COUNT:
         raise RecordLimitError(f"owner_id={owner.id} has property_count={property_count}")
-    site = Property(**dict(body) | {"owner_id": owner.id})
-    session.add(site)
+    session.add(Property(id=property_id, **fields))
     await session.commit()
-    return site.id
+    return property_id
 
 
 async def update_property(
@@ -108,15 +114,19 @@ async def delete_property(
     await session.commit()
 
 
-async def create_unit(session: AsyncSession, *, body: UnitCreate, actor: Actor) -> UUID:
+async def create_unit(
+    session: AsyncSession, *, body: UnitCreate, idempotency_key: str | None, actor: Actor
+) -> UUID:
     site = await lock_property(session, property_id=body.property_id, actor=actor)
+    unit_id = derive_record_id(actor.id, idempotency_key)
+    if await is_repeated_create(session, Unit, unit_id, dict(body)):
+        return unit_id
     unit_count = await count_rows(session, Unit.property_id == site.id, Unit.deleted_at.is_(None))
     if unit_count >= MAX_UNIT_COUNT:
         raise RecordLimitError(f"property_id={site.id} has unit_count={unit_count}")
-    unit = Unit(**dict(body))
-    session.add(unit)
+    session.add(Unit(id=unit_id, **dict(body)))
     await session.commit()
-    return unit.id
+    return unit_id
 
 
 async def update_unit(

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from coolside.auth.dependencies import AnyActor, ManagerActor
 from coolside.core.dependencies import DatabaseSession
+from coolside.core.idempotency import OptionalIdempotencyKey
 from coolside.core.pagination import FullPageQuery, Page
 from coolside.service_types import service
 from coolside.service_types.schemas import ServiceTypeCreate, ServiceTypeRead, ServiceTypeUpdate
@@ -21,9 +22,14 @@ async def list_service_types(
 
 @router.post("/service-types", status_code=201)
 async def create_service_type(
-    body: ServiceTypeCreate, actor: ManagerActor, session: DatabaseSession
+    body: ServiceTypeCreate,
+    actor: ManagerActor,
+    session: DatabaseSession,
+    idempotency_key: OptionalIdempotencyKey = None,
 ) -> ServiceTypeRead:
-    return await service.create_service_type(session, body=body)
+    return await service.create_service_type(
+        session, body=body, idempotency_key=idempotency_key, actor=actor
+    )
 
 
 @router.get("/service-types/{id}")

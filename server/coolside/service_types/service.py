@@ -6,9 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor
 from coolside.core.database import lock_record
 from coolside.core.errors import ConflictError, NotFoundError
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.core.pagination import FullPageQuery, Keyset, Page
 from coolside.core.sql import get_schema_columns
 from coolside.models.service_type import ServiceKind, ServiceType
+from coolside.models.user import User
 from coolside.service_types.schemas import ServiceTypeCreate, ServiceTypeRead, ServiceTypeUpdate
 
 CUSTOMER_KINDS = (ServiceKind.STANDARD, ServiceKind.CONTRACT_VISIT)
@@ -48,11 +50,15 @@ async def get_built_in_service_type(session: AsyncSession, kind: ServiceKind) ->
     return (await session.scalars(select(ServiceType).where(ServiceType.kind == kind))).one()
 
 
-async def create_service_type(session: AsyncSession, *, body: ServiceTypeCreate) -> ServiceTypeRead:
-    service_type = ServiceType(**dict(body))
-    session.add(service_type)
-    await session.commit()
-    return ServiceTypeRead.model_validate(service_type)
+async def create_service_type(
+    session: AsyncSession, *, body: ServiceTypeCreate, idempotency_key: str | None, actor: Actor
+) -> ServiceTypeRead:
+    await lock_record(session, User, actor.id)
+    service_type_id = derive_record_id(actor.id, idempotency_key)
+    if not await is_repeated_create(session, ServiceType, service_type_id, dict(body)):
+        session.add(ServiceType(id=service_type_id, **dict(body)))
+        await session.commit()
+    return await get_service_type(session, service_type_id=service_type_id, actor=actor)
 
 
 async def update_service_type(
