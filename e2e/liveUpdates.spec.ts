@@ -80,9 +80,7 @@ test('acceptance check 7: an assignment reaches the engineer, and the customer g
   );
   await expect(getPhoneNotification(engineerPage)).toContainText('New job');
   await expect(getVisibleText(customerPage, /^Assigned$/)).toBeVisible();
-  await expect(
-    getVisibleText(engineerPage, '27 Palm Grove Road'),
-  ).toBeVisible();
+  await expect(getVisibleText(engineerPage, /AC repair/)).toBeVisible();
 });
 
 test('acceptance check 8: after "On the way" the maps show the engineer moving, until Start', async ({
