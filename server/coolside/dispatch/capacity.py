@@ -2,18 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, all_, and_, select
+from sqlalchemy import ColumnElement, all_, and_, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.dispatch.schemas import CapacityReduction, TimeOffPeriod
 from coolside.models.slot import Slot
 from coolside.models.user import TimeOff
+from coolside.slots.availability import FOLLOWS_TEMPLATE, TEMPLATE_CAPACITY, lock_slots
 
 IS_REDUCIBLE = and_(
     Slot.date == TimeOff.date,
     Slot.deleted_at.is_(None),
     Slot.capacity > Slot.booked,
     Slot.id != all_(TimeOff.reduced_slot_ids),
+)
+RESTORED_CAPACITY = case(
+    (FOLLOWS_TEMPLATE, func.greatest(TEMPLATE_CAPACITY, Slot.booked)), else_=Slot.capacity + 1
 )
 
 
@@ -41,16 +45,14 @@ async def reduce_capacity(session: AsyncSession, *, period: TimeOffPeriod) -> Ca
     rows = result.all()
     for slot, time_off in rows:
         slot.capacity -= 1
-        # The weekly template would otherwise reset the capacity.
-        slot.is_edited = True
         time_off.reduced_slot_ids = [*time_off.reduced_slot_ids, slot.id]
     await session.commit()
     return CapacityReduction(reduced_slot_count=len(rows))
 
 
 async def restore_capacity(session: AsyncSession, *, slot_ids: list[UUID]) -> None:
-    slots = await session.scalars(
-        select(Slot).where(Slot.id.in_(slot_ids)).order_by(Slot.id).with_for_update(key_share=True)
+    """The caller has deleted the time off that reduced `slot_ids`."""
+    await lock_slots(session, slot_ids)
+    await session.execute(
+        update(Slot).where(Slot.id.in_(slot_ids)).values(capacity=RESTORED_CAPACITY)
     )
-    for slot in slots:
-        slot.capacity += 1

@@ -1,5 +1,6 @@
 """Which slots can be booked, and the only writers of `Slot.booked`."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -9,6 +10,7 @@ from sqlalchemy import (
     Date,
     DateTime,
     and_,
+    any_,
     bindparam,
     case,
     exists,
@@ -24,6 +26,7 @@ from coolside.core.database import lock_record
 from coolside.core.errors import ConflictError
 from coolside.core.settings import Settings
 from coolside.models.slot import ClosedDate, Slot, SlotTemplateEntry
+from coolside.models.user import TimeOff
 
 BOOKING_WINDOW_DAYS = 30
 
@@ -50,6 +53,11 @@ RESERVE_STATEMENT = (
 )
 
 FOLLOWS_TEMPLATE = Slot.template_key.is_not(None) & ~Slot.is_edited
+TIME_OFF_REDUCTION = (
+    select(func.count())
+    .where(TimeOff.date == Slot.date, Slot.id == any_(TimeOff.reduced_slot_ids))
+    .scalar_subquery()
+)
 TEMPLATE_CAPACITY = (
     select(SlotTemplateEntry.capacity)
     .where(
@@ -58,7 +66,7 @@ TEMPLATE_CAPACITY = (
         SlotTemplateEntry.end_time == Slot.end_time,
     )
     .scalar_subquery()
-)
+) - TIME_OFF_REDUCTION
 # Bookings can hold a slot above the template's capacity, or keep one that the template has dropped.
 # Releasing such a booking lowers the capacity too, so that nobody else can take it.
 RELEASED_CAPACITY = case(
@@ -82,6 +90,16 @@ def build_bookable_parameters(settings: Settings, actor: Actor) -> dict[str, Any
         "earliest_deadline": now + lead_time,
         "last_bookable_date": now.date() + timedelta(days=BOOKING_WINDOW_DAYS),
     }
+
+
+async def lock_slots(session: AsyncSession, slot_ids: Sequence[UUID]) -> None:
+    """Call this before writing several slots. Locking them in id order prevents deadlocks."""
+    await session.execute(
+        select(Slot.id)
+        .where(Slot.id.in_(slot_ids))
+        .order_by(Slot.id)
+        .with_for_update(key_share=True)
+    )
 
 
 async def reserve_slot(
@@ -110,12 +128,6 @@ async def release_slot(session: AsyncSession, *, slot_id: UUID) -> None:
 async def swap_slots(
     session: AsyncSession, settings: Settings, *, old_slot_id: UUID, new_slot_id: UUID, actor: Actor
 ) -> Slot:
-    # Locking in id order keeps two opposite swaps from deadlocking.
-    await session.execute(
-        select(Slot.id)
-        .where(Slot.id.in_([old_slot_id, new_slot_id]))
-        .order_by(Slot.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_slots(session, [old_slot_id, new_slot_id])
     await release_slot(session, slot_id=old_slot_id)
     return await reserve_slot(session, settings, slot_id=new_slot_id, actor=actor)

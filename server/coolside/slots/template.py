@@ -1,6 +1,7 @@
 """The weekly template, and filling the booking window from it."""
 
 from datetime import date, timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.core.clock import get_current_time
 from coolside.core.settings import Settings
 from coolside.models.slot import Slot, SlotTemplateEntry
-from coolside.slots.availability import BOOKING_WINDOW_DAYS
+from coolside.slots.availability import BOOKING_WINDOW_DAYS, TIME_OFF_REDUCTION
 from coolside.slots.schemas import SlotTemplate
 from coolside.slots.service import check_time_range, lock_schedule
 
@@ -54,6 +55,7 @@ async def apply_template(session: AsyncSession, template: SlotTemplate, *, today
     edited_keys = {
         build_template_key(slot) for slot in slots if slot.is_edited and slot.deleted_at is None
     }
+    reductions = await load_time_off_reductions(session, today)
     for slot in [*slots, *new_slots]:
         if slot.is_edited:
             continue
@@ -62,10 +64,15 @@ async def apply_template(session: AsyncSession, template: SlotTemplate, *, today
             withdraw_slot(slot)
             slot.is_edited = True
         elif expected_slot := expected_slots.get(slot.template_key):
-            slot.capacity = max(expected_slot.capacity, slot.booked)
+            slot.capacity = max(expected_slot.capacity - reductions.get(slot.id, 0), slot.booked)
             slot.deleted_at = None
         else:
             withdraw_slot(slot)
+
+
+async def load_time_off_reductions(session: AsyncSession, today: date) -> dict[UUID, int]:
+    result = await session.execute(select(Slot.id, TIME_OFF_REDUCTION).where(Slot.date >= today))
+    return dict(result.all())
 
 
 def withdraw_slot(slot: Slot) -> None:

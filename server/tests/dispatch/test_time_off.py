@@ -3,11 +3,11 @@ from datetime import time, timedelta
 
 import pytest
 
-from coolside.models.slot import SlotTemplateEntry
+from coolside.models.slot import Slot
 from coolside.models.user import TimeOff
 from coolside.slots.template import fill_booking_window
-from tests.factories import create_slot, get_firm_date, save_record
-from tests.helpers import get_error, get_json
+from tests.factories import create_service_request, create_slot, get_firm_date, save_record
+from tests.helpers import get_error, get_json, list_records, post_status
 
 
 def build_period(engineer, day, day_count=1):
@@ -21,6 +21,25 @@ async def period(dispatcher_client, engineer, day):
     period = build_period(engineer, day)
     await dispatcher_client.post("/time-off", json=period)
     return period
+
+
+@pytest.fixture
+async def reduced_template_slot(session, manager_client, day, period):
+    """The weekly template gives it a capacity of 4, and the day off lowers that to 3."""
+    await save_template(manager_client, day, capacity=4)
+    await reduce_capacity(manager_client, period)
+    [slot] = await list_records(session, Slot, date=day)
+    return slot
+
+
+async def save_template(client, day, *, capacity):
+    entry = {
+        "weekday": day.weekday(),
+        "startTime": "09:00",
+        "endTime": "11:00",
+        "capacity": capacity,
+    }
+    (await client.put("/slot-template", json={"entries": [entry]})).raise_for_status()
 
 
 async def reduce_capacity(client, period):
@@ -157,18 +176,37 @@ async def test_each_absent_engineer_reduces_the_capacity(
 
 
 async def test_weekly_template_preserves_a_reduction(
-    session, settings, dispatcher_client, day, period
+    session, settings, manager_client, day, reduced_template_slot
 ):
-    entry = SlotTemplateEntry(
-        weekday=day.weekday(), start_time=time(9), end_time=time(11), capacity=4
-    )
-    await save_record(session, entry)
-    await fill_booking_window(session, settings)
-    await reduce_capacity(dispatcher_client, period)
-
     await fill_booking_window(session, settings)
 
-    assert await list_capacities(dispatcher_client, day) == [3]
+    assert await list_capacities(manager_client, day) == [3]
+
+
+async def test_cancellation_preserves_a_reduction(
+    session, manager_client, day, reduced_template_slot
+):
+    job = await create_service_request(session, slot=reduced_template_slot)
+
+    (await post_status(manager_client, job.id, "cancelled")).raise_for_status()
+
+    assert await list_capacities(manager_client, day) == [3]
+
+
+async def test_reduced_slot_follows_a_template_change(manager_client, day, reduced_template_slot):
+    await save_template(manager_client, day, capacity=6)
+
+    assert await list_capacities(manager_client, day) == [5]
+
+
+async def test_removal_restores_the_current_template_capacity(
+    manager_client, engineer, day, reduced_template_slot
+):
+    await save_template(manager_client, day, capacity=0)
+
+    await remove_day(manager_client, engineer, day)
+
+    assert await list_capacities(manager_client, day) == [0]
 
 
 async def test_repeated_removal_restores_only_the_reduced_slots_once(
