@@ -12,7 +12,7 @@ from coolside.models.notification import Notification, NotificationKind
 from coolside.models.payment import Payment, Refund
 from coolside.models.property import Property, Unit
 from coolside.models.service_request import ServiceRequest
-from coolside.models.user import LinkCode, TimeOff, User, get_first_name
+from coolside.models.user import TimeOff, User, get_first_name
 from coolside.payments.queries import IS_REFUND_UNSETTLED
 
 
@@ -23,8 +23,9 @@ def select_request_ids(customer_id: UUID) -> Select[UUID]:
 async def erase_user(session: AsyncSession, user: User) -> None:
     await erase_properties(session, user.id)
     await erase_requests(session, user.id)
-    await delete_notifications(session, user)
-    await session.execute(delete(LinkCode).where(LinkCode.customer_id == user.id))
+    if user.name:
+        await delete_notifications_about_engineer(session, user)
+    await session.execute(delete(Notification).where(Notification.user_id == user.id))
     await session.execute(delete(TimeOff).where(TimeOff.engineer_id == user.id))
 
     is_own_upload = (Media.uploader_id == user.id) & Media.request_id.is_(None)
@@ -83,8 +84,8 @@ async def erase_requests(session: AsyncSession, customer_id: UUID) -> None:
         charge.lines = [line | {"label": ""} for line in charge.lines]
 
 
-async def delete_notifications(session: AsyncSession, user: User) -> None:
-    # Other people's notifications name the engineer of a job, including one later reassigned.
+async def delete_notifications_about_engineer(session: AsyncSession, user: User) -> None:
+    """Other users' notifications name the engineer of a job, including one later reassigned."""
     current_job_ids = select(ServiceRequest.id).filter_by(engineer_id=user.id)
     assigned_job_ids = select(Notification.request_id).filter_by(
         user_id=user.id, kind=NotificationKind.JOB_ASSIGNED
@@ -96,7 +97,6 @@ async def delete_notifications(session: AsyncSession, user: User) -> None:
             text.contains(get_first_name(user.name), autoescape=True),
         )
     )
-    await session.execute(delete(Notification).where(Notification.user_id == user.id))
 
 
 async def clear_provider_references(session: AsyncSession) -> None:

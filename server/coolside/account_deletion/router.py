@@ -9,6 +9,8 @@ from coolside.account_deletion.schemas import DeletionCreate, DeletionRequest
 from coolside.auth.dependencies import AnyActor, ManagerActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
 from coolside.core.pagination import Page, PageQuery
+from coolside.media.dependencies import AppMediaStore
+from coolside.payments.dependencies import AppGateway
 
 UserId = Annotated[UUID, Path(alias="userId")]
 
@@ -62,6 +64,10 @@ async def process_deletion(
     actor: ManagerActor,
     session: DatabaseSession,
     settings: AppSettings,
+    gateway: AppGateway,
+    store: AppMediaStore,
 ) -> None:
-    adapters = request.app.state.adapters
-    await service.process_deletion(session, settings, adapters, user_id=user_id, actor=actor)
+    sender = request.app.state.adapters.mail_sender
+    await service.process_deletion(
+        session, settings, gateway, store, sender, user_id=user_id, actor=actor
+    )

@@ -2,7 +2,7 @@ from email.message import EmailMessage
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.account_deletion.erasure import (
@@ -10,8 +10,8 @@ from coolside.account_deletion.erasure import (
     erase_user,
 )
 from coolside.account_deletion.queries import BLOCKING_STATUSES, CANCELLABLE_STATUSES
-from coolside.adapters import Adapters
 from coolside.auth.actor import Actor
+from coolside.auth.customers import lock_customer_requests
 from coolside.auth.service import revoke_sessions
 from coolside.core.clock import get_current_time
 from coolside.core.database import lock_record, release_connection
@@ -20,13 +20,16 @@ from coolside.core.events import AccountChangedEvent, DeletionQueueChangedEvent,
 from coolside.core.settings import Settings
 from coolside.core.translations import load_catalog
 from coolside.media.service import delete_due_media
+from coolside.media.store import MediaStore
 from coolside.models.contract import Contract, build_active_condition
-from coolside.models.service_request import ServiceRequest
-from coolside.models.user import User
+from coolside.models.user import LinkCode, User
 from coolside.notifications.mail import build_message
+from coolside.notifications.mail_sender import MailSender
 from coolside.payments.amounts_due import withdraw_amounts_due
+from coolside.payments.gateway import PaymentGateway
 from coolside.payments.service import run_due_gateway_calls
 from coolside.service_requests.cancellation import cancel_request
+from coolside.slots.availability import lock_slots
 from coolside.users.service import check_role_removable
 
 logger = structlog.get_logger()
@@ -49,6 +52,8 @@ async def request_deletion(session: AsyncSession, *, user_id: UUID) -> None:
     await check_role_removable(session, user)
     user.deletion_requested_at = user.deletion_requested_at or get_current_time()
     await revoke_sessions(session, user_id=user.id)
+    # Linking would delete the user's record, and this request with it.
+    await session.execute(delete(LinkCode).where(LinkCode.customer_id == user.id))
     await publish_queue_change(session)
     await session.commit()
 
@@ -64,7 +69,14 @@ async def withdraw_deletion(session: AsyncSession, *, user_id: UUID) -> None:
 
 
 async def process_deletion(
-    session: AsyncSession, settings: Settings, adapters: Adapters, *, user_id: UUID, actor: Actor
+    session: AsyncSession,
+    settings: Settings,
+    gateway: PaymentGateway,
+    store: MediaStore,
+    sender: MailSender,
+    *,
+    user_id: UUID,
+    actor: Actor,
 ) -> None:
     user = await lock_record(session, User, user_id)
     if user.deletion_requested_at is None:
@@ -84,33 +96,28 @@ async def process_deletion(
     await publish_queue_change(session)
     await session.commit()
 
-    await delete_due_media(session, adapters.media_store)
+    await delete_due_media(session, store)
     for request_id in cancelled_request_ids:
-        await run_due_gateway_calls(session, adapters.payment_gateway, request_id=request_id)
+        await run_due_gateway_calls(session, gateway, request_id=request_id)
     await clear_provider_references(session)
     if confirmation is not None:
-        await send_confirmation(session, adapters, confirmation)
+        await send_confirmation(session, sender, confirmation)
 
 
 async def close_requests(session: AsyncSession, *, customer_id: UUID, actor: Actor) -> list[UUID]:
     """Cancel the upcoming requests and stop asking for money. Return the cancelled ids."""
-    service_requests = await session.scalars(
-        select(ServiceRequest)
-        .where(ServiceRequest.customer_id == customer_id)
-        .order_by(ServiceRequest.number.desc())
-        .with_for_update(key_share=True)
-    )
-    cancelled_request_ids = []
-    for service_request in service_requests.all():
+    service_requests = await lock_customer_requests(session, customer_id=customer_id)
+    for service_request in service_requests:
         if service_request.status in BLOCKING_STATUSES:
             raise DeletionBlockedError(
                 f"request_id={service_request.id} has status={service_request.status}"
             )
-        if service_request.status in CANCELLABLE_STATUSES:
-            await cancel_request(session, service_request, actor=actor)
-            cancelled_request_ids.append(service_request.id)
         await withdraw_amounts_due(session, service_request)
-    return cancelled_request_ids
+    visits = [item for item in service_requests if item.status in CANCELLABLE_STATUSES]
+    await lock_slots(session, [visit.slot_id for visit in visits])
+    for visit in visits:
+        await cancel_request(session, visit, actor=actor)
+    return [visit.id for visit in visits]
 
 
 def build_confirmation(settings: Settings, user: User) -> EmailMessage:
@@ -121,11 +128,11 @@ def build_confirmation(settings: Settings, user: User) -> EmailMessage:
 
 
 async def send_confirmation(
-    session: AsyncSession, adapters: Adapters, message: EmailMessage
+    session: AsyncSession, sender: MailSender, message: EmailMessage
 ) -> None:
     """The address is no longer stored, so a failed message cannot be retried."""
     try:
         async with release_connection(session):
-            await adapters.mail_sender.send_message(message)
+            await sender.send_message(message)
     except OSError:
         logger.exception("deletion_confirmation_failed")

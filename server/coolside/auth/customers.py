@@ -1,10 +1,12 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor, check_customer_access
 from coolside.core.database import lock_record
 from coolside.core.errors import ConflictError, InvalidInputError
+from coolside.models.service_request import ServiceRequest
 from coolside.models.user import Role, User
 
 
@@ -29,3 +31,16 @@ async def lock_customer(session: AsyncSession, *, customer_id: UUID, actor: Acto
         raise NotACustomerError(f"user_id={customer_id} has role={customer.role}")
     check_no_deletion_request(customer)
     return customer
+
+
+async def lock_customer_requests(
+    session: AsyncSession, *, customer_id: UUID
+) -> list[ServiceRequest]:
+    """Lock the newest first, as the cancellation of a follow-up does with its original."""
+    service_requests = await session.scalars(
+        select(ServiceRequest)
+        .where(ServiceRequest.customer_id == customer_id)
+        .order_by(ServiceRequest.number.desc())
+        .with_for_update(key_share=True)
+    )
+    return list(service_requests)

@@ -10,7 +10,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor
-from coolside.auth.customers import lock_customer
+from coolside.auth.customers import lock_customer, lock_customer_requests
 from coolside.auth.rate_limit import RateLimit, record_attempt
 from coolside.core.clock import get_current_time
 from coolside.core.errors import ConflictError, InvalidInputError
@@ -20,7 +20,7 @@ from coolside.customers.schemas import LinkCodeRead
 from coolside.models.contract import Contract
 from coolside.models.notification import Notification
 from coolside.models.property import Property
-from coolside.models.service_request import OPEN_STATUSES, ServiceRequest
+from coolside.models.service_request import OPEN_STATUSES
 from coolside.models.user import LinkCode, User
 from coolside.realtime.publishing import publish_request_change
 
@@ -107,13 +107,8 @@ async def consume_code(session: AsyncSession, *, code_hash: str) -> UUID:
 
 async def move_records(session: AsyncSession, *, source_id: UUID, target_id: UUID) -> None:
     await session.execute(update(Property).filter_by(owner_id=source_id).values(owner_id=target_id))
-    service_requests = await session.scalars(
-        update(ServiceRequest)
-        .filter_by(customer_id=source_id)
-        .values(customer_id=target_id)
-        .returning(ServiceRequest)
-    )
-    for service_request in service_requests.all():
+    for service_request in await lock_customer_requests(session, customer_id=source_id):
+        service_request.customer_id = target_id
         if service_request.status in OPEN_STATUSES:
             await publish_request_change(session, service_request)
     await session.execute(

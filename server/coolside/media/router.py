@@ -1,23 +1,15 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request, Response, UploadFile
+from fastapi import APIRouter, Query, Response, UploadFile
 
 from coolside.auth.dependencies import AnyActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
 from coolside.core.signed_urls import SignatureQuery
 from coolside.media import service
+from coolside.media.dependencies import AppMediaStore
 from coolside.media.schemas import MediaKey, Photo
-from coolside.media.store import MediaStore
 
 router = APIRouter(tags=["media"])
-
-
-async def get_media_store(request: Request) -> MediaStore:
-    store: MediaStore = request.app.state.adapters.media_store
-    return store
-
-
-AppMediaStore = Annotated[MediaStore, Depends(get_media_store)]
 
 
 class JpegResponse(Response):

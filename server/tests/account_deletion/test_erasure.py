@@ -16,6 +16,7 @@ from tests.factories import create_property, create_service_request, create_unit
 from tests.helpers import (
     build_booking_body,
     get_json,
+    list_notification_kinds,
     list_records,
     open_checkout,
     pay_request,
@@ -234,3 +235,16 @@ async def test_erasure_removes_an_engineers_name_from_notifications(
     await erase_account(manager_client, engineer)
 
     assert await find_matching_columns(session, "arun") == []
+
+
+async def test_erasure_of_an_engineer_without_a_name_keeps_the_customers_notifications(
+    session, customer, manager_client
+):
+    engineer = await create_user(session, name="", role=Role.ENGINEER)
+    job = await create_service_request(session, customer=customer)
+    await post_status(manager_client, job.id, "assigned", engineerId=str(engineer.id))
+    await post_status(manager_client, job.id, "cancelled")
+
+    await erase_account(manager_client, engineer)
+
+    assert await list_notification_kinds(session, customer) == ["assigned", "cancelled"]

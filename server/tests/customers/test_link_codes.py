@@ -160,3 +160,23 @@ async def test_account_pending_deletion_cannot_link(session, create_client, code
 
 async def test_staff_member_cannot_link(dispatcher_client, code):
     assert (await post_link(dispatcher_client, code)).status_code == 403
+
+
+async def test_deletion_request_revokes_the_code(manager_client, customer_client, caller, code):
+    await manager_client.put(f"/deletion-requests/{caller.id}")
+
+    assert get_error(await post_link(customer_client, code)) == (422, "invalid_link_code")
+
+
+async def test_link_does_not_deadlock_with_the_cancellation_of_a_follow_up(
+    database, session, customer_client, caller, code
+):
+    original = await create_service_request(session, customer=caller, status="completed")
+    follow_up = await create_service_request(session, customer=caller, follow_up_of_id=original.id)
+    await lock_record(session, ServiceRequest, follow_up.id)
+
+    link = await run_until_blocked(database, post_link(customer_client, code))
+    await lock_record(session, ServiceRequest, original.id)
+    await session.rollback()
+
+    assert (await link).status_code == 204

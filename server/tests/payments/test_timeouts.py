@@ -6,10 +6,12 @@ import pytest
 
 from coolside.models.service_request import ServiceRequest
 from coolside.service_requests.cancellation import expire_unpaid_requests
+from tests.account_deletion.helpers import erase_account
 from tests.factories import create_service_request
 from tests.helpers import get_error, list_records, open_checkout, post_status
 from tests.payments.helpers import post_manual_payment
 
+APP_TIMEOUT_SECONDS = 15
 GATEWAY_METHOD_NAMES = ("create_checkout", "get_checkout_state", "get_refund_status")
 
 
@@ -71,3 +73,14 @@ async def test_one_run_expires_every_request_after_a_single_timeout(
 
     assert len(await list_records(session, ServiceRequest, status="cancelled")) == 3
     assert hanging_call.await_count == 1
+
+
+async def test_erasure_answers_when_the_gateway_hangs(
+    customer, manager_client, paid_payment, hang_gateway
+):
+    hang_gateway()
+
+    async with asyncio.timeout(APP_TIMEOUT_SECONDS):
+        response = await erase_account(manager_client, customer)
+
+    assert response.status_code == 204
