@@ -1,5 +1,6 @@
 """The production API: `python -m coolside.main`."""
 
+import gc
 from typing import Any
 
 import uvicorn
@@ -30,7 +31,10 @@ class ListenSettings(EnvironmentSettings):
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    # Otherwise each full collection scans every imported object, which stalls all requests.
+    gc.freeze()
+    return app
 
 
 def serve_app(factory_path: str, **uvicorn_options: Any) -> None:

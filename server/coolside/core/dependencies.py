@@ -21,3 +21,8 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 # The "function" scope returns the connection before the response is written to a slow client.
 DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def use_autocommit(session: DatabaseSession) -> None:
+    """Save a busy route the BEGIN and ROLLBACK round trips. The route must not write or lock."""
+    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

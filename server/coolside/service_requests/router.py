@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from coolside.auth.dependencies import (
     AnyActor,
@@ -10,7 +10,7 @@ from coolside.auth.dependencies import (
     EngineerActor,
     OfficeActor,
 )
-from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.dependencies import AppSettings, DatabaseSession, use_autocommit
 from coolside.core.idempotency import IdempotencyKey
 from coolside.core.pagination import Page, PageQuery
 from coolside.payments.dependencies import AppGateway
@@ -50,7 +50,9 @@ async def create_quote(
     return (await quotes.quote_work(session, settings, body=body, actor=actor)).quote
 
 
-@router.get("/requests", response_model=Page[ServiceRequestSummary])
+@router.get(
+    "/requests", response_model=Page[ServiceRequestSummary], dependencies=[Depends(use_autocommit)]
+)
 async def list_requests(
     query: Annotated[ServiceRequestQuery, Query()], actor: AnyActor, session: DatabaseSession
 ) -> Response:
@@ -71,7 +73,7 @@ async def create_request(
     return await get_request_detail(session, settings, request_id=request_id, actor=actor)
 
 
-@router.get("/requests/{id}")
+@router.get("/requests/{id}", dependencies=[Depends(use_autocommit)])
 async def get_request(
     id: UUID, actor: AnyActor, session: DatabaseSession, settings: AppSettings
 ) -> ServiceRequestDetail:

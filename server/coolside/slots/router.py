@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from coolside.auth.dependencies import CustomerOrOfficeActor, ManagerActor, OfficeActor
-from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.dependencies import AppSettings, DatabaseSession, use_autocommit
 from coolside.core.pagination import FullPageQuery, Page
 from coolside.core.schemas import CalendarDate
 from coolside.slots import queries, service, template
@@ -20,7 +20,7 @@ from coolside.slots.schemas import (
 router = APIRouter(tags=["slots"])
 
 
-@router.get("/slots", response_model=Page[SlotRead])
+@router.get("/slots", response_model=Page[SlotRead], dependencies=[Depends(use_autocommit)])
 async def list_slots(
     query: Annotated[SlotQuery, Query()],
     actor: CustomerOrOfficeActor,

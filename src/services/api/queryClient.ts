@@ -1,5 +1,5 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
-import {isClientError, isTimeoutError} from './errors';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
+import {getErrorStatus, isClientError, isTimeoutError} from './errors';
 import {invalidateTags, type ApiTag} from './invalidation';
 
 declare module '@tanstack/react-query' {
@@ -32,6 +32,15 @@ export function createQueryClient(): QueryClient {
       // Offline, a mutation fails. Queued, it could book or pay long after the user left.
       mutations: {networkMode: 'always'},
     },
+    queryCache: new QueryCache({
+      // A refused record must not reappear when a later refetch fails for another reason.
+      onError(error, query) {
+        const status = getErrorStatus(error);
+        if (status === 403 || status === 404) {
+          query.setState({data: undefined});
+        }
+      },
+    }),
     mutationCache: new MutationCache({
       // Also after a failure: a refusal implies stale data, and a call that timed out can have committed.
       onSettled(_data, _error, _variables, _context, mutation) {
