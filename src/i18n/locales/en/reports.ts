@@ -22,7 +22,7 @@ export const reports = {
   ratingCount_other: 'From {{count}} ratings',
   byEngineer: 'By engineer',
   formerEngineer: 'Former engineer',
-  showMore: 'Show more',
+  showMore: 'Show more engineers',
   emptyTitle: 'No completed jobs',
   emptyMessage:
     'Figures appear once a job is completed in this period. Try an earlier or a longer one.',

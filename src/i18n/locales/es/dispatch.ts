@@ -17,13 +17,13 @@ export const dispatch: typeof en = {
   },
   statusGroups: {
     all: 'Todos',
-    awaitingPayment: 'Sin pagar',
+    awaitingPayment: 'Por pagar',
     unassigned: 'Sin asignar',
     assigned: 'Asignados',
     active: 'Activos',
     onTheWay: 'En camino',
     inProgress: 'En curso',
-    done: 'Hechos',
+    done: 'Terminados',
     cancelled: 'Cancelados',
   },
   filter: {

@@ -5,15 +5,15 @@ export const jobs: typeof en = {
   emptyTitle: 'No tienes trabajos ahora',
   emptyMessage: 'Te avisaremos en cuanto la oficina te asigne uno.',
   noJobsDue: 'No te quedan trabajos para hoy.',
-  counters: {done: 'Hechos', upcoming: 'Próximos'},
+  counters: {done: 'Terminados', upcoming: 'Próximos'},
   sections: {
     overdue: 'Atrasados',
     next: 'Siguiente',
     laterToday: 'Hoy, más tarde',
   },
   done: {
-    title: 'Trabajos hechos',
-    emptyTitle: 'Aún no hay trabajos hechos',
+    title: 'Trabajos terminados',
+    emptyTitle: 'Aún no hay trabajos terminados',
     emptyMessage: 'Los trabajos que termines quedan aquí con sus notas.',
   },
   actions: {

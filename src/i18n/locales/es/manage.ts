@@ -4,7 +4,7 @@ export const manage: typeof en = {
   period: 'Últimos 7 días',
   customers: 'Clientes',
   groups: {
-    firm: 'Servicios y equipo',
+    firm: 'Servicios y personal',
     customers: 'Atención al cliente',
     money: 'Finanzas',
   },

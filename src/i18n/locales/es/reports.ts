@@ -24,16 +24,16 @@ export const reports: typeof en = {
   ratingCount_other: '{{count}} valoraciones',
   byEngineer: 'Por técnico',
   formerEngineer: 'Antiguo técnico',
-  showMore: 'Mostrar más',
+  showMore: 'Ver más técnicos',
   emptyTitle: 'No hay trabajos terminados',
   emptyMessage:
     'Las cifras aparecen al terminar un trabajo en este periodo. Prueba con uno anterior o más largo.',
   definitions: {
     title: 'Cómo se calculan las cifras',
     revenue:
-      'Lo pagado por las visitas terminadas en el periodo, con sus extras, menos todos sus reembolsos.',
+      'Lo pagado por las visitas terminadas en el periodo, con sus cargos adicionales, menos todos sus reembolsos.',
     jobsDone:
-      'Visitas terminadas, salvo las fallidas: sin acceso o anuladas por el cliente.',
+      'Visitas terminadas, salvo las fallidas: sin acceso o suspendidas por el cliente.',
     onTime:
       'Visitas terminadas que el técnico empezó antes del fin de la franja.',
     firstVisit:

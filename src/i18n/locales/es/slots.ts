@@ -2,9 +2,9 @@ import type {slots as en} from '../en/slots';
 
 export const slots: typeof en = {
   picker: {
-    morning: 'Mañana',
-    afternoon: 'Tarde',
-    evening: 'Última hora',
+    morning: 'Por la mañana',
+    afternoon: 'Por la tarde',
+    evening: 'A última hora',
     lastOpening: 'Solo queda 1',
     unavailableDate: '{{date}}, sin franjas libres',
     emptyTitle: 'No hay franjas libres',
@@ -77,7 +77,7 @@ export const slots: typeof en = {
     noBookings: 'Sin reservas',
     bookings_one: 'Sigue reservado {{count}} trabajo',
     bookings_other: 'Siguen reservados {{count}} trabajos',
-    note: 'Cerrar una fecha impide nuevas reservas y no cancela ninguna. Reprograma los trabajos desde el panel de trabajos.',
+    note: 'Cerrar una fecha impide nuevas reservas y no cancela ninguna. Reprograma los trabajos desde la agenda.',
     emptyTitle: 'No hay días de cierre',
     emptyMessage: 'Cierra una fecha por festivo y nadie podrá reservarla.',
     closed: 'Cerrado el {{date}}',

@@ -18,13 +18,13 @@ export const dispatch: typeof en = {
   },
   statusGroups: {
     all: 'Toutes',
-    awaitingPayment: 'Non payées',
+    awaitingPayment: 'À payer',
     unassigned: 'À attribuer',
     assigned: 'Attribuées',
     active: 'Actives',
     onTheWay: 'En route',
     inProgress: 'En cours',
-    done: 'Finies',
+    done: 'Terminées',
     cancelled: 'Annulées',
   },
   filter: {
@@ -40,7 +40,7 @@ export const dispatch: typeof en = {
       description: 'Arrêts maladie et congés',
     },
     UnpaidCharges: {
-      title: 'Suppléments impayés',
+      title: 'Montants impayés',
       description: 'Pièces et visites à encaisser',
     },
     Customers: {
@@ -82,9 +82,9 @@ export const dispatch: typeof en = {
   fit: {
     best: 'Idéal',
     busy: 'Occupé',
-    jobs_one: '{{count}} visite · à {{distance}}',
-    jobs_other: '{{count}} visites · à {{distance}}',
-    noJobs: 'Aucune visite · à {{distance}} du bureau',
+    jobs_one: '{{count}} intervention · à {{distance}}',
+    jobs_other: '{{count}} interventions · à {{distance}}',
+    noJobs: 'Libre · à {{distance}} du bureau',
     slot: {
       booked: 'Occupé à {{time}}',
       free: 'Libre à {{time}}',

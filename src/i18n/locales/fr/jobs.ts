@@ -8,14 +8,15 @@ export const jobs: typeof en = {
   noJobsDue: 'Vous n’avez plus d’intervention aujourd’hui.',
   counters: {done: 'Terminées', upcoming: 'À venir'},
   sections: {
-    overdue: 'En retard',
-    next: 'À suivre',
+    overdue: 'En souffrance',
+    next: 'Prochaine intervention',
     laterToday: 'Plus tard aujourd’hui',
   },
   done: {
     title: 'Interventions terminées',
     emptyTitle: 'Aucune intervention terminée',
-    emptyMessage: 'Celles que vous terminez restent ici, avec leurs notes.',
+    emptyMessage:
+      'Celles que vous terminez restent ici, avec leur compte rendu.',
   },
   actions: {
     onTheWay: 'En route',

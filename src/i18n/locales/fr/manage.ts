@@ -4,7 +4,7 @@ export const manage: typeof en = {
   period: '7 derniers jours',
   customers: 'Clients',
   groups: {
-    firm: 'Prestations et équipe',
+    firm: 'Services et personnel',
     customers: 'Relation client',
     money: 'Finances',
   },
@@ -18,7 +18,7 @@ export const manage: typeof en = {
     title: 'Préparez les réservations',
     progress: '{{current}} sur {{total}}',
     hasServiceTypes: {
-      title: 'Ajoutez une prestation',
+      title: 'Ajoutez un service',
       hint: 'Ce que vos clients réservent, et son prix',
     },
     hasSlots: {

@@ -24,7 +24,7 @@ export const reports: typeof en = {
   ratingCount_other: '{{count}} avis',
   byEngineer: 'Par technicien',
   formerEngineer: 'Ancien technicien',
-  showMore: 'Afficher plus',
+  showMore: 'Voir plus de techniciens',
   emptyTitle: 'Aucune intervention terminée',
   emptyMessage:
     'Les chiffres apparaissent dès qu’une intervention est terminée. Essayez une période antérieure ou plus longue.',

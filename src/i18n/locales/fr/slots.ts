@@ -77,7 +77,7 @@ export const slots: typeof en = {
     noBookings: 'Aucune réservation',
     bookings_one: '{{count}} intervention reste réservée',
     bookings_other: '{{count}} interventions restent réservées',
-    note: 'Fermer une date bloque les nouvelles réservations sans en annuler aucune. Replanifiez les interventions depuis le planning.',
+    note: 'Fermer une date bloque les nouvelles réservations sans en annuler aucune. Déplacez les interventions depuis le planning.',
     emptyTitle: 'Aucun jour de fermeture',
     emptyMessage:
       'Fermez une date pour un jour férié, et personne ne pourra la réserver.',
