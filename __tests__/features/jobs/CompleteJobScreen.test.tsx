@@ -82,3 +82,19 @@ it('uploads a photo again when the server no longer has it', async () => {
 
   await waitFor(() => expect(getApiCalls('uploadPhoto')).toHaveLength(2));
 });
+
+it('confirms the completion when it was saved although the response failed', async () => {
+  const job = seedJob({status: 'in_progress'});
+  mockApi('changeRequestStatus', () => {
+    Object.assign(job, {status: 'completed', outcome: 'resolved'});
+    return createErrorResponse(504, 'internal_error');
+  });
+  const {user, pressButton} = await renderAsEngineer('CompleteJob', {
+    requestId: job.id,
+  });
+  await user.paste(await screen.findByLabelText('Work notes'), 'Cleaned.');
+
+  await pressButton('Complete job');
+
+  expect(await screen.findByText('Job done')).toBeOnTheScreen();
+});

@@ -1,5 +1,11 @@
-import {screen} from '@testing-library/react-native';
-import {emitLiveEvent, getApiCalls, setOnline} from '../../support';
+import {act, screen} from '@testing-library/react-native';
+import {
+  emitLiveEvent,
+  getApiCalls,
+  mockApi,
+  restoreApi,
+  setOnline,
+} from '../../support';
 import {renderAsEngineer, seedJob} from './support';
 
 function renderMyJobs() {
@@ -76,4 +82,46 @@ it('lists completed jobs with their outcome under Done jobs', async () => {
   await pressButton('Done jobs');
 
   expect(await screen.findByText('Visit missed')).toBeOnTheScreen();
+});
+
+describe('after a job is reassigned to another engineer', () => {
+  async function reassignJob(requestId: string) {
+    mockApi('listOpenJobs', () => ({items: [], nextCursor: null}));
+    await emitLiveEvent({type: 'request_changed', requestId});
+    await screen.findByText('No jobs right now');
+  }
+
+  it('does not open the job offline', async () => {
+    const {id: requestId} = seedJob();
+    const {navigation, services} = await renderMyJobs();
+    await screen.findByText('Up next');
+    await reassignJob(requestId);
+    await setOnline(services, false);
+
+    await act(async () => navigation.navigate('RequestDetail', {requestId}));
+
+    expect(screen.getByRole('heading', {name: 'Job'})).toBeOnTheScreen();
+    expect(screen.queryByText('Meera Rao')).toBeNull();
+  });
+
+  it('discards the draft of its work notes', async () => {
+    const {id: requestId} = seedJob({
+      status: 'in_progress',
+      allowedTransitions: ['completed'],
+    });
+    const {user, pressButton} = await renderMyJobs();
+    await pressButton('Complete');
+    await user.paste(
+      await screen.findByLabelText('Work notes'),
+      'Gate code 4411.',
+    );
+    await pressButton('Back');
+    await reassignJob(requestId);
+
+    restoreApi();
+    await emitLiveEvent({type: 'request_changed', requestId});
+    await pressButton('Complete');
+
+    expect(await screen.findByLabelText('Work notes')).toHaveDisplayValue('');
+  });
 });

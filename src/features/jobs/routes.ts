@@ -1,12 +1,10 @@
 import type {FeatureRoute} from '../../shared/navigation';
 import {CompleteJobScreen} from './screens/CompleteJobScreen';
 import {DoneJobsScreen} from './screens/DoneJobsScreen';
-import {JobCompletedScreen} from './screens/JobCompletedScreen';
 import {JobDetailScreen} from './screens/JobDetailScreen';
 
 export type JobsParamList = {
   CompleteJob: {requestId: string};
-  JobCompleted: {requestId: string};
   DoneJobs: undefined;
 };
 
@@ -14,6 +12,5 @@ export const jobsRoutes: FeatureRoute[] = [
   // Sharing the route name lets one deep link and one notification serve every role.
   {name: 'RequestDetail', component: JobDetailScreen, roles: ['engineer']},
   {name: 'CompleteJob', component: CompleteJobScreen, roles: ['engineer']},
-  {name: 'JobCompleted', component: JobCompletedScreen, roles: ['engineer']},
   {name: 'DoneJobs', component: DoneJobsScreen, roles: ['engineer']},
 ];

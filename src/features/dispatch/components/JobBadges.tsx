@@ -17,6 +17,8 @@ export function JobBadges({job}: JobBadgesProps) {
   // A late job of an earlier day is already listed as overdue.
   const isLateToday = job.isLate && job.date === currentDate;
   const isUnassigned = job.status === 'pending';
+  // The engineer's badge already implies `assigned`.
+  const hasStatusBadge = !isUnassigned && job.status !== 'assigned';
   const name = getFirstName(job.engineerName ?? '');
 
   if (isUnassigned && !isLateToday) {
@@ -33,7 +35,7 @@ export function JobBadges({job}: JobBadgesProps) {
         />
       ) : (
         <>
-          {!isUnassigned && <RequestStatusBadge serviceRequest={job} />}
+          {hasStatusBadge && <RequestStatusBadge serviceRequest={job} />}
           {name !== '' && <Badge icon="person" label={name} />}
         </>
       )}

@@ -12,7 +12,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useStackNavigation} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {RescheduleSheet} from '../../requests';
-import {useJobTitle} from '../hooks/useJobTitle';
+import {useServiceTitle} from '../../serviceTypes';
 
 interface JobSummaryCardProps {
   job: ServiceRequestDetail;
@@ -22,7 +22,7 @@ export function JobSummaryCard({job}: JobSummaryCardProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {formatSlot} = useFormatters();
-  const title = useJobTitle(job);
+  const title = useServiceTitle(job);
   const sheet = useDisclosure();
 
   return (

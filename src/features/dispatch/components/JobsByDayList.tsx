@@ -5,7 +5,7 @@ import {EmptyState, QueryList} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useDispatchJobs} from '../hooks/useDispatchJobs';
 import {renderAutoAssignHeader} from './AutoAssignHeader';
-import {JobRow} from './JobRow';
+import {DispatchJobRow} from './DispatchJobRow';
 
 interface JobsByDayListProps {
   filters: NonNullable<ListDispatchJobsData['query']>;
@@ -22,7 +22,7 @@ export function JobsByDayList({filters}: JobsByDayListProps) {
       query={query}
       layout="rows"
       getKey={job => job.id}
-      renderItem={job => <JobRow job={job} />}
+      renderItem={job => <DispatchJobRow job={job} />}
       getSectionTitle={job => formatDay(job.date)}
       renderSectionHeader={
         filters.queue === 'engineer_off' ? renderAutoAssignHeader : undefined

@@ -9,7 +9,7 @@ import {
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {useJobTitle} from '../hooks/useJobTitle';
+import {useServiceTitle} from '../../serviceTypes';
 import {EngineerFitRow} from './EngineerFitRow';
 
 interface ProposalCardProps extends ProposedAssignment {
@@ -25,7 +25,7 @@ export function ProposalCard({
 }: ProposalCardProps) {
   const {t} = useTranslation();
   const {formatTimeRange} = useFormatters();
-  const title = useJobTitle(job);
+  const title = useServiceTitle(job);
 
   return (
     <ListCard>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {JobQueueSummary} from '../../../services/api';
 import {Badge, ListCard, SectionHeader} from '../../../shared/components';
 import {formatCount} from '../utils/count.utils';
-import {JobRow} from './JobRow';
+import {DispatchJobRow} from './DispatchJobRow';
 
 interface QueueSectionProps extends JobQueueSummary {
   maxCount: number;
@@ -38,7 +38,7 @@ export function QueueSection({
       />
       <ListCard>
         {firstJobs.map(job => (
-          <JobRow key={job.id} job={job} hasDate />
+          <DispatchJobRow key={job.id} job={job} hasDate />
         ))}
       </ListCard>
     </>

@@ -13,10 +13,8 @@ export function useEngineerRanking(requestId: string) {
 export function useAssignmentProposal(date: string) {
   return useQuery({
     queryKey: [{_id: 'assignmentProposal', date}],
-    async queryFn({signal}) {
-      const options = {query: {date}, signal, throwOnError: true} as const;
-      return (await getAssignmentProposal(options)).data;
-    },
+    queryFn: async ({signal}) =>
+      (await getAssignmentProposal({query: {date}, signal})).data,
     gcTime: 0,
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,

@@ -10,7 +10,8 @@ import {BoardFilterSheet} from '../components/BoardFilterSheet';
 import {BoardHeader} from '../components/BoardHeader';
 import {BoardMenuButton} from '../components/BoardMenuButton';
 import {DayPillBar} from '../components/DayPillBar';
-import {JobRow} from '../components/JobRow';
+import {DispatchJobRow} from '../components/DispatchJobRow';
+import {FollowUpsCard} from '../components/FollowUpsCard';
 import {QueueSection} from '../components/QueueSection';
 import {useBoardFilter} from '../hooks/useBoardFilter';
 import {useBoardSummary, useDispatchJobs} from '../hooks/useDispatchJobs';
@@ -29,12 +30,20 @@ export function DispatchBoardScreen() {
   const isUnassignedGroup = filter.statusGroup === 'unassigned';
   const groupTitle = t(`dispatch.statusGroups.${filter.statusGroup}`);
 
-  // Overdue jobs head every list; the other queues are part of the dispatcher's default view.
+  // Overdue jobs precede every list; the other queues are part of the dispatcher's default view.
   const queueSections = summary?.queues
     .filter(({queue}) => queue === 'overdue' || isUnassignedGroup)
-    .map(item => (
-      <QueueSection key={item.queue} {...item} maxCount={summary.maxCount} />
-    ));
+    .map(item =>
+      item.queue === 'follow_up' ? (
+        <FollowUpsCard
+          key={item.queue}
+          jobCount={item.jobCount}
+          maxCount={summary.maxCount}
+        />
+      ) : (
+        <QueueSection key={item.queue} {...item} maxCount={summary.maxCount} />
+      ),
+    );
   const summaryError = jobsQuery.data && !summary && summaryQuery.error && (
     <ErrorNotice error={summaryQuery.error} onRetry={summaryQuery.refetch} />
   );
@@ -50,10 +59,10 @@ export function DispatchBoardScreen() {
         />
       }>
       <View style={styles.toolbar}>
+        <BoardMenuButton />
         <View style={styles.days}>
           <DayPillBar filter={filter} />
         </View>
-        <BoardMenuButton />
       </View>
       <QueryList
         // A new filter starts at the top of its list.
@@ -61,7 +70,7 @@ export function DispatchBoardScreen() {
         query={jobsQuery}
         layout="rows"
         getKey={job => job.id}
-        renderItem={job => <JobRow job={job} />}
+        renderItem={job => <DispatchJobRow job={job} />}
         getSectionTitle={job =>
           filter.date ? groupTitle : formatDay(job.date)
         }
@@ -88,9 +97,8 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingTop: spacing.md,
-    paddingRight: spacing.lg,
+    paddingLeft: spacing.lg,
   },
   days: {flex: 1, paddingHorizontal: spacing.lg},
 });

@@ -16,14 +16,10 @@ import type {JobProps} from '../jobs.types';
 import {OutcomeField} from './OutcomeField';
 import {UnsettledChargesNotice} from './UnsettledChargesNotice';
 
-interface CompletionFormProps extends JobProps {
-  onCompleted: () => void;
-}
-
-export function CompletionForm({job, onCompleted}: CompletionFormProps) {
+export function CompletionForm({job}: JobProps) {
   const {t} = useTranslation();
   const {control, uploads, submitCompletion, isPending, error} =
-    useCompletionForm(job.id, onCompleted);
+    useCompletionForm(job.id);
   const {field: outcomeField} = useController({control, name: 'outcome'});
 
   return (

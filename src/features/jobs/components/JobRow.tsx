@@ -4,6 +4,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {RequestStatusBadge} from '../../requests';
 import {useServiceName} from '../../serviceTypes';
+import {getAddressArea} from '../utils/address.utils';
 
 interface JobRowProps {
   job: ServiceRequestSummary;
@@ -24,8 +25,11 @@ export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
   return (
     <Row
       leading={<ServiceTile drawing={job.service.illustration} />}
-      title={joinDetails(time, getServiceName(job.service))}
-      subtitle={job.property.addressText}
+      title={time}
+      subtitle={joinDetails(
+        getServiceName(job.service),
+        getAddressArea(job.property.addressText),
+      )}
       numberOfLines={2}
       trailing={
         !hasDefaultStatus && <RequestStatusBadge serviceRequest={job} />

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Row,
@@ -9,9 +8,8 @@ import {
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
-import {useServiceName} from '../../serviceTypes';
+import {useServiceTitle} from '../../serviceTypes';
 import type {JobProps} from '../jobs.types';
 import {JobActionButtons} from './JobActionButtons';
 
@@ -20,9 +18,8 @@ interface NextJobRowProps extends JobProps {
 }
 
 export function NextJobRow({job, onPress}: NextJobRowProps) {
-  const {t} = useTranslation();
   const {formatSlot, formatTimeRange} = useFormatters();
-  const getServiceName = useServiceName();
+  const title = useServiceTitle(job);
   const isToday = job.date === useFirmConfig().currentDate;
 
   return (
@@ -38,10 +35,7 @@ export function NextJobRow({job, onPress}: NextJobRowProps) {
         </View>
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
-          title={joinDetails(
-            getServiceName(job.service),
-            t('common.unitCount', {count: job.unitIds.length}),
-          )}
+          title={title}
           subtitle={job.property.addressText}
           numberOfLines={2}
           hasChevron

@@ -5,7 +5,11 @@ import {EmptyState, QueryList} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import type {OpenJobs} from '../hooks/useJobs';
-import {arrangeJobs, findNextJob, hasDueJobs} from '../utils/schedule.utils';
+import {
+  sortJobsBySection,
+  findNextJob,
+  hasDueJobs,
+} from '../utils/schedule.utils';
 import {JobRow} from './JobRow';
 import {NextJobRow} from './NextJobRow';
 import {NoJobsDueNotice} from './NoJobsDueNotice';
@@ -20,7 +24,7 @@ export function OpenJobsList({query, jobs, onRefresh}: OpenJobsListProps) {
   const {currentDate} = useFirmConfig();
   const {formatDay} = useFormatters();
   const nextJob = findNextJob(jobs, currentDate);
-  const pages = [{items: arrangeJobs(jobs, nextJob, currentDate)}];
+  const pages = [{items: sortJobsBySection(jobs, nextJob, currentDate)}];
 
   function getSectionTitle(job: ServiceRequestDetail): string {
     if (job === nextJob) {

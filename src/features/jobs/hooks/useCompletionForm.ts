@@ -7,6 +7,7 @@ import {useDraft} from '../../../shared/hooks/useDraft';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {usePhotoUploads} from '../../photos';
 import {useChangeStatus} from '../../requests';
+import {getCompletionDraftKeys} from '../utils/draft.utils';
 
 export const MAX_WORK_NOTES_LENGTH = 2000;
 
@@ -23,12 +24,13 @@ interface CompletionValues {
 }
 
 /** The outcome, notes and photos stay in drafts until the server has accepted them. */
-export function useCompletionForm(requestId: string, onCompleted: () => void) {
+export function useCompletionForm(requestId: string) {
   const fields = useFieldSchemas();
+  const draftKeys = getCompletionDraftKeys(requestId);
   const {draft, saveDraft, clearDraft} = useDraft<CompletionValues>(
-    `completion:${requestId}`,
+    draftKeys.values,
   );
-  const uploads = usePhotoUploads(`completion:${requestId}:photos`);
+  const uploads = usePhotoUploads(draftKeys.photos);
   const {control, handleSubmit, subscribe} = useForm<CompletionValues>({
     resolver: zodResolver(
       z.object({
@@ -66,7 +68,7 @@ export function useCompletionForm(requestId: string, onCompleted: () => void) {
         path: {id: requestId},
         body: {...values, status: 'completed', afterPhotoKeys: uploads.keys},
       },
-      {onSuccess: onCompleted, onError: handleError},
+      {onError: handleError},
     ),
   );
 

@@ -3,11 +3,9 @@ import {BackHeader, QueryScreen} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServiceRequest} from '../../payments';
 import {CompletionForm} from '../components/CompletionForm';
+import {CompletionSummary} from '../components/CompletionSummary';
 
-export function CompleteJobScreen({
-  route,
-  navigation,
-}: ScreenProps<'CompleteJob'>) {
+export function CompleteJobScreen({route}: ScreenProps<'CompleteJob'>) {
   const {t} = useTranslation();
   const query = useServiceRequest(route.params.requestId);
 
@@ -15,12 +13,13 @@ export function CompleteJobScreen({
     <QueryScreen
       query={query}
       header={<BackHeader title={t('jobs.completion.title')} />}>
-      {job => (
-        <CompletionForm
-          job={job}
-          onCompleted={() => navigation.replace('JobCompleted', route.params)}
-        />
-      )}
+      {job =>
+        job.status === 'completed' ? (
+          <CompletionSummary job={job} />
+        ) : (
+          <CompletionForm job={job} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -14,7 +14,7 @@ export function findNextJob(
 }
 
 /** Moves `nextJob` to just after the overdue jobs. `jobs` is in schedule order. */
-export function arrangeJobs(
+export function sortJobsBySection(
   jobs: ServiceRequestDetail[],
   nextJob: ServiceRequestDetail | undefined,
   currentDate: string,

@@ -1,40 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {
-  BackHeader,
   Button,
   ListCard,
   Notice,
-  QueryScreen,
   Screen,
   SectionHeader,
   SuccessHero,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
-import {useStackNavigation, type ScreenProps} from '../../../shared/navigation';
+import {useStackNavigation} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {useServiceRequest} from '../../payments';
 import {ReceiptButton, WorkReportSection} from '../../requests';
-import {JobRow} from '../components/JobRow';
-import {NoJobsDueNotice} from '../components/NoJobsDueNotice';
-import {UnsettledChargesNotice} from '../components/UnsettledChargesNotice';
 import {useOpenJobs} from '../hooks/useJobs';
 import type {JobProps} from '../jobs.types';
 import {findNextJob, hasDueJobs} from '../utils/schedule.utils';
+import {JobRow} from './JobRow';
+import {NoJobsDueNotice} from './NoJobsDueNotice';
+import {UnsettledChargesNotice} from './UnsettledChargesNotice';
 
-export function JobCompletedScreen({route}: ScreenProps<'JobCompleted'>) {
-  const {t} = useTranslation();
-  const query = useServiceRequest(route.params.requestId);
-
-  return (
-    <QueryScreen
-      query={query}
-      header={<BackHeader title={t('jobs.detail.title')} />}>
-      {job => <CompletionSummary job={job} />}
-    </QueryScreen>
-  );
-}
-
-function CompletionSummary({job}: JobProps) {
+export function CompletionSummary({job}: JobProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {currentDate} = useFirmConfig();

@@ -6,21 +6,21 @@ import {Icon, Text, Touchable} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
-import {useJobTitle} from '../hooks/useJobTitle';
-import {getAddressArea} from '../utils/address.utils';
+import {useServiceTitle} from '../../serviceTypes';
+import {getAddressArea} from '../../jobs';
 import {JobBadges} from './JobBadges';
 
-interface JobRowProps {
+interface DispatchJobRowProps {
   job: DispatchJob;
   /** For a list whose section title does not give the date. */
   hasDate?: boolean;
 }
 
-export function JobRow({job, hasDate = false}: JobRowProps) {
+export function DispatchJobRow({job, hasDate = false}: DispatchJobRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate, formatTime} = useFormatters();
-  const title = useJobTitle(job);
+  const title = useServiceTitle(job);
   const isUnassigned = job.status === 'pending';
 
   function handlePress() {
@@ -66,10 +66,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
   },
-  time: {minWidth: 46},
+  // Fits "11:30 am", so that the titles of a list align.
+  time: {minWidth: 60},
   details: {flex: 1},
 });

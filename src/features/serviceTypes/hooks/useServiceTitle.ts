@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import type {ServiceRequestSummary} from '../../../services/api';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {useServiceName} from '../../serviceTypes';
+import {useServiceName} from './useServiceName';
 
-export function useJobTitle({service, unitIds}: ServiceRequestSummary): string {
+export function useServiceTitle({
+  service,
+  unitIds,
+}: ServiceRequestSummary): string {
   const {t} = useTranslation();
   const getServiceName = useServiceName();
 

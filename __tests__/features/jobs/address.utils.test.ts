@@ -1,4 +1,4 @@
-import {getAddressArea} from '../../../src/features/dispatch/utils/address.utils';
+import {getAddressArea} from '../../../src/features/jobs/utils/address.utils';
 
 it.each([
   ['14 Lake View Road, Indiranagar', 'Indiranagar'],
