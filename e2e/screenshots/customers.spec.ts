@@ -69,6 +69,16 @@ test('captures New customer with a known number', async ({
   });
 });
 
+test('captures Edit customer', async ({firm, captureScreen}) => {
+  await captureScreen('customer-edit', {
+    account: await firm.signIn('dispatcher'),
+    async open(page) {
+      await openCustomer(page, 'Meera Rao');
+      await pressButton(page, 'Edit customer');
+    },
+  });
+});
+
 test('captures the link code form', async ({firm, captureScreen}) => {
   await captureScreen('link-account', {
     account: await firm.signIn('customer'),

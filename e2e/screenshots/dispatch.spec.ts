@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {pressButton, test} from '../support';
+import {findDemoRequestPath} from './demoRequests';
 
 async function selectRadio(page: Page, name: string | RegExp) {
   await page.getByRole('radio', {name}).click();
@@ -48,5 +49,23 @@ test('captures Auto-assign', async ({firm, captureScreen}) => {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Auto-assign'),
     dataPath: /^\/dispatch\/proposal$/,
+  });
+});
+
+test('captures Reassign', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('dispatcher');
+  await captureScreen('reassign', {
+    account,
+    path: await findDemoRequestPath(account, 'assigned'),
+    open: page => pressButton(page, /^Reassign/),
+  });
+});
+
+test('captures the jobs to follow up', async ({firm, captureScreen}) => {
+  await captureScreen('job-queue', {
+    account: await firm.signIn('dispatcher'),
+    open: page => pressButton(page, /^To follow up/),
+    dataPath: /^\/dispatch\/jobs$/,
+    states: ['loading', 'error', 'empty'],
   });
 });

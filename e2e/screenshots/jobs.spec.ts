@@ -35,6 +35,14 @@ test('captures the On the way dialog', async ({firm, captureScreen}) => {
   });
 });
 
+test('captures a job in progress', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('engineer-2');
+  await captureScreen('job-in-progress', {
+    account,
+    path: await findDemoRequestPath(account, 'in_progress'),
+  });
+});
+
 test('captures a completed job', async ({firm, captureScreen}) => {
   const account = await firm.signIn('engineer');
   await captureScreen('job-done', {

@@ -58,3 +58,16 @@ test('captures the export sheet', async ({firm, captureScreen}) => {
     },
   });
 });
+
+test('captures the definitions of the figures', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('reports-definitions', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openReport(page, 'Week');
+      await pressButton(page, 'How figures are counted');
+    },
+  });
+});

@@ -40,6 +40,23 @@ test('captures the sheet of a weekly slot', async ({firm, captureScreen}) => {
   });
 });
 
+test('captures the sheet that copies a weekday', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('slot-template-copy', {
+    account: await firm.signIn('manager'),
+    open: page => openTimeSlots(page, /^Weekly hours/, /^Copy to other days/),
+  });
+});
+
+test('captures a slot with bookings', async ({firm, captureScreen}) => {
+  await captureScreen('slot-edit-booked', {
+    account: await firm.signIn('manager'),
+    open: page => openTimeSlots(page, /^9 – 11 am/),
+  });
+});
+
 test('captures Closed dates', async ({firm, captureScreen}) => {
   const manager = await firm.signIn('manager');
   // Beyond the booking window, where it affects no other test.

@@ -16,12 +16,9 @@ import {
   seedSlot,
   seedUnit,
 } from '../../support';
+import {pressControl} from '../../support/pressControl';
 
 type User = Awaited<ReturnType<typeof renderScreen>>['user'];
-
-async function pressButton(user: User, name: string) {
-  await user.press(await screen.findByRole('button', {name, disabled: false}));
-}
 
 describe('Contracts', () => {
   it('shows "No contracts yet" to a customer without one', async () => {
@@ -104,8 +101,8 @@ describe('Contract detail', () => {
       {role: 'manager'},
     );
 
-    await pressButton(user, 'Renew');
-    await pressButton(user, 'Renew for a year');
+    await pressControl(user, 'button', 'Renew');
+    await pressControl(user, 'button', 'Renew for a year');
 
     expect(
       await screen.findByText('Renewed until 31 Dec 2028'),
@@ -122,8 +119,8 @@ describe('Contract detail', () => {
       {role: 'manager'},
     );
 
-    await pressButton(user, 'Cancel contract');
-    await pressButton(user, 'Cancel contract');
+    await pressControl(user, 'button', 'Cancel contract');
+    await pressControl(user, 'button', 'Cancel contract');
 
     expect(
       await screen.findByText(/This contract has scheduled visits/),
@@ -138,9 +135,9 @@ describe('Schedule visit', () => {
   });
 
   async function confirmFirstSlot(user: User) {
-    await pressButton(user, 'Choose date and time');
+    await pressControl(user, 'button', 'Choose date and time');
     await user.press(await screen.findByRole('radio', {name: /11\sam/}));
-    await pressButton(user, 'Confirm visit');
+    await pressControl(user, 'button', 'Confirm visit');
   }
 
   it('books the units of the chosen property when several are covered', async () => {
@@ -171,7 +168,7 @@ describe('Schedule visit', () => {
     const {id} = seedContract({startDate: '2027-04-15', endDate: '2027-04-20'});
     const {user} = await renderScreen('ScheduleVisit', {contractId: id});
 
-    await pressButton(user, 'Choose date and time');
+    await pressControl(user, 'button', 'Choose date and time');
 
     await waitFor(() => expect(getApiCalls('listSlots')).toHaveLength(1));
     const [{query}] = getApiCalls('listSlots');
@@ -190,12 +187,13 @@ describe('Schedule visit', () => {
     });
     await confirmFirstSlot(user);
 
-    await pressButton(user, 'Retry');
+    await pressControl(user, 'button', 'Retry');
 
     await screen.findByText('You are booked');
     const [firstKey, secondKey] = getApiCalls('createRequest').map(
       ({headers}) => headers.get('Idempotency-Key'),
     );
+    expect(firstKey).toBeTruthy();
     expect(secondKey).toBe(firstKey);
   });
 });
@@ -228,8 +226,8 @@ describe('the manager’s contracts', () => {
     await user.press(
       await screen.findByRole('checkbox', {name: /Living room/}),
     );
-    await pressButton(user, 'Increase Visits already used');
-    await pressButton(user, 'Create contract');
+    await pressControl(user, 'button', 'Increase Visits already used');
+    await pressControl(user, 'button', 'Create contract');
 
     await screen.findByText('Contract created');
     expect(getApiCalls('createContract')[0].body).toEqual({
@@ -245,7 +243,7 @@ describe('the manager’s contracts', () => {
   it('asks for a unit when none is chosen', async () => {
     const {user} = await renderNewContract();
 
-    await pressButton(user, 'Create contract');
+    await pressControl(user, 'button', 'Create contract');
 
     expect(await screen.findByText('Choose at least one unit')).toBeVisible();
   });
@@ -257,8 +255,8 @@ describe('the manager’s contracts', () => {
       {role: 'manager'},
     );
 
-    await pressButton(user, 'Increase Visits included');
-    await pressButton(user, 'Save');
+    await pressControl(user, 'button', 'Increase Visits included');
+    await pressControl(user, 'button', 'Save');
 
     await screen.findByText('Contract saved');
     const [{body}] = getApiCalls('updateContract');

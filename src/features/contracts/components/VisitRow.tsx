@@ -25,7 +25,7 @@ export function VisitRow({visit}: VisitRowProps) {
       subtitle={
         visit.workNotes ?? formatTimeRange(visit.startTime, visit.endTime)
       }
-      numberOfLines={1}
+      numberOfLines={2}
       trailing={<StatusBadge status={status} />}
       hasChevron={false}
       onPress={() => navigation.navigate('RequestDetail', {requestId: id})}

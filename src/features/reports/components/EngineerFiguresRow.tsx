@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {EngineerFigures} from '../../../services/api';
 import {Avatar, Row, Text} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {spacing} from '../../../theme';
+import {createStyleHook, radius, spacing} from '../../../theme';
 import {useFigureFormatters} from '../hooks/useFigureFormatters';
 
 interface EngineerFiguresRowProps {
@@ -12,6 +12,7 @@ interface EngineerFiguresRowProps {
 
 export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {formatMoney} = useFormatters();
   const {formatRate, formatRating} = useFigureFormatters();
   const cells = [
@@ -38,24 +39,27 @@ export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
       />
       <View style={styles.cells}>
         {cells.map(({label, value}) => (
-          <Text key={label} variant="caption">
-            {label}{' '}
-            <Text variant="captionStrong" color="text">
-              {value}
+          <View key={label} style={styles.cell}>
+            <Text variant="label">{value}</Text>
+            <Text variant="caption" align="center">
+              {label}
             </Text>
-          </Text>
+          </View>
         ))}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: {gap: spacing.sm},
-  cells: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});
+const useStyles = createStyleHook(({colors}) =>
+  StyleSheet.create({
+    container: {gap: spacing.sm},
+    cells: {
+      flexDirection: 'row',
+      paddingVertical: spacing.sm,
+      borderRadius: radius.small,
+      backgroundColor: colors.background,
+    },
+    cell: {flex: 1, alignItems: 'center'},
+  }),
+);

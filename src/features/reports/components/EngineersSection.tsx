@@ -24,7 +24,7 @@ export function EngineersSection({engineers}: EngineersSectionProps) {
       </ListCard>
       {engineers.length > visibleCount && (
         <Button
-          variant="link"
+          variant="tinted"
           label={t('reports.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />

@@ -5,6 +5,7 @@ import {
   CalendarSheet,
   ContentSkeleton,
   EmptyState,
+  ErrorNotice,
   ListCard,
   Note,
   QueryView,
@@ -62,13 +63,20 @@ export function ClosedDatesScreen() {
       header={<BackHeader title={t('slots.closedDates.title')} />}
       onRefresh={query.refetch}
       footer={
-        <SubmitButton
-          icon="add"
-          label={t('slots.closedDates.add')}
-          isLoading={closeDate.isPending}
-          error={closeDate.error}
-          onPress={calendar.open}
-        />
+        <>
+          {closeDate.isError && (
+            <ErrorNotice
+              error={closeDate.error}
+              onRetry={() => handleDateChange(closeDate.variables.path.date)}
+            />
+          )}
+          <SubmitButton
+            icon="add"
+            label={t('slots.closedDates.add')}
+            isLoading={closeDate.isPending}
+            onPress={calendar.open}
+          />
+        </>
       }>
       <QueryView query={query} skeleton={<ContentSkeleton layout="rows" />}>
         {renderClosedDates}

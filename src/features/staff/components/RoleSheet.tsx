@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getErrorCode, type UserRead} from '../../../services/api';
 import {
   Button,
+  IconTile,
   ListCard,
   Notice,
   SelectionRow,
@@ -12,6 +13,7 @@ import {
 import {ALL_ROLES} from '../../../shared/navigation';
 import {useCurrentUser} from '../../auth';
 import type {RoleEditor} from '../hooks/useRoleEditor';
+import {ROLE_STYLES} from '../utils/role.utils';
 import {VerifiedEmailNotice} from './VerifiedEmailNotice';
 
 interface RoleSheetProps {
@@ -64,6 +66,7 @@ export function RoleSheet({editor}: RoleSheetProps) {
           <SelectionRow
             key={role}
             role="radio"
+            leading={<IconTile {...ROLE_STYLES[role]} />}
             title={t(`staff.roles.${role}.name`)}
             subtitle={t(`staff.roles.${role}.description`)}
             isSelected={role === editor.role}

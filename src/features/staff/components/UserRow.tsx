@@ -1,34 +1,41 @@
 import {useTranslation} from 'react-i18next';
-import type {Role, UserRead} from '../../../services/api';
-import {Avatar, Badge, Row} from '../../../shared/components';
-import type {Tone} from '../../../theme';
-
-const ROLE_TONES: Record<Role, Tone> = {
-  customer: 'neutral',
-  engineer: 'info',
-  dispatcher: 'indigo',
-  manager: 'purple',
-};
+import {StyleSheet, View} from 'react-native';
+import type {UserRead} from '../../../services/api';
+import {Avatar, Badge, Text, Touchable} from '../../../shared/components';
+import {spacing} from '../../../theme';
+import {ROLE_STYLES} from '../utils/role.utils';
 
 interface UserRowProps {
   user: UserRead;
   onPress: () => void;
 }
 
+/** The email identifies the account, so it has a full line below the name and the role. */
 export function UserRow({user: {name, email, role}, onPress}: UserRowProps) {
   const {t} = useTranslation();
 
   return (
-    <Row
-      leading={<Avatar name={name} />}
-      title={name || t('staff.list.unnamed')}
-      subtitle={email ?? t('staff.list.noEmail')}
-      numberOfLines={1}
-      trailing={
-        <Badge tone={ROLE_TONES[role]} label={t(`staff.roles.${role}.name`)} />
-      }
-      hasChevron={false}
-      onPress={onPress}
-    />
+    <Touchable onPress={onPress} style={styles.row}>
+      <Avatar name={name} />
+      <View style={styles.fill}>
+        <View style={styles.row}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {name || t('staff.list.unnamed')}
+          </Text>
+          <Badge
+            tone={ROLE_STYLES[role].tone}
+            label={t(`staff.roles.${role}.name`)}
+          />
+        </View>
+        <Text variant="caption" numberOfLines={1}>
+          {email ?? t('staff.list.noEmail')}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fill: {flex: 1},
+});

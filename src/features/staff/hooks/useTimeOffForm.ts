@@ -9,14 +9,14 @@ import {addDaysToDate} from '../../../shared/utils/date.utils';
 const MAX_TIME_OFF_DAYS = 90;
 
 export function useTimeOffForm() {
-  const schemas = useFieldSchemas();
+  const fields = useFieldSchemas();
   const {currentDate} = useFirmConfig();
   const {control, handleSubmit, setValue, formState} = useForm({
     resolver: zodResolver(
       z.object({
-        engineerId: schemas.requiredChoice(),
-        fromDate: schemas.requiredChoice(),
-        toDate: schemas.requiredChoice(),
+        engineerId: fields.requiredChoice(),
+        fromDate: fields.requiredChoice(),
+        toDate: fields.requiredChoice(),
       }),
     ),
     defaultValues: {engineerId: '', fromDate: currentDate, toDate: currentDate},

@@ -21,7 +21,7 @@ export function useUsers(search: string) {
 export function useEngineers() {
   return useAllPagesQuery({
     queryKey: listEngineersQueryKey(),
-    fetchPage: cursor => listEngineers({query: {cursor}, throwOnError: true}),
+    fetchPage: cursor => listEngineers({query: {cursor}}),
   });
 }
 
