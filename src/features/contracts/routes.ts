@@ -1,4 +1,4 @@
-import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {BOOKING_ROLES, type FeatureRoute} from '../../shared/navigation';
 import {ContractDetailScreen} from './screens/ContractDetailScreen';
 import {ContractEditScreen} from './screens/ContractEditScreen';
 import {ManageContractsScreen} from './screens/ManageContractsScreen';
@@ -15,12 +15,12 @@ export const contractsRoutes: FeatureRoute[] = [
   {
     name: 'ContractDetail',
     component: ContractDetailScreen,
-    roles: ['customer', ...DISPATCH_ROLES],
+    roles: BOOKING_ROLES,
   },
   {
     name: 'ScheduleVisit',
     component: ScheduleVisitScreen,
-    roles: ['customer', ...DISPATCH_ROLES],
+    roles: BOOKING_ROLES,
   },
   {
     name: 'ManageContracts',

@@ -17,7 +17,7 @@ export function ContractCustomerCard({
     <ListCard>
       <Row
         leading={<Avatar name={name} />}
-        title={name || t('contracts.deletedCustomer')}
+        title={name || t('common.deletedAccount')}
         subtitle={t('contracts.detail.customer')}
         onPress={name ? onPress : undefined}
       />

@@ -7,11 +7,13 @@ import {
   SectionHeader,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useContractForm, type ContractTerms} from '../hooks/useContractForm';
 import {ContractCustomerCard} from './ContractCustomerCard';
 import {ContractUnitsField} from './ContractUnitsField';
 import {VisitCountFields} from './VisitCountFields';
+
+export type CompleteForm = ReturnType<typeof useFormCompletion>;
 
 interface ContractFormProps {
   title: string;
@@ -19,7 +21,7 @@ interface ContractFormProps {
   customer: {id: string; name: string};
   initialTerms: ContractTerms;
   mutation: {isPending: boolean; error: unknown};
-  onSubmit: (terms: ContractTerms, disableDiscardGuard: () => void) => void;
+  onSubmit: (terms: ContractTerms, completeForm: CompleteForm) => void;
 }
 
 export function ContractForm({
@@ -32,7 +34,7 @@ export function ContractForm({
 }: ContractFormProps) {
   const {t} = useTranslation();
   const {control, handleSubmit, formState} = useContractForm(initialTerms);
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const completeForm = useFormCompletion(formState.isDirty);
   const unitsError = formState.errors.unitIds?.message;
 
   return (
@@ -46,9 +48,7 @@ export function ContractForm({
             label={submitLabel}
             error={mutation.error}
             isLoading={mutation.isPending}
-            onPress={handleSubmit(terms =>
-              onSubmit(terms, disableDiscardGuard),
-            )}
+            onPress={handleSubmit(terms => onSubmit(terms, completeForm))}
           />
         </>
       }>

@@ -1,12 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ContractDetail} from '../../../services/api';
 import {BackHeader, QueryScreen} from '../../../shared/components';
-import {useToast} from '../../../shared/hooks/useToast';
 import type {ContractTerms} from '../hooks/useContractForm';
 import {useContract, useUpdateContract} from '../hooks/useContracts';
-import {ContractForm} from './ContractForm';
+import {ContractForm, type CompleteForm} from './ContractForm';
 
 interface EditContractViewProps {
   contractId: string;
@@ -27,8 +25,6 @@ export function EditContractView({contractId}: EditContractViewProps) {
 
 function EditContractForm({contract}: {contract: ContractDetail}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
   const mutation = useUpdateContract();
   const {startDate, endDate, visitsIncluded, visitsUsed, units} = contract;
   const [initialTerms] = useState({
@@ -39,7 +35,7 @@ function EditContractForm({contract}: {contract: ContractDetail}) {
     unitIds: units.map(unit => unit.id),
   });
 
-  function handleSubmit(terms: ContractTerms, disableDiscardGuard: () => void) {
+  function handleSubmit(terms: ContractTerms, completeForm: CompleteForm) {
     // An unchanged `visitsUsed` is omitted, because a visit can be completed while the form is open.
     const body =
       terms.visitsUsed === initialTerms.visitsUsed
@@ -47,13 +43,7 @@ function EditContractForm({contract}: {contract: ContractDetail}) {
         : terms;
     mutation.mutate(
       {path: {id: contract.id}, body},
-      {
-        onSuccess() {
-          disableDiscardGuard();
-          showToast(t('contracts.form.saved'));
-          navigation.goBack();
-        },
-      },
+      {onSuccess: () => completeForm(t('contracts.form.saved'))},
     );
   }
 

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {createIdempotencyKey} from '../../../services/api';
 import {BackHeader, QueryScreen} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useStackNavigation} from '../../../shared/navigation';
 import type {ContractTerms} from '../hooks/useContractForm';
 import {useContractCustomer, useCreateContract} from '../hooks/useContracts';
-import {ContractForm} from './ContractForm';
+import {ContractForm, type CompleteForm} from './ContractForm';
 
 const DEFAULT_TERMS = {
   unitIds: [],
@@ -24,24 +23,22 @@ export function NewContractView({customerId}: NewContractViewProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {currentDate} = useFirmConfig();
-  const showToast = useToast();
   const [idempotencyKey] = useState(createIdempotencyKey);
   const query = useContractCustomer(customerId);
   const mutation = useCreateContract();
   const title = t('contracts.form.createTitle');
 
-  function handleSubmit(terms: ContractTerms, disableDiscardGuard: () => void) {
+  function handleSubmit(terms: ContractTerms, completeForm: CompleteForm) {
     mutation.mutate(
       {
         headers: {'Idempotency-Key': idempotencyKey},
         body: {...terms, customerId, endDate: terms.endDate || null},
       },
       {
-        onSuccess({id}) {
-          disableDiscardGuard();
-          showToast(t('contracts.form.created'));
-          navigation.replace('ContractDetail', {contractId: id});
-        },
+        onSuccess: ({id}) =>
+          completeForm(t('contracts.form.created'), () =>
+            navigation.replace('ContractDetail', {contractId: id}),
+          ),
       },
     );
   }

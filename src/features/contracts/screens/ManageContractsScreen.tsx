@@ -65,7 +65,7 @@ export function ManageContractsScreen({
         renderItem={contract => (
           <ContractCard
             contract={contract}
-            title={contract.customerName || t('contracts.deletedCustomer')}
+            title={contract.customerName || t('common.deletedAccount')}
           />
         )}
         empty={

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {CustomerRead} from '../../../services/api';
 import {IconButton} from '../../../shared/components';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useQueueDeletion} from '../hooks/useCustomers';
@@ -18,7 +18,7 @@ export function QueueDeletionButton({
   const {isOffline} = useOfflineStatus();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const {mutate, isPending} = useQueueDeletion();
 
   async function handlePress() {
@@ -33,7 +33,7 @@ export function QueueDeletionButton({
         {path: {userId: id}},
         {
           onSuccess: () => showToast(t('customers.deletion.queued')),
-          onError: error => showToast(getErrorMessage(error), 'error'),
+          onError: showErrorToast,
         },
       );
     }

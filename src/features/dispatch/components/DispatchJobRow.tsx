@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   // Fits "11:30 am", so that the titles of a list align.
-  time: {minWidth: 60},
-  details: {flex: 1},
+  time: {minWidth: 58},
+  details: {flex: 1, marginRight: spacing.xs},
 });

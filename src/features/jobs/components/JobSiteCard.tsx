@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Avatar, Button, ButtonRow, Card, Row} from '../../../shared/components';
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {getFirstName} from '../../../shared/utils/text.utils';
-import {OPEN_STATUSES, SiteNotes} from '../../requests';
+import {SiteNotes} from '../../properties';
+import {OPEN_STATUSES} from '../../requests';
 import type {JobProps} from '../jobs.types';
 
 export function JobSiteCard({job}: JobProps) {
@@ -12,10 +13,10 @@ export function JobSiteCard({job}: JobProps) {
     <Card>
       <Row
         leading={<Avatar name={job.customerName} tone="neutral" />}
-        title={job.customerName || t('requests.detail.deletedAccount')}
+        title={job.customerName || t('common.deletedAccount')}
         subtitle={job.property.addressText}
       />
-      <SiteNotes serviceRequest={job} />
+      <SiteNotes site={job} />
       {OPEN_STATUSES.includes(job.status) && <SiteButtons job={job} />}
     </Card>
   );

@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -14,10 +13,9 @@ import {
   SelectionRow,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useSaveServiceType} from '../hooks/useServiceTypes';
 import {DrawingPicker} from './DrawingPicker';
 
@@ -55,17 +53,9 @@ function useServiceTypeForm(serviceType?: ServiceTypeRead) {
 
 export function ServiceTypeForm({header, serviceType}: ServiceTypeFormProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
   const save = useSaveServiceType(serviceType?.id);
   const {control, handleSubmit, formState} = useServiceTypeForm(serviceType);
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
-
-  function handleSaved() {
-    disableDiscardGuard();
-    showToast(t('serviceTypes.form.saved'));
-    navigation.goBack();
-  }
+  const completeForm = useFormCompletion(formState.isDirty);
 
   return (
     <Screen
@@ -76,7 +66,9 @@ export function ServiceTypeForm({header, serviceType}: ServiceTypeFormProps) {
           isLoading={save.isPending}
           error={save.error}
           onPress={handleSubmit(body =>
-            save.mutate(body, {onSuccess: handleSaved}),
+            save.mutate(body, {
+              onSuccess: () => completeForm(t('serviceTypes.form.saved')),
+            }),
           )}
         />
       }>

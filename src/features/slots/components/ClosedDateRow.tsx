@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ClosedDateRead} from '../../../services/api';
 import {IconTile, Row, SubmitButton} from '../../../shared/components';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useReopenDate} from '../hooks/useSlots';
@@ -16,7 +16,7 @@ export function ClosedDateRow({
   const {t} = useTranslation();
   const {formatDate, formatDay} = useFormatters();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const reopen = useReopenDate();
 
   function handleReopen() {
@@ -25,7 +25,7 @@ export function ClosedDateRow({
       {
         onSuccess: () =>
           showToast(t('slots.closedDates.reopened', {date: formatDate(date)})),
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       },
     );
   }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SlotTemplate, TemplateEntry} from '../../../services/api';
@@ -9,9 +8,8 @@ import {
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useSaveSlotTemplate} from '../hooks/useSlots';
 import {buildTypicalEntries, WEEKDAYS} from '../utils/template.utils';
 import {WeekdayPicker} from './WeekdayPicker';
@@ -24,21 +22,13 @@ interface SlotTemplateFormProps {
 
 export function SlotTemplateForm({header, template}: SlotTemplateFormProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {bookingWindowDays} = useFirmConfig();
-  const showToast = useToast();
   const save = useSaveSlotTemplate();
   const [weekday, setWeekday] = useState(WEEKDAYS[0]);
   const [editedEntries, setEditedEntries] = useState<TemplateEntry[]>();
   const isDirty = editedEntries !== undefined;
-  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const completeForm = useFormCompletion(isDirty);
   const entries = editedEntries ?? template.entries;
-
-  function handleSaved() {
-    disableDiscardGuard();
-    showToast(t('slots.template.saved'));
-    navigation.goBack();
-  }
 
   if (entries.length === 0 && !isDirty) {
     return (
@@ -69,7 +59,10 @@ export function SlotTemplateForm({header, template}: SlotTemplateFormProps) {
           isLoading={save.isPending}
           error={save.error}
           onPress={() =>
-            save.mutate({body: {entries}}, {onSuccess: handleSaved})
+            save.mutate(
+              {body: {entries}},
+              {onSuccess: () => completeForm(t('slots.template.saved'))},
+            )
           }
         />
       }>

@@ -8,9 +8,8 @@ import {
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useToast} from '../../../shared/hooks/useToast';
 import type {ScreenProps} from '../../../shared/navigation';
 import {DeleteSlotButton} from '../components/DeleteSlotButton';
 import {SlotHoursFields} from '../components/SlotHoursFields';
@@ -18,25 +17,18 @@ import {useSlotHoursForm} from '../hooks/useSlotHoursForm';
 import {useSaveSlot} from '../hooks/useSlots';
 import {buildNewHours} from '../utils/template.utils';
 
-export function SlotEditScreen({route, navigation}: ScreenProps<'SlotEdit'>) {
+export function SlotEditScreen({route}: ScreenProps<'SlotEdit'>) {
   const {date, slot} = route.params;
   const {t} = useTranslation();
   const {formatDate, formatTimeRange} = useFormatters();
-  const showToast = useToast();
   const save = useSaveSlot(slot?.id);
   const form = useSlotHoursForm(slot ?? buildNewHours(), []);
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
-
-  function closeWithToast(message: string) {
-    disableDiscardGuard();
-    showToast(message);
-    navigation.goBack();
-  }
+  const completeForm = useFormCompletion(form.formState.isDirty);
 
   const handleSave = form.handleSubmit(hours =>
     save.mutate(
       {...hours, date},
-      {onSuccess: () => closeWithToast(t('slots.form.saved'))},
+      {onSuccess: () => completeForm(t('slots.form.saved'))},
     ),
   );
 
@@ -70,7 +62,7 @@ export function SlotEditScreen({route, navigation}: ScreenProps<'SlotEdit'>) {
       {slot?.booked === 0 && (
         <DeleteSlotButton
           slot={slot}
-          onDeleted={() => closeWithToast(t('slots.form.deleted'))}
+          onDeleted={() => completeForm(t('slots.form.deleted'))}
         />
       )}
     </Screen>

@@ -14,8 +14,7 @@ import {
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useAddTimeOff, useCapacityReductionOffer} from '../hooks/useTimeOff';
 import {useTimeOffForm} from '../hooks/useTimeOffForm';
 
@@ -27,19 +26,18 @@ interface TimeOffFormProps {
 export function TimeOffForm({engineers, header}: TimeOffFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
   const {control, ...form} = useTimeOffForm();
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const completeForm = useFormCompletion(form.isDirty);
   const {mutate, isPending, error} = useAddTimeOff();
   const offerReduction = useCapacityReductionOffer();
 
-  async function handleSaved(period: TimeOffPeriod, days: TimeOffRead[]) {
-    disableDiscardGuard();
-    showToast(t('staff.timeOff.added'));
-    if (days.some(day => day.canReduceCapacity)) {
-      await offerReduction(period, days[0].engineerName);
-    }
-    navigation.goBack();
+  function handleSaved(period: TimeOffPeriod, days: TimeOffRead[]) {
+    completeForm(t('staff.timeOff.added'), async () => {
+      if (days.some(day => day.canReduceCapacity)) {
+        await offerReduction(period, days[0].engineerName);
+      }
+      navigation.goBack();
+    });
   }
 
   const handleSave = form.handleSubmit(period =>

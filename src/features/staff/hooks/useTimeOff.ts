@@ -9,7 +9,7 @@ import {
   type TimeOffRead,
 } from '../../../services/api';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
 import {useToast} from '../../../shared/hooks/useToast';
@@ -28,12 +28,12 @@ export function useAddTimeOff() {
 /** These mutations start from a dialog, so a toast reports their result. */
 function useCapacityMutationOptions(successMessage: string) {
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   return {
     meta: {invalidates: ['dispatch', 'slots'] as const},
     onSuccess: () => showToast(successMessage),
-    onError: (error: unknown) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   };
 }
 

@@ -1,7 +1,6 @@
 export const contracts = {
   title: 'Contracts',
   name: 'Maintenance contract',
-  deletedCustomer: 'Deleted account',
   callOffice: 'Call the office',
   visitsUsed_one: '{{used}} of {{count}} visit used',
   visitsUsed_other: '{{used}} of {{count}} visits used',

@@ -3,7 +3,6 @@ import type {contracts as en} from '../en/contracts';
 export const contracts: typeof en = {
   title: 'Contratos',
   name: 'Contrato de mantenimiento',
-  deletedCustomer: 'Cuenta eliminada',
   callOffice: 'Llamar a la oficina',
   visitsUsed_one: '{{used}} de {{count}} visita usada',
   visitsUsed_other: '{{used}} de {{count}} visitas usadas',

@@ -3,7 +3,6 @@ import type {contracts as en} from '../en/contracts';
 export const contracts: typeof en = {
   title: 'Contrats',
   name: 'Contrat d’entretien',
-  deletedCustomer: 'Compte supprimé',
   callOffice: 'Appeler le bureau',
   visitsUsed_one: 'Visite utilisée : {{used}} sur {{count}}',
   visitsUsed_other: 'Visites utilisées : {{used}} sur {{count}}',
