@@ -9,11 +9,15 @@ from coolside.core.settings import Settings
 from coolside.core.sql import get_schema_columns
 from coolside.models.contract import Contract, build_active_condition
 from coolside.models.extra_charge import ExtraCharge
-from coolside.models.service_request import UNDERWAY_STATUSES, RequestStatus, ServiceRequest
+from coolside.models.service_request import (
+    UNDERWAY_STATUSES,
+    WAITING_STATUSES,
+    RequestStatus,
+    ServiceRequest,
+)
 from coolside.models.user import IS_DELETION_PENDING, User
 
 BLOCKING_STATUSES = (RequestStatus.PENDING_PAYMENT, *UNDERWAY_STATUSES)
-CANCELLABLE_STATUSES = (RequestStatus.PENDING, RequestStatus.ASSIGNED)
 OLDEST_FIRST = Keyset(User.deletion_requested_at, User.id)
 UNPAID_CHARGE_TOTAL = (
     select(func.coalesce(func.sum(ExtraCharge.total), 0))
@@ -37,7 +41,7 @@ async def list_deletion_requests(
     statement = select(
         User.id.label("user_id"),
         *get_schema_columns(User, DeletionRequest).values(),
-        select_request_count(CANCELLABLE_STATUSES).label("cancellable_request_count"),
+        select_request_count(WAITING_STATUSES).label("cancellable_request_count"),
         select_request_count(BLOCKING_STATUSES).label("blocking_request_count"),
         active_contract_count.label("active_contract_count"),
         UNPAID_CHARGE_TOTAL.label("unpaid_charge_total"),

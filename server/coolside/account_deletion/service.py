@@ -9,7 +9,7 @@ from coolside.account_deletion.erasure import (
     clear_provider_references,
     erase_user,
 )
-from coolside.account_deletion.queries import BLOCKING_STATUSES, CANCELLABLE_STATUSES
+from coolside.account_deletion.queries import BLOCKING_STATUSES
 from coolside.auth.actor import Actor
 from coolside.auth.customers import lock_customer_requests
 from coolside.auth.service import revoke_sessions
@@ -22,6 +22,7 @@ from coolside.core.translations import load_catalog
 from coolside.media.service import delete_due_media
 from coolside.media.store import MediaStore
 from coolside.models.contract import Contract, build_active_condition
+from coolside.models.service_request import WAITING_STATUSES
 from coolside.models.user import LinkCode, User
 from coolside.notifications.mail import build_message
 from coolside.notifications.mail_sender import MailSender
@@ -113,7 +114,7 @@ async def close_requests(session: AsyncSession, *, customer_id: UUID, actor: Act
                 f"request_id={service_request.id} has status={service_request.status}"
             )
         await withdraw_amounts_due(session, service_request)
-    visits = [item for item in service_requests if item.status in CANCELLABLE_STATUSES]
+    visits = [item for item in service_requests if item.status in WAITING_STATUSES]
     await lock_slots(session, [visit.slot_id for visit in visits])
     for visit in visits:
         await cancel_request(session, visit, actor=actor)

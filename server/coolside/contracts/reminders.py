@@ -1,11 +1,11 @@
 from collections.abc import Mapping
 
-import structlog
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.contracts.queries import BOOKED_VISIT_COUNT, build_filter_condition
 from coolside.contracts.schemas import ContractFilter
+from coolside.core.background import isolate_row_failure
 from coolside.core.database import get_record
 from coolside.core.settings import Settings
 from coolside.core.translations import format_day
@@ -15,8 +15,6 @@ from coolside.models.user import User
 from coolside.notifications.service import notify_user
 
 REMINDER_HOURS = range(9, 20)
-
-logger = structlog.get_logger()
 
 
 async def send_contract_reminders(session: AsyncSession, settings: Settings) -> None:
@@ -49,7 +47,7 @@ async def send_reminders(
 ) -> None:
     """Writing `reminded_values` must make `condition` false, so that only one worker notifies."""
     for contract_id in (await session.scalars(select(Contract.id).where(condition))).all():
-        try:
+        async with isolate_row_failure(session, work_name=kind, row_id=contract_id):
             if contract := await session.scalar(
                 update(Contract)
                 .where(Contract.id == contract_id, condition)
@@ -59,9 +57,6 @@ async def send_reminders(
             ):
                 await notify_contract_customer(session, contract, kind)
             await session.commit()
-        except Exception:
-            logger.exception("contract_reminder_failed", contract_id=str(contract_id))
-            await session.close()
 
 
 async def notify_contract_customer(

@@ -1,5 +1,5 @@
 from datetime import date, timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,7 +15,10 @@ from coolside.contracts.visits import (
 from coolside.core.clock import get_current_time
 from coolside.core.database import count_rows, get_record, lock_record
 from coolside.core.errors import ConflictError, InvalidInputError
-from coolside.core.idempotency import IdempotencyKeyReusedError, derive_record_id
+from coolside.core.idempotency import (
+    derive_record_id,
+    is_repeated_create,
+)
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract
 from coolside.models.property import Unit
@@ -60,10 +63,8 @@ async def create_contract(
 ) -> UUID:
     await lock_customer(session, customer_id=body.customer_id, actor=actor)
     terms = dict(body) | {"end_date": body.end_date or calculate_end_date(body.start_date)}
-    contract_id = derive_record_id(actor.id, idempotency_key) if idempotency_key else uuid4()
-    if existing_contract := await session.get(Contract, contract_id):
-        if dict(ContractCreate.model_validate(existing_contract)) != terms:
-            raise IdempotencyKeyReusedError(f"the key created contract_id={contract_id}")
+    contract_id = derive_record_id(actor.id, idempotency_key)
+    if await is_repeated_create(session, Contract, contract_id, terms):
         return contract_id
     return await save_contract(session, Contract(id=contract_id, **terms), actor)
 

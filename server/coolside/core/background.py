@@ -1,6 +1,7 @@
 """Background work is derived from rows: a timestamp column says when a row is next due."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 from typing import Any
 
@@ -23,6 +24,18 @@ def calculate_retry_time(first_attempt_at: datetime) -> datetime:
     """Back off exponentially: wait a quarter of the time since `first_attempt_at`."""
     now = get_current_time()
     return now + min(max((now - first_attempt_at) / 4, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
+
+
+@asynccontextmanager
+async def isolate_row_failure(
+    session: AsyncSession, *, work_name: str, row_id: object
+) -> AsyncIterator[None]:
+    """Log and roll back any exception, so that the caller continues with its next row."""
+    try:
+        yield
+    except Exception:
+        logger.exception("row_failed", work_name=work_name, row_id=str(row_id))
+        await session.close()
 
 
 async def process_due_rows(
@@ -59,8 +72,5 @@ async def process_due_rows(
         await session.commit()
         if row_id is None:
             return
-        try:
+        async with isolate_row_failure(session, work_name=str(due_column), row_id=row_id):
             await process_row(row_id)
-        except Exception:
-            logger.exception("due_row_failed", due_column=str(due_column), row_id=str(row_id))
-            await session.close()

@@ -2,8 +2,8 @@
 
 import re
 import unicodedata
-from datetime import date, time
-from typing import Annotated, Any
+from datetime import date, time, timedelta
+from typing import Annotated, Any, ClassVar, Self
 from uuid import UUID
 
 from pydantic import (
@@ -13,6 +13,7 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -91,3 +92,25 @@ UnitIds = Annotated[list[UUID], Field(min_length=1, max_length=100), UniqueItems
 class Coordinates(ApiModel):
     lat: Latitude
     lng: Longitude
+
+
+class Period(ApiModel):
+    """Both dates are inclusive, in the firm's time zone. A subclass sets `max_day_count`."""
+
+    max_day_count: ClassVar[int]
+
+    from_date: CalendarDate
+    to_date: CalendarDate
+
+    @property
+    def day_count(self) -> int:
+        return (self.to_date - self.from_date).days + 1
+
+    @model_validator(mode="after")
+    def validate_day_count(self) -> Self:
+        if not 1 <= self.day_count <= self.max_day_count:
+            raise ValueError(f"day_count={self.day_count} is not from 1 to {self.max_day_count}")
+        return self
+
+    def list_dates(self) -> list[date]:
+        return [self.from_date + timedelta(days=offset) for offset in range(self.day_count)]

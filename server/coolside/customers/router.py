@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Query
 
 from coolside.auth.dependencies import CustomerActor, OfficeActor
 from coolside.core.dependencies import AppSettings, DatabaseSession
+from coolside.core.idempotency import OptionalIdempotencyKey
 from coolside.core.pagination import Page
 from coolside.customers import link_codes, queries, service
 from coolside.customers.schemas import (
@@ -32,7 +33,7 @@ async def create_customer(
     body: CustomerCreate,
     actor: OfficeActor,
     session: DatabaseSession,
-    idempotency_key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=200)] = None,
+    idempotency_key: OptionalIdempotencyKey = None,
 ) -> CustomerRead:
     return await service.create_customer(
         session, body=body, idempotency_key=idempotency_key, actor=actor

@@ -1,11 +1,14 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.auth.actor import Actor
 from coolside.auth.customers import lock_customer
-from coolside.core.idempotency import IdempotencyKeyReusedError, derive_record_id
+from coolside.core.database import lock_record
+from coolside.core.idempotency import (
+    derive_record_id,
+    is_repeated_create,
+)
 from coolside.customers.link_codes import revoke_link_code
 from coolside.customers.queries import get_customer
 from coolside.customers.schemas import CustomerCreate, CustomerRead, CustomerUpdate
@@ -16,15 +19,12 @@ async def create_customer(
     session: AsyncSession, *, body: CustomerCreate, idempotency_key: str | None, actor: Actor
 ) -> CustomerRead:
     """Create the record of a caller. A household can share a phone number, so it is not unique."""
-    customer_id = derive_record_id(actor.id, idempotency_key) if idempotency_key else uuid4()
-    await session.execute(
-        insert(User).values(id=customer_id, **dict(body)).on_conflict_do_nothing()
-    )
-    customer = await get_customer(session, customer_id=customer_id)
-    if dict(CustomerCreate.model_validate(customer)) != dict(body):
-        raise IdempotencyKeyReusedError(f"the key created customer_id={customer_id}")
-    await session.commit()
-    return customer
+    await lock_record(session, User, actor.id)
+    customer_id = derive_record_id(actor.id, idempotency_key)
+    if not await is_repeated_create(session, User, customer_id, dict(body)):
+        session.add(User(id=customer_id, **dict(body)))
+        await session.commit()
+    return await get_customer(session, customer_id=customer_id)
 
 
 async def update_customer(

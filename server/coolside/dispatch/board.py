@@ -18,6 +18,7 @@ from coolside.dispatch.schemas import (
 from coolside.models.service_request import (
     OPEN_STATUSES,
     UNDERWAY_STATUSES,
+    WAITING_STATUSES,
     RequestStatus,
     ServiceRequest,
 )
@@ -29,7 +30,7 @@ from coolside.service_requests.summaries import REQUEST_ORDERS, select_summaries
 MAX_COUNT = 999
 QUEUE_PREVIEW_SIZE = 2
 
-NOT_STARTED_STATUSES = (RequestStatus.PENDING, RequestStatus.ASSIGNED, RequestStatus.ON_THE_WAY)
+NOT_STARTED_STATUSES = (*WAITING_STATUSES, RequestStatus.ON_THE_WAY)
 UNFINISHED_STATUSES = (*NOT_STARTED_STATUSES, RequestStatus.IN_PROGRESS)
 COUNTER_STATUSES = {
     "unassigned": (RequestStatus.PENDING,),
@@ -39,9 +40,7 @@ COUNTER_STATUSES = {
 }
 
 EARLIEST_FIRST = REQUEST_ORDERS[RequestOrder.SCHEDULE]
-LATEST_FIRST = Keyset(
-    ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number, is_descending=True
-)
+LATEST_FIRST = REQUEST_ORDERS[RequestOrder.LATEST]
 
 IS_UNASSIGNED = ServiceRequest.status == RequestStatus.PENDING
 IS_ENGINEER_OFF = ServiceRequest.status.in_(REASSIGNABLE_STATUSES) & exists().where(

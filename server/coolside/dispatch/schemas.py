@@ -1,18 +1,17 @@
 import datetime as dt
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from coolside.core.pagination import PageQuery
-from coolside.core.schemas import ApiModel, CalendarDate, ClockTime
+from coolside.core.schemas import ApiModel, CalendarDate, ClockTime, Period
 from coolside.models.service_request import RequestStatus
 from coolside.service_requests.schemas import ServiceRequestSummary
 from coolside.users.schemas import EngineerRead
 
 MAX_ASSIGNMENT_COUNT = 100
-MAX_TIME_OFF_DAYS = 90
 
 
 class JobQueue(StrEnum):
@@ -104,20 +103,10 @@ class AssignmentBatchResult(ApiModel):
     skipped_request_ids: list[UUID]
 
 
-class TimeOffPeriod(ApiModel):
+class TimeOffPeriod(Period):
+    max_day_count = 90
+
     engineer_id: UUID
-    from_date: CalendarDate
-    to_date: CalendarDate
-
-    @property
-    def day_count(self) -> int:
-        return (self.to_date - self.from_date).days + 1
-
-    @model_validator(mode="after")
-    def validate_day_count(self) -> Self:
-        if not 1 <= self.day_count <= MAX_TIME_OFF_DAYS:
-            raise ValueError(f"day_count={self.day_count} is not from 1 to {MAX_TIME_OFF_DAYS}")
-        return self
 
 
 class TimeOffRead(ApiModel):

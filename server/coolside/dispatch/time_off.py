@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, exists, func, select
@@ -54,7 +54,7 @@ async def add_time_off(
         raise TimeOffInPastError(f"from_date={period.from_date} is before the current date")
     if await session.scalar(ENGINEER_STATEMENT.where(User.id == engineer_id)) is None:
         raise NotAnEngineerError(f"engineer_id={engineer_id} is not an active engineer")
-    days = [period.from_date + timedelta(days=offset) for offset in range(period.day_count)]
+    days = period.list_dates()
     await session.execute(
         insert(TimeOff).on_conflict_do_nothing(),
         [{"engineer_id": engineer_id, "date": day} for day in days],

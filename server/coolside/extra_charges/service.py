@@ -5,7 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor, lock_request
 from coolside.core.database import count_rows, get_record
 from coolside.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from coolside.core.idempotency import IdempotencyKeyReusedError, derive_record_id
+from coolside.core.idempotency import (
+    derive_record_id,
+    is_repeated_create,
+)
 from coolside.core.schemas import MAX_AMOUNT
 from coolside.extra_charges.schemas import ExtraChargeCreate
 from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
@@ -44,9 +47,8 @@ async def propose_charge(
     service_request = await lock_request(session, request_id=request_id, actor=actor)
     charge = build_charge(body, request_id=request_id, actor=actor)
     charge.id = derive_record_id(actor.id, idempotency_key)
-    if existing_charge := await session.get(ExtraCharge, charge.id):
-        if not is_same_proposal(existing_charge, charge):
-            raise IdempotencyKeyReusedError(f"the key created extra_charge_id={charge.id}")
+    fields = {"request_id": request_id, "lines": charge.lines, "note": charge.note}
+    if await is_repeated_create(session, ExtraCharge, charge.id, fields):
         return charge.id
     if service_request.status is not RequestStatus.IN_PROGRESS:
         raise JobNotInProgressError(f"request_id={request_id} has status={service_request.status}")
@@ -76,11 +78,6 @@ def build_charge(body: ExtraChargeCreate, *, request_id: UUID, actor: Actor) -> 
         status=ExtraChargeStatus.PROPOSED,
         proposed_by_id=actor.id,
     )
-
-
-def is_same_proposal(first: ExtraCharge, second: ExtraCharge) -> bool:
-    is_same_request = first.request_id == second.request_id
-    return is_same_request and (first.lines, first.note) == (second.lines, second.note)
 
 
 async def withdraw_charge(

@@ -4,11 +4,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor
 from coolside.core.pagination import FullPageQuery, Page
 from coolside.core.settings import Settings
-from coolside.models.service_request import UNDERWAY_STATUSES, RequestStatus, ServiceRequest
+from coolside.models.service_request import (
+    UNDERWAY_STATUSES,
+    WAITING_STATUSES,
+    RequestStatus,
+    ServiceRequest,
+)
 from coolside.service_requests.schemas import RequestOrder, ServiceRequestSummary
 from coolside.service_requests.summaries import REQUEST_ORDERS, select_summaries
-
-WAITING_STATUSES = (RequestStatus.PENDING, RequestStatus.ASSIGNED)
 
 
 async def list_map_jobs(

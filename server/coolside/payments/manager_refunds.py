@@ -8,7 +8,10 @@ from coolside.auth.actor import Actor
 from coolside.core.clock import get_current_time
 from coolside.core.database import get_record, lock_record
 from coolside.core.errors import ConflictError
-from coolside.core.idempotency import IdempotencyKeyReusedError, derive_record_id
+from coolside.core.idempotency import (
+    derive_record_id,
+    is_repeated_create,
+)
 from coolside.models.payment import Payment, Refund, RefundReason, RefundStatus
 from coolside.models.service_request import RequestStatus, ServiceRequest
 from coolside.payments.gateway import PaymentGateway
@@ -41,9 +44,8 @@ async def create_refund(
     payment = await get_record(session, Payment, payment_id)
     service_request = await lock_record(session, ServiceRequest, payment.request_id)
     refund_id = derive_record_id(actor.id, idempotency_key)
-    if existing_refund := await session.get(Refund, refund_id):
-        if (existing_refund.payment_id, existing_refund.amount) != (payment_id, amount):
-            raise IdempotencyKeyReusedError(f"the key created refund_id={refund_id}")
+    fields = {"payment_id": payment_id, "amount": amount}
+    if await is_repeated_create(session, Refund, refund_id, fields):
         return
     if service_request.status is not RequestStatus.COMPLETED or not payment.is_applied:
         raise NotRefundableError(f"payment_id={payment_id} did not pay for a completed request")

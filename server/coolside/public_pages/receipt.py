@@ -68,13 +68,11 @@ def calculate_balance(detail: ServiceRequestDetail) -> dict[str, object]:
     charges = [item for item in detail.extra_charges if item.status is ExtraChargeStatus.APPROVED]
     payments = [payment for payment in detail.payments if payment.paid_at]
     refunds = [refund for refund in detail.refunds if refund.status is RefundStatus.SUCCEEDED]
-    is_cancelled = detail.status is RequestStatus.CANCELLED
+    unpaid_total = sum(charge.total for charge in charges if not charge.is_paid)
     return {
         "lines": detail.price_lines + [line for charge in charges for line in charge.lines],
         "total": detail.total + sum(charge.total for charge in charges),
         "payments": payments,
         "net_paid": sum(item.amount for item in payments) - sum(item.amount for item in refunds),
-        "amount_due": 0
-        if is_cancelled
-        else sum(item.total for item in charges if not item.is_paid),
+        "amount_due": 0 if detail.status is RequestStatus.CANCELLED else unpaid_total,
     }

@@ -17,10 +17,10 @@ from coolside.reports.definitions import (
 )
 from coolside.reports.schemas import (
     EngineerFigures,
-    Period,
     Report,
     ReportFigures,
     ReportInterval,
+    ReportPeriod,
     RevenuePoint,
 )
 from coolside.service_requests.summaries import select_engineer_name
@@ -28,7 +28,7 @@ from coolside.service_requests.summaries import select_engineer_name
 MAX_DAILY_POINT_COUNT = 31
 
 
-def select_figures(period: Period) -> AnySelect:
+def select_figures(period: ReportPeriod) -> AnySelect:
     """Select one row for each engineer, one for each date, and one with neither for the totals."""
     completion_date = cast(ServiceRequest.completed_at, Date)
     revenue = func.coalesce(func.sum(REVENUE), 0).label("revenue")
@@ -54,7 +54,7 @@ def select_figures(period: Period) -> AnySelect:
     )
 
 
-async def get_report(session: AsyncSession, *, period: Period) -> Report:
+async def get_report(session: AsyncSession, *, period: ReportPeriod) -> Report:
     rows = (await session.execute(select_figures(period))).all()
     [totals] = [row for row in rows if row.engineer_id is None and row.date is None]
     is_daily = period.day_count <= MAX_DAILY_POINT_COUNT
@@ -71,7 +71,7 @@ async def get_report(session: AsyncSession, *, period: Period) -> Report:
 
 
 def build_revenue_series(
-    period: Period, interval: ReportInterval, revenue_by_date: Mapping[date, int]
+    period: ReportPeriod, interval: ReportInterval, revenue_by_date: Mapping[date, int]
 ) -> list[RevenuePoint]:
     """Return a point for every interval of `period`, including those with no revenue."""
     points: dict[date, RevenuePoint] = {}

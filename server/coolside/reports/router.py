@@ -10,8 +10,8 @@ from coolside.reports.schemas import (
     ExportCreate,
     ExportLink,
     FirmOverview,
-    Period,
     Report,
+    ReportPeriod,
 )
 
 router = APIRouter(tags=["reports"])
@@ -19,7 +19,7 @@ router = APIRouter(tags=["reports"])
 
 @router.get("/reports")
 async def get_report(
-    period: Annotated[Period, Query()], actor: ManagerActor, session: DatabaseSession
+    period: Annotated[ReportPeriod, Query()], actor: ManagerActor, session: DatabaseSession
 ) -> Report:
     return await figures.get_report(session, period=period)
 

@@ -1,33 +1,15 @@
 import datetime as dt
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
-from coolside.core.schemas import ApiModel, CalendarDate
-
-MAX_PERIOD_DAYS = 366
+from coolside.core.schemas import ApiModel, Period
 
 
-class Period(ApiModel):
-    """Both dates are inclusive, in the firm's time zone."""
-
-    from_date: CalendarDate
-    to_date: CalendarDate
-
-    @property
-    def day_count(self) -> int:
-        return (self.to_date - self.from_date).days + 1
-
-    @model_validator(mode="after")
-    def validate_day_count(self) -> Self:
-        if not 1 <= self.day_count <= MAX_PERIOD_DAYS:
-            raise ValueError(f"day_count={self.day_count} is not between 1 and {MAX_PERIOD_DAYS}")
-        return self
-
-    def list_dates(self) -> list[dt.date]:
-        return [self.from_date + dt.timedelta(days=offset) for offset in range(self.day_count)]
+class ReportPeriod(Period):
+    max_day_count = 366
 
 
 class ReportInterval(StrEnum):
@@ -60,7 +42,7 @@ class RevenuePoint(ApiModel):
     revenue: int
 
 
-class Report(Period):
+class Report(ReportPeriod):
     totals: ReportFigures
     interval: ReportInterval
     revenue_series: list[RevenuePoint]
@@ -72,7 +54,7 @@ class ExportKind(StrEnum):
     PAYMENTS = "payments"
 
 
-class ExportCreate(Period):
+class ExportCreate(ReportPeriod):
     kind: ExportKind
 
 

@@ -1,18 +1,16 @@
 from datetime import time, timedelta
 
-import structlog
 from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from coolside.core.background import isolate_row_failure
 from coolside.core.clock import get_current_time
 from coolside.core.settings import Settings
 from coolside.models.notification import NotificationKind
-from coolside.models.service_request import RequestStatus, ServiceRequest
+from coolside.models.service_request import WAITING_STATUSES, ServiceRequest
 from coolside.notifications.service import notify_customer
 
 REMINDER_TIME = time(18)
-
-logger = structlog.get_logger()
 
 
 async def send_visit_reminders(session: AsyncSession, settings: Settings) -> None:
@@ -22,15 +20,12 @@ async def send_visit_reminders(session: AsyncSession, settings: Settings) -> Non
         return
     is_due = and_(
         ServiceRequest.date == now.date() + timedelta(days=1),
-        ServiceRequest.status.in_([RequestStatus.PENDING, RequestStatus.ASSIGNED]),
+        ServiceRequest.status.in_(WAITING_STATUSES),
         ServiceRequest.reminded_at.is_(None),
     )
     for request_id in list(await session.scalars(select(ServiceRequest.id).where(is_due))):
-        try:
+        async with isolate_row_failure(session, work_name="visit_reminder", row_id=request_id):
             await send_visit_reminder(session, is_due & (ServiceRequest.id == request_id))
-        except Exception:
-            logger.exception("visit_reminder_failed", request_id=str(request_id))
-            await session.close()
 
 
 async def send_visit_reminder(session: AsyncSession, condition: ColumnElement[bool]) -> None:
