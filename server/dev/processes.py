@@ -1,4 +1,4 @@
-"""Runs the production entry points on loopback, for the benchmark and the recovery test."""
+"""Runs the production entry points on loopback, for tests, the benchmark and the recovery test."""
 
 import os
 import signal
@@ -35,7 +35,7 @@ def wait_until(condition: Callable[[], bool], *, timeout_seconds: float = 60) ->
 
 def is_responding(url: str) -> bool:
     try:
-        return httpx.get(url).is_success
+        return httpx.get(url, trust_env=False).is_success
     except httpx.TransportError:
         return False
 

@@ -16,7 +16,7 @@ from dev.databases import create_database_if_missing, drop_database, replace_dat
 from dev.identity import TEST_PROVIDER
 from dev.logging import configure_console_logging
 from dev.settings import DevSettings
-from tests.factories import create_session_token, create_user
+from tests.factories import create_session_token, create_unit, create_user
 from tests.fakes.mail_sender import FakeMailSender
 from tests.fakes.payment_gateway import FakePaymentGateway
 
@@ -141,6 +141,11 @@ async def engineer(session):
 @pytest.fixture
 async def manager(session):
     return await create_user(session, name="Rohan Desai", role=Role.MANAGER)
+
+
+@pytest.fixture
+async def unit(session, customer):
+    return await create_unit(session, owner=customer)
 
 
 @pytest.fixture

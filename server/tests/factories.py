@@ -4,7 +4,6 @@ from datetime import datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from coolside.auth.actor import Actor
 from coolside.auth.service import issue_session_token
 from coolside.core.clock import get_current_time
 from coolside.models.contract import Contract
@@ -26,10 +25,6 @@ UNASSIGNED_STATUSES = ("pending_payment", "pending", "cancelled")
 
 def get_firm_date(day_offset=0):
     return datetime.now(FIRM_TIME_ZONE).date() + timedelta(days=day_offset)
-
-
-def build_actor(user):
-    return Actor(id=user.id, role=user.role, session_id=uuid4())
 
 
 async def save_record(session, record):

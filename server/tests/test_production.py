@@ -7,13 +7,13 @@ from coolside.core.settings import Settings, exit_on_invalid_settings
 from dev.identity import issue_identity_token
 from dev.processes import build_environment
 from tests.helpers import get_error
+from tests.production import PRODUCTION_VARIABLES
 
 
 @pytest.fixture(autouse=True)
 def production_environment(settings, monkeypatch, tmp_path):
     monkeypatch.chdir(tmp_path)
-    variables = {"payment_gateway": "benchmarks.dataset:create_gateway", "smtp_host": "127.0.0.1"}
-    for name, value in build_environment(settings, **variables).items():
+    for name, value in build_environment(settings, **PRODUCTION_VARIABLES).items():
         monkeypatch.setenv(name, value)
 
 

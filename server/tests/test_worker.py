@@ -17,14 +17,7 @@ from coolside.worker import TASK_NAME, create_celery_app
 from dev.databases import replace_database_name
 from dev.processes import build_environment, build_module_command, run_process, wait_until
 from tests.factories import create_service_request
-
-PRODUCTION_VARIABLES = {
-    "payment_gateway": "coolside.payments.hyperswitch:create_gateway",
-    "hyperswitch_base_url": "https://hyperswitch.test",
-    "hyperswitch_api_key": "unused",
-    "hyperswitch_webhook_key": "unused",
-    "smtp_host": "smtp.test",
-}
+from tests.production import PRODUCTION_VARIABLES
 
 
 @pytest.fixture(autouse=True)

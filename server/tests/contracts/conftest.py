@@ -2,13 +2,8 @@ import pytest
 
 from coolside.models.service_type import ServiceKind
 from coolside.service_types.service import get_built_in_service_type
-from tests.factories import create_contract, create_unit
+from tests.factories import create_contract
 from tests.helpers import build_booking_body
-
-
-@pytest.fixture
-async def unit(session, customer):
-    return await create_unit(session, owner=customer)
 
 
 @pytest.fixture

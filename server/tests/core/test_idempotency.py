@@ -4,7 +4,6 @@ import asyncio
 
 import pytest
 
-from tests.factories import create_unit
 from tests.helpers import get_error
 
 KEY_HEADERS = {"Idempotency-Key": "key-1"}
@@ -20,8 +19,7 @@ pytestmark = pytest.mark.parametrize("path", CHANGED_FIELDS)
 
 
 @pytest.fixture
-async def body(session, customer, path):
-    unit = await create_unit(session, owner=customer)
+def body(customer, unit, path):
     bodies = {
         "/contracts": {
             "customerId": str(customer.id),

@@ -29,7 +29,7 @@ async def other_engineer(session):
 def create_job(session, settings, day):
     """Return a function that creates a two-hour job, `distance_km` north of the office."""
 
-    async def create(*, engineer=None, date=day, hour=9, distance_km=0, **fields):
+    async def create_record(*, engineer=None, date=day, hour=9, distance_km=0, **fields):
         slot = await create_slot(session, date=date, start_time=time(hour), end_time=time(hour + 2))
         lat = settings.firm_lat + distance_km / KILOMETERS_PER_DEGREE
         site = await create_property(session, lat=lat, lng=settings.firm_lng)
@@ -39,4 +39,4 @@ def create_job(session, settings, day):
             session, unit=unit, slot=slot, engineer=engineer, **fields
         )
 
-    return create
+    return create_record

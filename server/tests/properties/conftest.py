@@ -1,12 +1,5 @@
 import pytest
 
-from tests.factories import create_unit
-
-
-@pytest.fixture
-async def unit(session, customer):
-    return await create_unit(session, owner=customer)
-
 
 @pytest.fixture(params=["unit", "property"])
 def record_path(request, unit):

@@ -3,13 +3,14 @@ from contextlib import AsyncExitStack
 import pytest
 
 from tests.factories import create_session_token
-from tests.realtime.sockets import run_worker, subscribe_to_events
+from tests.production import run_api_worker
+from tests.realtime.sockets import subscribe_to_events
 
 
 @pytest.fixture(scope="module")
-async def worker_address(base_settings):
+def worker_address(base_settings, tmp_path_factory):
     """The API clients call the app in the test process, so each event crosses processes."""
-    async with run_worker(base_settings) as address:
+    with run_api_worker(base_settings, log_directory=tmp_path_factory.mktemp("api")) as address:
         yield address
 
 

@@ -1,12 +1,8 @@
-"""Starts API workers in their own processes, and reads their WebSockets."""
+"""Opens and reads the WebSockets of an API worker."""
 
 import asyncio
 import json
-import os
-import socket
-import sys
-from contextlib import asynccontextmanager, suppress
-from pathlib import Path
+from contextlib import suppress
 from uuid import uuid4
 
 from websockets import ConnectionClosed
@@ -14,31 +10,8 @@ from websockets.asyncio.client import connect
 
 from coolside.core.events import ContractChangedEvent, publish_event
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 STARTUP_TIMEOUT_SECONDS = 60
 RECEIVE_TIMEOUT_SECONDS = 15
-
-
-@asynccontextmanager
-async def run_worker(settings):
-    """Yield the `host:port` of a uvicorn process that uses the database of `settings`."""
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-    }
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        process = await asyncio.create_subprocess_exec(
-            *(sys.executable, "-m", "tests.realtime.worker", str(listener.fileno())),
-            cwd=SERVER_DIRECTORY,
-            env=environment,
-            pass_fds=[listener.fileno()],
-        )
-        address = f"127.0.0.1:{listener.getsockname()[1]}"
-    try:
-        yield address
-    finally:
-        process.terminate()
-        await process.wait()
 
 
 def connect_socket(address):

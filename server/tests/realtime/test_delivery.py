@@ -8,11 +8,11 @@ from coolside.models.user import Role
 from coolside.realtime.publishing import publish_request_change
 from tests.factories import create_service_request, create_session_token, create_user
 from tests.helpers import list_records, post_status
+from tests.production import run_api_worker
 from tests.realtime.sockets import (
     STARTUP_TIMEOUT_SECONDS,
     collect_events,
     receive_event,
-    run_worker,
 )
 
 POSITION = {"lat": 12.95, "lng": 77.62}
@@ -40,21 +40,19 @@ def build_request_event(job):
 
 
 async def test_event_caused_on_one_worker_reaches_a_socket_on_another(
-    session, settings, open_socket, customer, engineer, job
+    session, settings, open_socket, customer, engineer, job, tmp_path
 ):
     websocket = await open_socket(customer)
     token = await create_session_token(session, settings, engineer)
 
-    async with (
-        run_worker(settings) as other_address,
-        httpx.AsyncClient(
+    with run_api_worker(settings, log_directory=tmp_path) as other_address:
+        async with httpx.AsyncClient(
             base_url=f"http://{other_address}",
             headers={"Authorization": f"Bearer {token}"},
             timeout=STARTUP_TIMEOUT_SECONDS,
             trust_env=False,
-        ) as client,
-    ):
-        (await post_status(client, job.id, "on_the_way")).raise_for_status()
+        ) as client:
+            (await post_status(client, job.id, "on_the_way")).raise_for_status()
 
     assert build_request_event(job) in await collect_events(session, websocket, customer)
 
@@ -147,3 +145,18 @@ async def test_reassignment_reaches_the_previous_engineer(
     )
 
     assert build_request_event(job) in await collect_events(session, websocket, engineer)
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [("/units/{unit_id}", {"brand": "Voltas"}), ("/properties/{property_id}", {"label": "Shop"})],
+)
+async def test_edit_of_a_jobs_unit_or_property_reaches_its_engineer(
+    session, open_socket, engineer, customer_client, job, path, body
+):
+    websocket = await open_socket(engineer)
+
+    url = path.format(unit_id=job.unit_ids[0], property_id=job.property_id)
+    (await customer_client.patch(url, json=body)).raise_for_status()
+
+    assert await collect_events(session, websocket, engineer) == [build_request_event(job)]

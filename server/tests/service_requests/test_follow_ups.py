@@ -3,7 +3,7 @@ import pytest
 from coolside.models.contract import Contract
 from coolside.models.service_type import ServiceKind
 from coolside.service_types.service import get_built_in_service_type
-from tests.factories import create_contract, create_service_request, create_unit
+from tests.factories import create_contract, create_service_request
 from tests.helpers import (
     build_booking_body,
     get_error,
@@ -12,11 +12,6 @@ from tests.helpers import (
     post_booking,
     post_status,
 )
-
-
-@pytest.fixture
-async def unit(session, customer):
-    return await create_unit(session, owner=customer)
 
 
 @pytest.fixture
