@@ -8,6 +8,7 @@ from functools import cache
 from pathlib import Path
 from typing import Any
 
+import babel
 from babel.dates import format_date, format_skeleton, format_time
 from babel.numbers import format_currency, get_currency_precision
 
@@ -43,7 +44,12 @@ def convert_to_major_units(amount: int, currency: str) -> Decimal:
 
 
 def format_money(amount: int, currency: str, locale: Locale) -> str:
-    return format_currency(convert_to_major_units(amount, currency), currency, locale=locale)
+    """Like the app, print the decimals only when `amount` has some."""
+    value = convert_to_major_units(amount, currency)
+    if value != value.to_integral_value():
+        return format_currency(value, currency, locale=locale)
+    pattern = babel.Locale(locale).currency_formats["standard"].pattern.replace(".00", "")
+    return format_currency(value, currency, pattern, locale=locale, currency_digits=False)
 
 
 def format_day(day: date, locale: Locale) -> str:

@@ -34,13 +34,13 @@ def read_receipt(get_receipt_url, anonymous_client):
 async def test_receipt_lists_the_price_lines(session, read_receipt):
     job = await create_service_request(session, status="completed")
 
-    assert "AC repair ₹5.00 Visit charge ₹2.00 Total, tax included ₹7.00" in await read_receipt(job)
+    assert "AC repair ₹5 Visit charge ₹2 Total, tax included ₹7" in await read_receipt(job)
 
 
 async def test_receipt_shows_the_work_notes_with_the_engineers_first_name(session, read_receipt):
     job = await create_service_request(session, status="completed")
 
-    assert "Work done · Divya Cleared the drain line." in await read_receipt(job)
+    assert "Job done · Divya Cleared the drain line." in await read_receipt(job)
 
 
 async def test_receipt_subtracts_a_refund(
@@ -50,7 +50,7 @@ async def test_receipt_subtracts_a_refund(
     await pay_request(customer_client, gateway, job.id)
     await post_status(customer_client, job.id, "cancelled")
 
-    assert "-₹7.00 Paid ₹0.00" in await read_receipt(job)
+    assert "-₹7 Paid ₹0" in await read_receipt(job)
 
 
 async def test_receipt_shows_an_unpaid_extra_charge_as_due(session, read_receipt):
@@ -64,7 +64,7 @@ async def test_receipt_shows_an_unpaid_extra_charge_as_due(session, read_receipt
     )
     await save_record(session, charge)
 
-    assert "Still to pay ₹6.00" in await read_receipt(job)
+    assert "Still to pay ₹6" in await read_receipt(job)
 
 
 @pytest.mark.parametrize(("locale", "expected_title"), [(Locale.ES, "Recibo"), (Locale.FR, "Reçu")])

@@ -46,7 +46,7 @@ async def test_jobs_export_describes_each_completed_visit(session, customer, dow
             "Service": "AC repair",
             "Units": "1",
             "Engineer": "Divya Nair",
-            "Outcome": "Resolved",
+            "Outcome": "Work finished",
             "On time": "Yes",
             "Rating": "4",
             "Paid": "1200.00",
