@@ -1,4 +1,4 @@
-import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {BOOKING_ROLES, type FeatureRoute} from '../../shared/navigation';
 import type {Preselection} from './booking.types';
 import {NewRequestScreen} from './screens/NewRequestScreen';
 
@@ -19,6 +19,6 @@ export const bookingRoutes: FeatureRoute[] = [
   {
     name: 'NewRequest',
     component: NewRequestScreen,
-    roles: ['customer', ...DISPATCH_ROLES],
+    roles: BOOKING_ROLES,
   },
 ];

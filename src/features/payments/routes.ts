@@ -1,4 +1,4 @@
-import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {BOOKING_ROLES, type FeatureRoute} from '../../shared/navigation';
 import {BookingConfirmedScreen} from './screens/BookingConfirmedScreen';
 import {CheckoutScreen} from './screens/CheckoutScreen';
 import {PaymentScreen} from './screens/PaymentScreen';
@@ -12,8 +12,6 @@ export type PaymentsParamList = {
   RefundPayment: {requestId: string; paymentId: string};
   Refunds: undefined;
 };
-
-const BOOKING_ROLES = ['customer', ...DISPATCH_ROLES] as const;
 
 export const paymentsRoutes: FeatureRoute[] = [
   {name: 'Payment', component: PaymentScreen, roles: BOOKING_ROLES},

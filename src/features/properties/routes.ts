@@ -1,4 +1,4 @@
-import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {BOOKING_ROLES, type FeatureRoute} from '../../shared/navigation';
 import {PropertiesScreen} from './screens/PropertiesScreen';
 import {PropertyDetailScreen} from './screens/PropertyDetailScreen';
 import {PropertyEditScreen} from './screens/PropertyEditScreen';
@@ -14,12 +14,14 @@ export type PropertiesParamList = {
   UnitEdit: {propertyId: string; unitId?: string; isForBooking?: boolean};
 };
 
-const roles = ['customer', ...DISPATCH_ROLES] as const;
-
 export const propertiesRoutes: FeatureRoute[] = [
-  {name: 'Properties', component: PropertiesScreen, roles},
-  {name: 'PropertyDetail', component: PropertyDetailScreen, roles},
-  {name: 'PropertyEdit', component: PropertyEditScreen, roles},
-  {name: 'UnitDetail', component: UnitDetailScreen, roles},
-  {name: 'UnitEdit', component: UnitEditScreen, roles},
+  {name: 'Properties', component: PropertiesScreen, roles: BOOKING_ROLES},
+  {
+    name: 'PropertyDetail',
+    component: PropertyDetailScreen,
+    roles: BOOKING_ROLES,
+  },
+  {name: 'PropertyEdit', component: PropertyEditScreen, roles: BOOKING_ROLES},
+  {name: 'UnitDetail', component: UnitDetailScreen, roles: BOOKING_ROLES},
+  {name: 'UnitEdit', component: UnitEditScreen, roles: BOOKING_ROLES},
 ];

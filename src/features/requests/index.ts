@@ -1,3 +1,4 @@
+export {NewRequestButton} from './components/NewRequestButton';
 export {ProblemCard} from './components/ProblemCard';
 export {RatingCard} from './components/RatingCard';
 export {ReceiptButton} from './components/ReceiptButton';

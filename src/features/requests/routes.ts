@@ -1,4 +1,4 @@
-import {DISPATCH_ROLES, type FeatureRoute} from '../../shared/navigation';
+import {BOOKING_ROLES, type FeatureRoute} from '../../shared/navigation';
 import {RequestDetailScreen} from './screens/RequestDetailScreen';
 
 export type RequestsParamList = {
@@ -9,6 +9,6 @@ export const requestsRoutes: FeatureRoute[] = [
   {
     name: 'RequestDetail',
     component: RequestDetailScreen,
-    roles: ['customer', ...DISPATCH_ROLES],
+    roles: BOOKING_ROLES,
   },
 ];

@@ -35,6 +35,17 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
 }
 
+export function clampDate(
+  date: string,
+  minDate: string,
+  maxDate: string,
+): string {
+  if (date < minDate) {
+    return minDate;
+  }
+  return date > maxDate ? maxDate : date;
+}
+
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 'YYYY-MM'.length)}-01`;
 }

@@ -8,7 +8,7 @@ const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([., '’])(\d{2,3}\2)*\d{3})$/;
 // 1,200 or 1.200: either a thousands separator or three decimals.
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-export type ParsedPrice =
+type ParsedPrice =
   {amount: number} | {error: 'invalid' | 'ambiguous' | 'tooManyDecimals'};
 
 function normalizeDigit(character: string): string {

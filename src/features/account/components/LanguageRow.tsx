@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {LANGUAGE_NAMES, LANGUAGES, type Language} from '../../../i18n';
 import {OptionSheet, Row, Text} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useCurrentUser, useUpdateProfile} from '../../auth';
 
 const OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
@@ -14,15 +13,11 @@ export function LanguageRow() {
   const user = useCurrentUser();
   const {isOffline} = useOfflineStatus();
   const sheet = useDisclosure();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const update = useUpdateProfile();
 
   function handleChange(locale: Language) {
-    update.mutate(
-      {body: {locale}},
-      {onError: error => showToast(getErrorMessage(error), 'error')},
-    );
+    update.mutate({body: {locale}}, {onError: showErrorToast});
   }
 
   return (

@@ -5,9 +5,7 @@ import {
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
-import {useToast} from '../../../shared/hooks/useToast';
-import type {ScreenProps} from '../../../shared/navigation';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {
   ProfileForm,
   useCurrentUser,
@@ -15,22 +13,18 @@ import {
   useUpdateProfile,
 } from '../../auth';
 
-export function ProfileEditScreen({navigation}: ScreenProps<'ProfileEdit'>) {
+export function ProfileEditScreen() {
   const {t} = useTranslation();
   const user = useCurrentUser();
-  const showToast = useToast();
   const update = useUpdateProfile();
   const {control, handleSubmit, formState} = useProfileForm(user);
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
-
-  function handleSaved() {
-    disableDiscardGuard();
-    showToast(t('account.profileSaved'));
-    navigation.goBack();
-  }
+  const completeForm = useFormCompletion(formState.isDirty);
 
   const handleSave = handleSubmit(body =>
-    update.mutate({body}, {onSuccess: handleSaved}),
+    update.mutate(
+      {body},
+      {onSuccess: () => completeForm(t('account.profileSaved'))},
+    ),
   );
 
   return (

@@ -23,7 +23,7 @@ export function PriceSection({booking, isFree}: PriceSectionProps) {
 
   return (
     <>
-      <SectionHeader title={t('booking.schedule.price')} />
+      <SectionHeader title={t('payments.price')} />
       {contract && canUseContract && (
         <Card>
           <SelectionRow

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePlatformServices} from '../../../services/platform';
 import {ContentSkeleton, EmptyState} from '../../../shared/components';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {createStyleHook, spacing} from '../../../theme';
 
 type PageStatus = 'loading' | 'loaded' | 'failed';
@@ -20,8 +20,8 @@ interface WebPageProps {
 
 export function WebPage({url, label, shouldLoadWebUrl}: WebPageProps) {
   const {t} = useTranslation();
-  const {WebView, links} = usePlatformServices();
-  const showToast = useToast();
+  const {WebView} = usePlatformServices();
+  const {openUrl} = useExternalLinks();
   const styles = useStyles();
   const [status, setStatus] = useState<PageStatus>('loading');
 
@@ -29,9 +29,7 @@ export function WebPage({url, label, shouldLoadWebUrl}: WebPageProps) {
     if (WEB_URL_PATTERN.test(nextUrl)) {
       return shouldLoadWebUrl?.(nextUrl) ?? true;
     }
-    links
-      .openUrl(nextUrl)
-      .catch(() => showToast(t('browser.linkFailed'), 'error'));
+    openUrl(nextUrl);
     return false;
   }
 

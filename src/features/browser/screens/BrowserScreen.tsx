@@ -1,20 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {usePlatformServices} from '../../../services/platform';
 import {BackHeader, IconButton, Screen} from '../../../shared/components';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import type {ScreenProps} from '../../../shared/navigation';
 import {WebPage} from '../components/WebPage';
 
 export function BrowserScreen({route}: ScreenProps<'Browser'>) {
   const {url, title, canShare} = route.params;
   const {t} = useTranslation();
-  const {links} = usePlatformServices();
-  const showToast = useToast();
-
-  const handleShare = () =>
-    links
-      .shareText(url)
-      .catch(() => showToast(t('browser.linkFailed'), 'error'));
+  const {shareText} = useExternalLinks();
 
   return (
     <Screen
@@ -28,7 +21,7 @@ export function BrowserScreen({route}: ScreenProps<'Browser'>) {
                 icon="share-outline"
                 label={t('browser.share')}
                 color="primary"
-                onPress={handleShare}
+                onPress={() => shareText(url)}
               />
             )
           }

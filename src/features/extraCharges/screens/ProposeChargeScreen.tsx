@@ -10,8 +10,7 @@ import {
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import type {ScreenProps} from '../../../shared/navigation';
 import {ChargeLineCard} from '../components/ChargeLineCard';
 import {ChargeTotalRow} from '../components/ChargeTotalRow';
@@ -23,13 +22,9 @@ import {
 } from '../hooks/useChargeForm';
 import {useProposeCharge} from '../hooks/useExtraCharges';
 
-export function ProposeChargeScreen({
-  route,
-  navigation,
-}: ScreenProps<'ProposeCharge'>) {
+export function ProposeChargeScreen({route}: ScreenProps<'ProposeCharge'>) {
   const {requestId, hasCustomerAccount} = route.params;
   const {t} = useTranslation();
-  const showToast = useToast();
   const mutation = useProposeCharge();
   const [idempotencyKey] = useState(createIdempotencyKey);
   const {control, handleSubmit, formState} = useChargeForm();
@@ -38,14 +33,8 @@ export function ProposeChargeScreen({
     append,
     remove,
   } = useFieldArray({control, name: 'lines'});
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const completeForm = useFormCompletion(formState.isDirty);
   const recipient = hasCustomerAccount ? 'appUser' : 'caller';
-
-  function handleSuccess() {
-    disableDiscardGuard();
-    showToast(t(`extraCharges.propose.${recipient}.done`));
-    navigation.goBack();
-  }
 
   const handlePropose = handleSubmit(body =>
     mutation.mutate(
@@ -54,7 +43,10 @@ export function ProposeChargeScreen({
         headers: {'Idempotency-Key': idempotencyKey},
         body,
       },
-      {onSuccess: handleSuccess},
+      {
+        onSuccess: () =>
+          completeForm(t(`extraCharges.propose.${recipient}.done`)),
+      },
     ),
   );
 

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SubmitButton, TitleHeader} from '../../../shared/components';
+import {TitleHeader} from '../../../shared/components';
 import {useServerTime} from '../../../shared/hooks/useServerTime';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {useCurrentUser} from '../../auth';
 import {NotificationBell} from '../../notifications';
+import {NewRequestButton} from '../../requests';
 
 const GREETING_INTERVAL_MS = 15 * 60 * 1000;
 const AFTERNOON_START_HOUR = 12;
@@ -24,7 +24,6 @@ function getDayPart(epochMs: number) {
 
 export function HomeHeader({isNewCustomer}: HomeHeaderProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {name} = useCurrentUser();
   const dayPart = getDayPart(useServerTime(GREETING_INTERVAL_MS));
 
@@ -34,15 +33,7 @@ export function HomeHeader({isNewCustomer}: HomeHeaderProps) {
       overline={t(`home.greeting.${isNewCustomer ? 'welcome' : dayPart}`)}
       title={getFirstName(name)}
       accessory={<NotificationBell />}>
-      {!isNewCustomer && (
-        <SubmitButton
-          variant="inverse"
-          icon="add"
-          label={t('booking.title')}
-          offlineMessage={t('booking.schedule.offline')}
-          onPress={() => navigation.navigate('NewRequest')}
-        />
-      )}
+      {!isNewCustomer && <NewRequestButton variant="inverse" />}
     </TitleHeader>
   );
 }

@@ -6,7 +6,7 @@ import {
   markAllNotificationsReadMutation,
   markNotificationReadMutation,
 } from '../../../services/api';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
 import {useToast} from '../../../shared/hooks/useToast';
 
@@ -30,12 +30,12 @@ export function useMarkNotificationRead() {
 export function useMarkAllNotificationsRead() {
   const {t} = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   return useMutation({
     ...markAllNotificationsReadMutation(),
     onSuccess: () => showToast(t('notifications.allMarkedRead')),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     meta: {invalidates: ['notifications']},
   });
 }

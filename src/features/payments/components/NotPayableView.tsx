@@ -33,7 +33,7 @@ export function NotPayableView({
           {isExpired && (
             <SubmitButton
               icon="repeat"
-              label={t('payments.expired.bookAgain')}
+              label={t('requests.detail.bookAgain')}
               onPress={() =>
                 navigation.replace('NewRequest', {sourceRequestId: id})
               }

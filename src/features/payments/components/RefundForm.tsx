@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -20,10 +19,9 @@ import {
   ValueRow,
 } from '../../../shared/components';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
 import {useCreateRefund} from '../hooks/useRefunds';
@@ -37,16 +35,14 @@ interface RefundFormProps {
 export function RefundForm({serviceRequest, paymentId}: RefundFormProps) {
   const {reference, service, date, payments} = serviceRequest;
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {formatDay, formatMoney, formatPriceInput} = useFormatters();
   const getServiceName = useServiceName();
   const fields = useFieldSchemas();
   const confirm = useConfirm();
-  const showToast = useToast();
   const mutation = useCreateRefund();
   const [idempotencyKey] = useState(createIdempotencyKey);
 
-  const name = serviceRequest.customerName || t('payments.deletedCustomer');
+  const name = serviceRequest.customerName || t('common.deletedAccount');
   const refundableAmount = calculateRefundableAmount(serviceRequest, paymentId);
   const isOnline = payments.some(
     ({id, method}) => id === paymentId && method === 'online',
@@ -57,13 +53,7 @@ export function RefundForm({serviceRequest, paymentId}: RefundFormProps) {
     ),
     defaultValues: {amount: formatPriceInput(refundableAmount)},
   });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
-
-  function handleSuccess() {
-    disableDiscardGuard();
-    showToast(t('payments.refund.created'));
-    navigation.goBack();
-  }
+  const completeForm = useFormCompletion(formState.isDirty);
 
   const handleRefund = handleSubmit(async body => {
     const isConfirmed = await confirm({
@@ -78,7 +68,7 @@ export function RefundForm({serviceRequest, paymentId}: RefundFormProps) {
       const headers = {'Idempotency-Key': idempotencyKey};
       mutation.mutate(
         {path: {id: paymentId}, headers, body},
-        {onSuccess: handleSuccess},
+        {onSuccess: () => completeForm(t('payments.refund.created'))},
       );
     }
   });

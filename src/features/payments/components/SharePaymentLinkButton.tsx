@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {usePlatformServices} from '../../../services/platform';
 import {SubmitButton} from '../../../shared/components';
+import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useOpenCheckout} from '../hooks/usePayments';
 import type {AmountDue} from '../payments.types';
 import {getTotal} from '../utils/amounts.utils';
@@ -18,10 +17,9 @@ export function SharePaymentLinkButton({
 }: SharePaymentLinkButtonProps) {
   const {reference, paymentExpiresAt} = amountDue.serviceRequest;
   const {t} = useTranslation();
-  const {links} = usePlatformServices();
+  const {shareText} = useExternalLinks();
   const {firm} = useFirmConfig();
   const {formatMoney, formatTime} = useFormatters();
-  const showToast = useToast();
 
   function formatMessage(url: string): string {
     const values = {
@@ -39,9 +37,7 @@ export function SharePaymentLinkButton({
   }
 
   const {openCheckout, isPending, error} = useOpenCheckout(amountDue, ({url}) =>
-    links
-      .shareText(formatMessage(url))
-      .catch(() => showToast(t('payments.share.failed'), 'error')),
+    shareText(formatMessage(url)),
   );
 
   return (

@@ -37,7 +37,7 @@ export function UnsettledRefundCard({refund}: UnsettledRefundCardProps) {
   const retryMutation = useRetryRefund();
   const confirmMutation = useConfirmRefund();
   const state = getRefundState(refund);
-  const name = refund.customerName || t('payments.deletedCustomer');
+  const name = refund.customerName || t('common.deletedAccount');
   const amount = formatMoney(refund.amount);
 
   async function handleMarkRefunded() {

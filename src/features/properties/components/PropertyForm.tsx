@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PropertyRead} from '../../../services/api';
 import {Screen, SubmitButton} from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useSaveProperty} from '../hooks/useProperties';
 import {usePropertyForm} from '../hooks/usePropertyForm';
@@ -25,12 +25,10 @@ export function PropertyForm({
   const showToast = useToast();
   const save = useSaveProperty(property?.id);
   const {control, handleSubmit, formState} = usePropertyForm(property);
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const completeForm = useFormCompletion(formState.isDirty);
 
   function handleSaved({id}: PropertyRead) {
-    disableDiscardGuard();
-    showToast(t('properties.property.saved'));
-    onSaved(id);
+    completeForm(t('properties.property.saved'), () => onSaved(id));
   }
 
   const handleSave = handleSubmit(

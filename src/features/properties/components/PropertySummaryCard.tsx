@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {PropertyRead} from '../../../services/api';
 import {usePlatformServices} from '../../../services/platform';
-import {Card, MapPin, Note, Text} from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
+import {Card, MapPin, Text} from '../../../shared/components';
 import {spacing, useTheme} from '../../../theme';
 import {useDeleteProperty} from '../hooks/useProperties';
 import {RecordActions} from './RecordActions';
+import {SiteNotes} from './SiteNotes';
 
 interface PropertySummaryCardProps {
   property: PropertyRead;
@@ -19,15 +18,9 @@ export function PropertySummaryCard({property}: PropertySummaryCardProps) {
   const navigation = useNavigation();
   const {isDark} = useTheme();
   const {MapView} = usePlatformServices();
-  const {formatPhone} = useFormatters();
   const deletion = useDeleteProperty();
-  const {id, label, lat, lng, accessNotes, contactName, contactPhone} =
-    property;
+  const {id, label, lat, lng} = property;
   const coordinates = {lat, lng};
-  const contact = joinDetails(
-    contactName,
-    contactPhone && formatPhone(contactPhone),
-  );
 
   return (
     <Card style={styles.card}>
@@ -47,13 +40,7 @@ export function PropertySummaryCard({property}: PropertySummaryCardProps) {
         style={styles.map}
       />
       <Text variant="bodyStrong">{property.addressText}</Text>
-      {accessNotes ? <Note icon="key-outline" text={accessNotes} /> : null}
-      {contact ? (
-        <Note
-          icon="person-outline"
-          text={t('properties.detail.siteContact', {contact})}
-        />
-      ) : null}
+      <SiteNotes site={property} />
       <RecordActions
         kind="property"
         id={id}

@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UnitRead} from '../../../services/api';
 import {Screen, SubmitButton} from '../../../shared/components';
-import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
 import {useUnitForm} from '../hooks/useUnitForm';
 import {useSaveUnit} from '../hooks/useUnits';
 import {UnitFields} from './UnitFields';
@@ -17,15 +16,12 @@ interface UnitFormProps {
 
 export function UnitForm({header, propertyId, unit, onSaved}: UnitFormProps) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const save = useSaveUnit(unit?.id);
   const {control, handleSubmit, formState} = useUnitForm(unit);
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const completeForm = useFormCompletion(formState.isDirty);
 
   function handleSaved({id}: UnitRead) {
-    disableDiscardGuard();
-    showToast(t('properties.unit.saved'));
-    onSaved(id);
+    completeForm(t('properties.unit.saved'), () => onSaved(id));
   }
 
   return (

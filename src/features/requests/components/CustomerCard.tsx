@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Avatar, Card, IconButton, Row} from '../../../shared/components';
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {SiteNotes} from '../../properties';
 import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
-import {SiteNotes} from './SiteNotes';
 
 export function CustomerCard({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
@@ -22,10 +22,7 @@ export function CustomerCard({serviceRequest}: ServiceRequestProps) {
   if (!customerPhone) {
     return (
       <Card>
-        <Row
-          leading={avatar}
-          title={name || t('requests.detail.deletedAccount')}
-        />
+        <Row leading={avatar} title={name || t('common.deletedAccount')} />
       </Card>
     );
   }
@@ -46,7 +43,7 @@ export function CustomerCard({serviceRequest}: ServiceRequestProps) {
           />
         }
       />
-      <SiteNotes serviceRequest={serviceRequest} />
+      <SiteNotes site={serviceRequest} />
     </Card>
   );
 }

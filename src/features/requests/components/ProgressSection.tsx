@@ -67,7 +67,7 @@ function EngineerRow({serviceRequest}: ServiceRequestProps) {
   return (
     <Row
       leading={<Avatar name={engineerName} />}
-      title={engineerName || t('requests.detail.deletedAccount')}
+      title={engineerName || t('common.deletedAccount')}
       subtitle={t(
         isOffice ? 'requests.detail.engineer' : 'requests.detail.yourEngineer',
       )}

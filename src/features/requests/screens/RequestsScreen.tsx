@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -6,9 +5,9 @@ import {
   PillBar,
   QueryList,
   Screen,
-  SubmitButton,
   TitleHeader,
 } from '../../../shared/components';
+import {NewRequestButton} from '../components/NewRequestButton';
 import {RequestCard} from '../components/RequestCard';
 import {
   useServiceRequests,
@@ -28,7 +27,6 @@ const FILTERS: Record<FilterName, ServiceRequestFilters> = {
 
 export function RequestsScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const [filterName, setFilterName] = useState<FilterName>('all');
   const query = useServiceRequests(FILTERS[filterName]);
   const options = FILTER_NAMES.map(value => ({
@@ -48,14 +46,7 @@ export function RequestsScreen() {
           />
         </TitleHeader>
       }
-      footer={
-        <SubmitButton
-          icon="add"
-          label={t('requests.list.newRequest')}
-          offlineMessage={t('requests.list.offline')}
-          onPress={() => navigation.navigate('NewRequest')}
-        />
-      }>
+      footer={<NewRequestButton variant="primary" />}>
       <QueryList
         key={filterName}
         query={query}

@@ -3,8 +3,7 @@ import {
   getLocationSharingOptions,
   shareLocationMutation,
 } from '../../../services/api';
-import {useErrorMessage} from '../../../shared/hooks/useErrorMessage';
-import {useToast} from '../../../shared/hooks/useToast';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useCurrentUser} from '../../auth';
 
 /** Reads the one job for which the server accepts this engineer's positions. */
@@ -21,12 +20,11 @@ export function useSharedRequestId(): string | undefined {
 }
 
 export function useShareLocation() {
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   return useMutation({
     ...shareLocationMutation(),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     meta: {invalidates: ['locations']},
   });
 }

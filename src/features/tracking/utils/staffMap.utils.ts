@@ -19,7 +19,7 @@ export const PIN_KINDS = [
   'in_progress',
   'completed',
 ] as const;
-export type PinKind = (typeof PIN_KINDS)[number];
+type PinKind = (typeof PIN_KINDS)[number];
 
 export const PIN_APPEARANCES: Record<PinKind, {icon: IconName; tone: Tone}> = {
   overdue: {icon: 'alert', tone: 'danger'},

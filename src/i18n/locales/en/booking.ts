@@ -62,7 +62,6 @@ export const booking = {
   schedule: {
     heading: 'When should we come?',
     change: 'Change',
-    price: 'Price',
     newTotal: 'New total',
     partsNote: 'Parts are extra, only with your approval',
     refundNote: 'Full refund until your engineer is on the way',

@@ -15,7 +15,6 @@ export const payments = {
   offline: 'Connect to the internet to pay',
   cashHint: 'You can also pay your engineer in cash.',
   viewRequest: 'View request',
-  deletedCustomer: 'Deleted account',
   attempt: {
     failed: {
       title: 'Payment failed',
@@ -43,7 +42,6 @@ export const payments = {
     title: 'Time to pay ran out',
     message:
       'The slot was released for other customers. If a payment still reaches us, we refund it in full.',
-    bookAgain: 'Book again',
   },
   cancelled: {
     title: 'Nothing to pay',
@@ -55,7 +53,6 @@ export const payments = {
     message: '{{firm}}: pay {{amount}} for {{reference}} securely at {{url}}',
     messageWithDeadline:
       '{{firm}}: pay {{amount}} by {{time}} to confirm booking {{reference}}: {{url}}',
-    failed: 'We could not share the link. Please try again.',
   },
   manual: {
     action: 'Record payment',

@@ -1,7 +1,5 @@
 export const requests = {
   list: {
-    newRequest: 'New request',
-    offline: 'Connect to the internet to book',
     all: {
       label: 'All',
       emptyTitle: 'No requests yet',

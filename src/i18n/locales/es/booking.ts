@@ -66,7 +66,6 @@ export const booking: typeof en = {
   schedule: {
     heading: '¿Cuándo quieres que vayamos?',
     change: 'Cambiar',
-    price: 'Precio',
     newTotal: 'Nuevo total',
     partsNote: 'Las piezas se cobran aparte, solo con tu aprobación',
     refundNote: 'Reembolso completo hasta que el técnico esté en camino',

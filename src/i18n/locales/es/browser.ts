@@ -4,5 +4,4 @@ export const browser: typeof en = {
   share: 'Compartir',
   errorTitle: 'No se pudo cargar la página',
   errorMessage: 'Revisa tu conexión e inténtalo de nuevo.',
-  linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace.',
 };

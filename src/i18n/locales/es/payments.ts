@@ -17,7 +17,6 @@ export const payments: typeof en = {
   offline: 'Conéctate a internet para pagar',
   cashHint: 'También puedes pagar en efectivo a tu técnico.',
   viewRequest: 'Ver solicitud',
-  deletedCustomer: 'Cuenta eliminada',
   attempt: {
     failed: {
       title: 'El pago ha fallado',
@@ -45,7 +44,6 @@ export const payments: typeof en = {
     title: 'Se agotó el plazo de pago',
     message:
       'El horario quedó libre para otros clientes. Si aun así recibimos un pago, lo reembolsamos por completo.',
-    bookAgain: 'Reservar de nuevo',
   },
   cancelled: {
     title: 'Nada que pagar',
@@ -58,7 +56,6 @@ export const payments: typeof en = {
       '{{firm}}: paga {{amount}} por {{reference}} de forma segura en {{url}}',
     messageWithDeadline:
       '{{firm}}: paga {{amount}} para confirmar la reserva {{reference}} (hora límite: {{time}}): {{url}}',
-    failed: 'No pudimos compartir el enlace. Inténtalo de nuevo.',
   },
   manual: {
     action: 'Registrar pago',

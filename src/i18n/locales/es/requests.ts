@@ -2,8 +2,6 @@ import type {requests as en} from '../en/requests';
 
 export const requests: typeof en = {
   list: {
-    newRequest: 'Nueva solicitud',
-    offline: 'Conéctate a internet para reservar',
     all: {
       label: 'Todas',
       emptyTitle: 'Aún no hay solicitudes',

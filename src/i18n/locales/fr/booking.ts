@@ -65,7 +65,6 @@ export const booking: typeof en = {
   schedule: {
     heading: 'Quand devons-nous venir ?',
     change: 'Modifier',
-    price: 'Prix',
     newTotal: 'Nouveau total',
     partsNote: 'Les pièces sont en sus, uniquement avec votre accord',
     refundNote:

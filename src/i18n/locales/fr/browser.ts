@@ -4,5 +4,4 @@ export const browser: typeof en = {
   share: 'Partager',
   errorTitle: 'Impossible de charger la page',
   errorMessage: 'Vérifiez votre connexion et réessayez.',
-  linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
 };

@@ -17,7 +17,6 @@ export const payments: typeof en = {
   offline: 'Connectez-vous à Internet pour payer',
   cashHint: 'Vous pouvez aussi payer votre technicien en espèces.',
   viewRequest: 'Voir la demande',
-  deletedCustomer: 'Compte supprimé',
   attempt: {
     failed: {
       title: 'Le paiement a échoué',
@@ -45,7 +44,6 @@ export const payments: typeof en = {
     title: 'Délai de paiement écoulé',
     message:
       'Le créneau a été libéré pour d’autres clients. Si un paiement nous parvient malgré tout, nous le remboursons intégralement.',
-    bookAgain: 'Réserver à nouveau',
   },
   cancelled: {
     title: 'Rien à payer',
@@ -58,7 +56,6 @@ export const payments: typeof en = {
       '{{firm}} : payez {{amount}} pour {{reference}} en toute sécurité sur {{url}}',
     messageWithDeadline:
       '{{firm}} : payez {{amount}} avant {{time}} pour confirmer la réservation {{reference}} : {{url}}',
-    failed: 'Impossible de partager le lien. Veuillez réessayer.',
   },
   manual: {
     action: 'Encaisser',

@@ -2,8 +2,6 @@ import type {requests as en} from '../en/requests';
 
 export const requests: typeof en = {
   list: {
-    newRequest: 'Nouvelle demande',
-    offline: 'Connectez-vous à Internet pour réserver',
     all: {
       label: 'Toutes',
       emptyTitle: 'Aucune demande',

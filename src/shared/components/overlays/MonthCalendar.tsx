@@ -7,6 +7,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {
   addDaysToDate,
   addMonthsToDate,
+  clampDate,
   DAYS_PER_WEEK,
   getMonthStart,
   getWeekStart,
@@ -38,8 +39,7 @@ export function MonthCalendar({
   const {t} = useTranslation();
   const {currentDate} = useFirmConfig();
   const {formatDate, firstWeekday} = useFormatters();
-  // The median of the three is the preferred date clamped to the range.
-  const [, initialDate] = [minDate, value || currentDate, maxDate].sort();
+  const initialDate = clampDate(value || currentDate, minDate, maxDate);
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
   const nextMonthStart = addMonthsToDate(monthStart, 1);
   const gridStart = getWeekStart(monthStart, firstWeekday);

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 import {Pill} from './Pill';
@@ -7,15 +6,12 @@ interface PillBarProps<Value> {
   options: ReadonlyArray<{value: Value; label: string}>;
   value: NoInfer<Value> | null | undefined;
   onChange: (value: NoInfer<Value>) => void;
-  /** Pills displayed after the options. */
-  children?: ReactNode;
 }
 
 export function PillBar<const Value>({
   options,
   value,
   onChange,
-  children,
 }: PillBarProps<Value>) {
   return (
     <ScrollView
@@ -33,7 +29,6 @@ export function PillBar<const Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-      {children}
     </ScrollView>
   );
 }
