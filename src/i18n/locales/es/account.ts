@@ -13,7 +13,7 @@ export const account: typeof en = {
       'Este teléfono dejará de mostrar tus avisos y se borrarán los borradores sin enviar.',
   },
   deletion: {
-    action: 'Solicitar el borrado de datos',
+    action: 'Solicitar eliminación de datos',
     title: '¿Eliminar tu cuenta y tus datos?',
     customerMessage:
       'Tu sesión se cerrará ahora. En un plazo de 30 días borraremos tu nombre, teléfono, direcciones y fotos, cancelaremos y reembolsaremos las próximas visitas y terminaremos tus contratos.',
@@ -23,8 +23,8 @@ export const account: typeof en = {
     keep: 'Conservar mi cuenta',
   },
   queue: {
-    title: 'Solicitudes de borrado',
-    emptyTitle: 'No hay solicitudes de borrado',
+    title: 'Solicitudes de eliminación',
+    emptyTitle: 'No hay solicitudes de eliminación',
     emptyMessage:
       'Aquí aparecen las solicitudes de la app. Si alguien lo pide por teléfono o correo, añádela desde su ficha de cliente.',
     unnamed: 'Cuenta sin nombre',

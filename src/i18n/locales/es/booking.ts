@@ -9,7 +9,7 @@ export const booking: typeof en = {
     service: 'Servicio',
     noServicesTitle: 'Aún no hay servicios',
     noServicesMessage:
-      'Ahora mismo no se puede reservar en la aplicación. Vuelve más tarde o llama a la oficina.',
+      'Ahora mismo no se puede reservar en la app. Vuelve más tarde o llama a la oficina.',
     draftRestored: 'Hemos guardado tu solicitud sin terminar.',
     startOver: 'Empezar de nuevo',
     startOverTitle: '¿Empezar de nuevo?',
@@ -22,7 +22,7 @@ export const booking: typeof en = {
     coveredMessage:
       'El mantenimiento periódico es gratis. Para otros trabajos, una visita de contrato quita el cargo por visita en el paso 3.',
     view: 'Ver',
-    use: 'Usar una visita del contrato',
+    use: 'Usar una visita de contrato',
     useHint_one: 'Sin cargo por visita. Usa la última visita.',
     useHint_other:
       'Sin cargo por visita. Usa 1 de las {{count}} visitas restantes.',

@@ -76,7 +76,7 @@ export const common: typeof en = {
     cancel: 'Seguir editando',
   },
   links: {
-    noApp: 'Ninguna aplicación de este teléfono puede abrir esto',
+    noApp: 'Ninguna app de este teléfono puede abrir esto',
     noDialer: 'Este dispositivo no puede llamar. El número es {{phone}}.',
   },
   picker: {

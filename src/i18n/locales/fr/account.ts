@@ -20,7 +20,7 @@ export const account: typeof en = {
     staffMessage:
       'Votre session se ferme tout de suite. Sous 30 jours, nous effaçons vos nom, numéro et e-mail. Vos interventions sont conservées, sans votre nom.',
     confirm: 'Demander la suppression',
-    keep: 'Garder mon compte',
+    keep: 'Conserver mon compte',
   },
   queue: {
     title: 'Demandes de suppression',
@@ -52,7 +52,7 @@ export const account: typeof en = {
     action: 'Retirer',
     title: 'Retirer cette demande ?',
     message:
-      'À faire seulement si {{name}} a demandé à garder son compte. Rien ne sera effacé.',
+      'À faire seulement si {{name}} a demandé à conserver son compte. Rien ne sera effacé.',
     confirm: 'Retirer la demande',
   },
 };

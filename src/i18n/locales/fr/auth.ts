@@ -16,7 +16,7 @@ export const auth: typeof en = {
     sessionExpired:
       'Votre session a pris fin. Reconnectez-vous pour continuer.',
     deletionRequested:
-      'Votre demande de suppression est enregistrée. Pour l’annuler, reconnectez-vous avant son traitement.',
+      'Votre demande de suppression est enregistrée. Pour la retirer, reconnectez-vous avant son traitement.',
   },
   publicPages: {
     help: 'Aide',
@@ -38,6 +38,6 @@ export const auth: typeof en = {
     message:
       'Suite à votre demande du {{date}}, {{firmName}} effacera vos nom, numéro, adresses et photos. D’ici là, vous pouvez changer d’avis.',
     withdraw: 'Conserver mon compte',
-    withdrawn: 'Demande de suppression annulée',
+    withdrawn: 'Demande de suppression retirée',
   },
 };

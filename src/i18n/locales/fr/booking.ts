@@ -10,19 +10,19 @@ export const booking: typeof en = {
     noServicesTitle: 'Aucun service à réserver',
     noServicesMessage:
       'Rien n’est réservable dans l’application pour le moment. Réessayez plus tard ou appelez le bureau.',
-    draftRestored: 'Nous avons gardé votre demande en cours.',
+    draftRestored: 'Nous avons gardé votre brouillon.',
     startOver: 'Recommencer',
     startOverTitle: 'Recommencer ?',
     startOverMessage:
-      'La description, les photos et les choix de cette demande en cours seront effacés.',
+      'La description, les photos et les choix de ce brouillon seront effacés.',
   },
   contract: {
     covered_one: 'Un contrat couvre cet appareil',
     covered_other: 'Un contrat couvre ces appareils',
     coveredMessage:
-      'L’entretien courant est inclus. Pour le reste, une visite du contrat supprime les frais de déplacement à l’étape 3.',
+      'L’entretien courant est inclus. Pour le reste, une visite sous contrat supprime les frais de déplacement à l’étape 3.',
     view: 'Voir',
-    use: 'Utiliser une visite du contrat',
+    use: 'Utiliser une visite sous contrat',
     useHint_one: 'Sans frais de déplacement. Utilise la dernière visite.',
     useHint_other:
       'Sans frais de déplacement. Utilise 1 des {{count}} visites restantes.',
@@ -66,7 +66,7 @@ export const booking: typeof en = {
     heading: 'Quand devons-nous venir ?',
     change: 'Modifier',
     newTotal: 'Nouveau total',
-    partsNote: 'Les pièces sont en sus, uniquement avec votre accord',
+    partsNote: 'Les pièces sont en supplément, uniquement avec votre accord',
     refundNote:
       'Remboursement intégral tant que le technicien n’est pas en route',
     confirmAndPay: 'Confirmer et payer',
@@ -77,7 +77,7 @@ export const booking: typeof en = {
     title: 'Comment le client paiera-t-il ?',
     link: 'Lien de paiement',
     linkHint:
-      'Vous le partagez ensuite. Le créneau est retenu le temps de payer.',
+      'Vous le partagez ensuite. Le créneau est réservé le temps de payer.',
     onSiteHint: 'Réservé maintenant, réglé auprès du technicien.',
   },
   quote: {

@@ -77,7 +77,7 @@ export const common: typeof en = {
   },
   links: {
     noApp: 'Aucune application de ce téléphone ne peut ouvrir ce lien',
-    noDialer: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
+    noDialer: 'Impossible d’appeler d’ici. Le numéro est le {{phone}}.',
   },
   picker: {
     previousMonth: 'Mois précédent',

@@ -5,7 +5,7 @@ export const notifications: typeof en = {
   bellLabel_one: 'Notifications, {{count}} non lue',
   bellLabel_other: 'Notifications, {{count}} non lues',
   unread: 'Non lue',
-  markAllRead: 'Marquer comme lu',
+  markAllRead: 'Tout marquer comme lu',
   allMarkedRead: 'Vous êtes à jour',
   empty: 'Aucune notification',
   channelName: 'Suivi des visites',
@@ -16,7 +16,7 @@ export const notifications: typeof en = {
     notNow: 'Plus tard',
     reasons: {
       customer:
-        'Nous vous prévenons quand votre technicien est affecté, se met en route et a terminé.',
+        'Nous vous prévenons quand un technicien vous est attribué, se met en route et a terminé.',
       engineer:
         'Nous vous prévenons quand une intervention vous est confiée, est déplacée ou annulée.',
       office:

@@ -11,9 +11,9 @@ export const properties: typeof en = {
   empty: {
     title: 'Ajoutez une adresse pour commencer',
     message:
-      'Enregistrez une fois votre adresse et vos climatiseurs. Ensuite, chaque réservation se fait en quelques gestes.',
+      'Enregistrez une fois votre adresse et vos appareils. Ensuite, chaque réservation se fait en quelques gestes.',
     officeMessage:
-      'Enregistrez l’adresse et les climatiseurs de ce client, puis réservez pour lui.',
+      'Enregistrez l’adresse et les appareils de ce client, puis réservez pour lui.',
   },
   detail: {
     title: 'Adresse',
