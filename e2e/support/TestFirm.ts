@@ -22,12 +22,22 @@ const DEFAULT_NAMES: Record<api.Role, string> = {
   engineer: 'Tarun Shetty',
   manager: 'Leela Bhat',
 };
-const MINUTES_PER_DAY = 24 * 60;
+const SLOT_DURATIONS_HOURS = [2, 3, 1.5, 2.5, 3.5, 4, 4.5, 5];
 
-function formatMinuteOfDay(minuteOfDay: number): string {
-  return new Date((minuteOfDay % MINUTES_PER_DAY) * 60_000)
-    .toISOString()
-    .slice(11, 16);
+function formatHour(hour: number): string {
+  return new Date(hour * 3_600_000).toISOString().slice(11, 16);
+}
+
+/** Returns the slot times that start on a half hour from 09:00 to 18:00. */
+function listSlotTimes(): Array<{startTime: string; endTime: string}> {
+  const startHours = Array.from({length: 19}, (_, index) => 9 + index / 2);
+
+  return SLOT_DURATIONS_HOURS.flatMap(durationHours =>
+    startHours.map(startHour => ({
+      startTime: formatHour(startHour),
+      endTime: formatHour(startHour + durationHours),
+    })),
+  );
 }
 
 /** Arranges records in one deployment, through its public API. */
@@ -87,20 +97,18 @@ export class TestFirm {
   }
 
   /**
-   * Creates a slot that no other test uses, by starting at the first free minute from 09:00.
+   * Creates a slot that no other test uses, at the first times that are free on its date.
    * A slot for today ends at 23:59, so that the office can book it at any hour.
    */
   async createSlot({dayOffset = 2, capacity = 5} = {}): Promise<api.SlotRead> {
     const {client} = await this.signIn('manager');
     const date = await this.getDate(dayOffset);
 
-    for (let startMinute = 9 * 60; ; startMinute += 1) {
-      const startTime = formatMinuteOfDay(startMinute);
-      const endTime =
-        dayOffset === 0 ? '23:59' : formatMinuteOfDay(startMinute + 120);
+    for (const times of listSlotTimes()) {
+      const endTime = dayOffset === 0 ? '23:59' : times.endTime;
       const result = await api.createSlot({
         client,
-        body: {date, startTime, endTime, capacity},
+        body: {date, startTime: times.startTime, endTime, capacity},
         throwOnError: false,
       });
       if (result.data) {
@@ -110,6 +118,7 @@ export class TestFirm {
         throw result;
       }
     }
+    throw new Error(`No slot times are free on date=${date}`);
   }
 
   /** Completes a checkout as the payment provider would. */
