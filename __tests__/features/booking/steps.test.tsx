@@ -115,6 +115,23 @@ describe('step 1', () => {
     ).toHaveTextContent(/Study/);
   });
 
+  it('replaces the units of an abandoned draft when opened from a unit', async () => {
+    const {id} = seedUnit({
+      propertyId: seedCatalog().property.id,
+      roomLabel: 'Study',
+    });
+    const {user} = await renderScreen('UnitDetail', {unitId: id});
+    await pressControl(user, 'button', 'Book a service');
+    await pressControl(user, 'checkbox', /Living room/);
+    await pressControl(user, 'button', 'Back');
+
+    await pressControl(user, 'button', 'Book a service');
+
+    expect(
+      await screen.findByRole('checkbox', {name: /Living room/}),
+    ).not.toBeChecked();
+  });
+
   it('points out a contract that covers the chosen unit', async () => {
     seedContract({unitIds: [seedCatalog().unit.id]});
 

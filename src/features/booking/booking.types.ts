@@ -8,8 +8,10 @@ import type {
 export interface Preselection {
   serviceTypeId?: string;
   propertyId?: string;
-  /** A unit of `propertyId`. */
+  /** A unit of `propertyId` that replaces the selected ones. */
   unitId?: string;
+  /** A new unit of `propertyId` that is added to the selected ones. */
+  addedUnitId?: string;
 }
 
 /** Whom a booking is for, and what it starts from. Each scope has its own draft. */

@@ -18,20 +18,21 @@ type NewRequestProps = ScreenProps<'NewRequest'>;
  */
 function usePreselection(onPreselect: (preselection: Preselection) => void) {
   const navigation = useNavigation<NewRequestProps['navigation']>();
-  const {serviceTypeId, propertyId, unitId} =
+  const {serviceTypeId, propertyId, unitId, addedUnitId} =
     useRoute<NewRequestProps['route']>().params ?? {};
   const handlePreselect = useEffectEvent(onPreselect);
 
   useEffect(() => {
     if (serviceTypeId || propertyId) {
-      handlePreselect({serviceTypeId, propertyId, unitId});
+      handlePreselect({serviceTypeId, propertyId, unitId, addedUnitId});
       navigation.setParams({
         serviceTypeId: undefined,
         propertyId: undefined,
         unitId: undefined,
+        addedUnitId: undefined,
       });
     }
-  }, [navigation, serviceTypeId, propertyId, unitId]);
+  }, [navigation, serviceTypeId, propertyId, unitId, addedUnitId]);
 }
 
 export function useBookingDraft(scope: BookingScope) {

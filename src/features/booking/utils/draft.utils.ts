@@ -34,17 +34,28 @@ export function buildInitialDraft({
   };
 }
 
-export function applyPreselection(
+function preselectUnitIds(
   draft: BookingDraft,
-  {serviceTypeId, propertyId, unitId}: Preselection,
-): BookingDraft {
+  {propertyId, unitId, addedUnitId}: Preselection,
+): string[] | null {
+  if (unitId) {
+    return [unitId];
+  }
   const isSameProperty = !propertyId || propertyId === draft.propertyId;
   const unitIds = isSameProperty ? draft.unitIds : null;
+
+  return addedUnitId ? [...(unitIds ?? []), addedUnitId] : unitIds;
+}
+
+export function applyPreselection(
+  draft: BookingDraft,
+  preselection: Preselection,
+): BookingDraft {
   return {
     ...draft,
-    serviceTypeId: serviceTypeId ?? draft.serviceTypeId,
-    propertyId: propertyId ?? draft.propertyId,
-    unitIds: unitId ? [...(unitIds ?? []), unitId] : unitIds,
+    serviceTypeId: preselection.serviceTypeId ?? draft.serviceTypeId,
+    propertyId: preselection.propertyId ?? draft.propertyId,
+    unitIds: preselectUnitIds(draft, preselection),
   };
 }
 

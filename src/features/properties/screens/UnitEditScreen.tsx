@@ -14,7 +14,11 @@ export function UnitEditScreen({route, navigation}: ScreenProps<'UnitEdit'>) {
 
   function handleSaved(id: string) {
     if (isForBooking) {
-      navigation.popTo('NewRequest', {propertyId, unitId: id}, {merge: true});
+      navigation.popTo(
+        'NewRequest',
+        {propertyId, addedUnitId: id},
+        {merge: true},
+      );
     } else {
       navigation.goBack();
     }
