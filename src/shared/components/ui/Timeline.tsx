@@ -59,20 +59,20 @@ function TimelineRow({
         )}
       </View>
       <View style={[styles.text, !isLast && styles.spaced]}>
-        <Text
-          variant={
-            state === 'current' || state === 'cancelled' ? 'bodyStrong' : 'body'
-          }
-          color={state === 'upcoming' ? 'secondaryText' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant={
+              state === 'current' || state === 'cancelled'
+                ? 'bodyStrong'
+                : 'body'
+            }
+            color={state === 'upcoming' ? 'secondaryText' : 'text'}>
+            {title}
+          </Text>
+          {time ? <Text variant="caption">{time}</Text> : null}
+        </View>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
-      {time ? (
-        <Text variant="caption" align="right" style={styles.time}>
-          {time}
-        </Text>
-      ) : null}
     </View>
   );
 }
@@ -101,6 +101,12 @@ const useStyles = createStyleHook(({colors}) =>
     connector: {flex: 1, width: 2, backgroundColor: colors.border},
     text: {flex: 1},
     spaced: {paddingBottom: 14},
-    time: {maxWidth: '45%', paddingTop: 2},
+    titleLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
   }),
 );
