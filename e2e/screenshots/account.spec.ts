@@ -48,3 +48,13 @@ test('captures Deletion requests', async ({firm, captureScreen}) => {
     states: ['loading', 'error', 'empty'],
   });
 });
+
+test('captures the language sheet', async ({firm, captureScreen}) => {
+  await captureScreen('language', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openTab(page, 'Account');
+      await pressButton(page, /^Language/);
+    },
+  });
+});

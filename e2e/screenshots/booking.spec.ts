@@ -8,6 +8,7 @@ import {
 } from '../support';
 import {
   attachPhotos,
+  chooseSlot,
   completeProblemStep,
   completeSelectionStep,
   selectWork,
@@ -48,6 +49,13 @@ test('captures Home without active requests', async ({firm, captureScreen}) => {
   await captureScreen('home-no-requests', {
     account: await createCustomer(firm),
   });
+});
+
+test('captures Home with an unpaid request', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  await createServiceRequest(account, {status: 'pending_payment'});
+
+  await captureScreen('home-unpaid', {account});
 });
 
 test('captures step 1', async ({firm, captureScreen}) => {
@@ -94,6 +102,34 @@ test('captures step 2', async ({firm, captureScreen}) => {
       await openProblemStep(page);
       await page.getByRole('checkbox', {name: 'Leaking water'}).check();
       await attachPhotos(page, 2);
+    },
+  });
+});
+
+test('captures a restored draft', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-draft', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await openProblemStep(page);
+      await page.getByRole('checkbox', {name: 'Leaking water'}).check();
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'New request');
+    },
+  });
+});
+
+test('captures a slot that has just filled', async ({firm, captureScreen}) => {
+  const slot = await firm.createSlot({dayOffset: 4, capacity: 1});
+  const otherCustomer = await firm.createUser('customer');
+
+  await captureScreen('new-request-slot-filled', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await openScheduleStep(page);
+      await chooseSlot(page, slot);
+      await createServiceRequest(otherCustomer, {slotId: slot.id});
+      await pressButton(page, 'Confirm & pay');
     },
   });
 });

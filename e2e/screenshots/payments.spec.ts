@@ -91,7 +91,7 @@ test('captures an expired Payment', async ({firm, captureScreen}) => {
           json: {...detail, paymentExpiresAt: detail.createdAt},
         });
       });
-      await pressButton(page, 'Pay ₹1,200');
+      await pressButton(page, 'Review & pay ₹1,200');
       await expect(
         page.getByRole('button', {name: 'Book again'}),
       ).toBeVisible();

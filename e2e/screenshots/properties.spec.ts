@@ -56,3 +56,27 @@ test('captures Unit edit', async ({firm, captureScreen}) => {
     },
   });
 });
+
+test('captures the errors of an empty property form', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('property-new-errors', {
+    account: await firm.createUser('customer'),
+    async open(page) {
+      await pressButton(page, 'Add property');
+      await pressButton(page, 'Save');
+    },
+  });
+});
+
+test('captures the discard dialog', async ({firm, captureScreen}) => {
+  await captureScreen('discard-dialog', {
+    account: await firm.createUser('customer'),
+    async open(page) {
+      await pressButton(page, 'Add property');
+      await page.getByRole('textbox', {name: 'Label'}).fill('Lake house');
+      await pressButton(page, 'Back');
+    },
+  });
+});

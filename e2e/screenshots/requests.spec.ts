@@ -52,6 +52,15 @@ test.describe('Request detail for the customer', () => {
     });
   });
 
+  test('captures the receipt', async ({firm, captureScreen}) => {
+    const account = await firm.signIn('customer');
+    await captureScreen('receipt', {
+      account,
+      path: await findDemoRequestPath(account, 'completed'),
+      open: page => pressButton(page, 'Receipt'),
+    });
+  });
+
   test('captures a missed visit', async ({firm, captureScreen}) => {
     const account = await firm.createUser('customer');
     const {id} = await createServiceRequest(account, {

@@ -4,7 +4,7 @@ import {getVisibleText, pressButton} from './actions';
 /** Goes from Request detail to the Payment screen. */
 export async function openPayment(
   page: Page,
-  buttonName: string | RegExp = /^Pay /,
+  buttonName: string | RegExp = /^Review & pay /,
 ): Promise<void> {
   await pressButton(page, buttonName);
   await expect(getVisibleText(page, 'Amount to pay')).toBeVisible();

@@ -42,7 +42,7 @@ describe('for the customer', () => {
       paymentExpiresAt: '2027-04-12T08:30:00+05:30',
     });
 
-    await pressButton('Pay ₹700');
+    await pressButton('Review & pay ₹700');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Payment',

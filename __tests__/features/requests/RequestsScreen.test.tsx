@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {renderScreen, seedServiceRequest, setOnline} from '../../support';
+import {
+  mockApi,
+  renderScreen,
+  seedServiceRequest,
+  setOnline,
+} from '../../support';
 
 function renderRequests() {
   return renderScreen('Tabs', {screen: 'Requests'});
@@ -25,6 +30,17 @@ it('shows the refund date on a cancelled request', async () => {
   await renderRequests();
 
   expect(await screen.findByText('Refunded on 9 Feb')).toBeOnTheScreen();
+});
+
+it('shows the cached list with no spinner while the server has not answered', async () => {
+  seedServiceRequest({status: 'assigned'});
+  const {restartApp} = await renderRequests();
+  mockApi('listRequests', () => new Promise(() => {}));
+
+  await restartApp();
+
+  expect(screen.getByText('Assigned')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Loading')).toBeNull();
 });
 
 it('disables New request when offline', async () => {

@@ -44,8 +44,8 @@ export function ExtraChargeFooter({extraCharge}: ExtraChargeFooterProps) {
   if (extraCharge.status === 'approved') {
     return (
       <SubmitButton
-        icon="lock-closed"
-        label={t('payments.pay', {amount})}
+        icon="card-outline"
+        label={t('payments.reviewAndPay', {amount})}
         onPress={openPayment}
         offlineMessage={t('payments.offline')}
       />

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {ServiceRequestSummary} from '../../../services/api';
 import {
   Card,
@@ -52,7 +53,7 @@ function RequestCardFootnote({serviceRequest}: RequestCardProps) {
   const {t} = useTranslation();
   const {formatDate, formatDay, formatSlot} = useFormatters();
   const {status, date, refund, cancellationReason} = serviceRequest;
-  const trailing = <PriceOrTrackingLabel serviceRequest={serviceRequest} />;
+  const trailing = <PriceOrNextAction serviceRequest={serviceRequest} />;
 
   if (refund) {
     const text = refund.refundedAt
@@ -70,17 +71,30 @@ function RequestCardFootnote({serviceRequest}: RequestCardProps) {
   return <Note icon="time-outline" text={text} trailing={trailing} />;
 }
 
-function PriceOrTrackingLabel({serviceRequest}: RequestCardProps) {
+function PriceOrNextAction({serviceRequest}: RequestCardProps) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {status, engineerName, total} = serviceRequest;
 
-  if (status === 'on_the_way' && engineerName) {
+  if (status === 'pending_payment') {
     return (
       <Text variant="label" color="primary">
+        {t('payments.pay', {amount: formatMoney(total)})}
+      </Text>
+    );
+  }
+  if (status === 'on_the_way' && engineerName) {
+    return (
+      <Text
+        variant="label"
+        color="primary"
+        numberOfLines={1}
+        style={styles.trackingLabel}>
         {t('requests.card.track', {name: getFirstName(engineerName)})}
       </Text>
     );
   }
   return total > 0 && <Text variant="bodyStrong">{formatMoney(total)}</Text>;
 }
+
+const styles = StyleSheet.create({trackingLabel: {maxWidth: '45%'}});

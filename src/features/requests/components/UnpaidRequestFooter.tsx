@@ -15,10 +15,13 @@ export function UnpaidRequestFooter({serviceRequest}: ServiceRequestProps) {
   return (
     <>
       <SubmitButton
-        icon={isOffice ? 'cash-outline' : 'lock-closed'}
-        label={t(isOffice ? 'requests.detail.collect' : 'requests.detail.pay', {
-          amount: formatMoney(serviceRequest.total),
-        })}
+        icon={isOffice ? 'cash-outline' : 'card-outline'}
+        label={t(
+          isOffice ? 'requests.detail.collect' : 'payments.reviewAndPay',
+          {
+            amount: formatMoney(serviceRequest.total),
+          },
+        )}
         onPress={() =>
           navigation.navigate('Payment', {requestId: serviceRequest.id})
         }

@@ -10,6 +10,7 @@ export const payments = {
   price: 'Price',
   paid: 'Paid',
   pay: 'Pay {{amount}}',
+  reviewAndPay: 'Review & pay {{amount}}',
   checking: 'Checking your payment',
   checkAgain: 'Check again',
   offline: 'Connect to the internet to pay',

@@ -32,7 +32,6 @@ export const requests = {
     siteContact: 'Site contact: {{contact}}',
     callOffice: 'Call office',
     callPerson: 'Call {{name}}',
-    pay: 'Pay {{amount}}',
     collect: 'Collect {{amount}}',
     assign: 'Assign engineer',
     reassign: 'Reassign',
@@ -47,7 +46,7 @@ export const requests = {
     },
     pending: {
       title: 'Finding your engineer',
-      message: 'It is confirmed. We will tell you who is coming.',
+      message: 'Your visit is confirmed. We will tell you who is coming.',
     },
     assigned: {
       title: '{{name}} will visit you',

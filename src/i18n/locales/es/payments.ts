@@ -6,12 +6,13 @@ export const payments: typeof en = {
   amountToPay: 'Importe a pagar',
   amountToCollect: 'Por cobrar a {{name}}',
   amountPaid: '{{amount}} pagados',
-  countdown: 'Horario reservado: {{time}}',
+  countdown: 'Franja reservada: {{time}}',
   approved: 'Aprobado',
   visitCharge: 'Cargo por visita',
   price: 'Precio',
   paid: 'Pagado',
   pay: 'Pagar {{amount}}',
+  reviewAndPay: 'Revisar y pagar {{amount}}',
   checking: 'Comprobando tu pago',
   checkAgain: 'Volver a comprobar',
   offline: 'Conéctate a internet para pagar',
@@ -43,7 +44,7 @@ export const payments: typeof en = {
   expired: {
     title: 'Se agotó el plazo de pago',
     message:
-      'El horario quedó libre para otros clientes. Si aun así recibimos un pago, lo reembolsamos por completo.',
+      'La franja quedó libre para otros clientes. Si aun así recibimos un pago, lo reembolsamos por completo.',
   },
   cancelled: {
     title: 'Nada que pagar',

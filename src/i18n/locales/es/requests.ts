@@ -21,7 +21,7 @@ export const requests: typeof en = {
   },
   card: {
     track: 'Seguir a {{name}}',
-    refunded: 'Reembolsado el {{date}}',
+    refunded: 'Reembolsada el {{date}}',
     refundPending: 'Reembolso pendiente',
   },
   detail: {
@@ -35,7 +35,6 @@ export const requests: typeof en = {
     siteContact: 'Contacto en el lugar: {{contact}}',
     callOffice: 'Llámanos',
     callPerson: 'Llamar a {{name}}',
-    pay: 'Pagar {{amount}}',
     collect: 'Cobrar {{amount}}',
     assign: 'Asignar técnico',
     reassign: 'Reasignar',
@@ -46,7 +45,7 @@ export const requests: typeof en = {
   customerHeading: {
     pending_payment: {
       title: 'Paga para confirmar tu visita',
-      message: 'Si se acaba el tiempo, el horario se libera.',
+      message: 'Si se acaba el tiempo, la franja se libera.',
     },
     pending: {
       title: 'Buscando a tu técnico',
@@ -64,7 +63,7 @@ export const requests: typeof en = {
       payment_timeout: {
         title: 'Esta solicitud caducó',
         message:
-          'No se pagó a tiempo y su horario se liberó. Vuelve a reservar para elegir otra hora con los mismos datos.',
+          'No se pagó a tiempo y su franja se liberó. Vuelve a reservar para elegir otra franja con los mismos datos.',
       },
       customer: {
         title: 'Cancelaste esta solicitud',
@@ -97,10 +96,10 @@ export const requests: typeof en = {
     cancelled: {
       payment_timeout: {
         title: 'Esta solicitud caducó',
-        message: 'No se pagó a tiempo y su horario se liberó.',
+        message: 'No se pagó a tiempo y su franja se liberó.',
       },
-      customer: {title: 'El cliente canceló', message: 'El horario se liberó.'},
-      office: {title: 'La oficina canceló', message: 'El horario se liberó.'},
+      customer: {title: 'El cliente canceló', message: 'La franja se liberó.'},
+      office: {title: 'La oficina canceló', message: 'La franja se liberó.'},
     },
   },
   timeline: {
@@ -167,9 +166,9 @@ export const requests: typeof en = {
   },
   reschedule: {
     action: 'Reprogramar',
-    title: 'Elige otro horario',
-    confirm: 'Confirmar nuevo horario',
-    success: 'Nuevo horario: {{slot}}',
+    title: 'Elige otra franja',
+    confirm: 'Confirmar nueva franja',
+    success: 'Nueva franja: {{slot}}',
     tooLate:
       'Ya es tarde para mover esta visita aquí. La oficina puede ayudarte.',
   },

@@ -12,6 +12,7 @@ export const payments: typeof en = {
   price: 'Prix',
   paid: 'Payé',
   pay: 'Payer {{amount}}',
+  reviewAndPay: 'Vérifier et payer {{amount}}',
   checking: 'Vérification du paiement',
   checkAgain: 'Vérifier à nouveau',
   offline: 'Connectez-vous à Internet pour payer',
@@ -71,13 +72,13 @@ export const payments: typeof en = {
     nextSteps: 'Et ensuite',
     customer: {
       title: 'C’est réservé',
-      assign: 'Nous désignons votre technicien',
+      assign: 'Nous vous attribuons un technicien',
       travel: 'Vous suivez son trajet sur la carte',
       report: 'Vous recevez ses notes et ses photos',
     },
     staff: {
       title: 'Réservation confirmée',
-      assign: 'Vous désignez un technicien',
+      assign: 'Vous l’attribuez à un technicien',
       travel: 'Vous suivez son trajet sur la carte',
       report: 'Il envoie ses notes et ses photos',
     },
@@ -93,7 +94,7 @@ export const payments: typeof en = {
     transfer: '{{amount}} payés par virement',
     takenBy: 'Encaissé par {{name}}',
     refund: {
-      pending: 'Remboursement de {{amount}} en cours',
+      pending: 'Remboursement de {{amount}} en attente',
       succeeded: '{{amount}} remboursés',
       failed: 'Échec du remboursement de {{amount}}',
     },

@@ -36,12 +36,11 @@ export const requests: typeof en = {
     siteContact: 'Contact sur place : {{contact}}',
     callOffice: 'Nous appeler',
     callPerson: 'Appeler {{name}}',
-    pay: 'Payer {{amount}}',
     collect: 'Encaisser {{amount}}',
     assign: 'Attribuer à un technicien',
     reassign: 'Réattribuer',
     receipt: 'Reçu',
-    bookAgain: 'Reprendre RDV',
+    bookAgain: 'Réserver à nouveau',
     offline: 'Connectez-vous à Internet pour modifier cette visite',
   },
   customerHeading: {
@@ -65,15 +64,15 @@ export const requests: typeof en = {
       payment_timeout: {
         title: 'Cette demande a expiré',
         message:
-          'Faute de paiement à temps, son créneau a été libéré. Reprenez rendez-vous avec les mêmes informations.',
+          'Faute de paiement à temps, son créneau a été libéré. Réservez à nouveau avec les mêmes informations.',
       },
       customer: {
         title: 'Vous avez annulé cette demande',
-        message: 'Vous pouvez reprendre rendez-vous quand vous voulez.',
+        message: 'Vous pouvez réserver à nouveau quand vous voulez.',
       },
       office: {
         title: 'Nous avons annulé cette demande',
-        message: 'Vous pouvez reprendre rendez-vous à une autre date.',
+        message: 'Vous pouvez réserver à une autre date.',
       },
     },
   },
@@ -131,7 +130,7 @@ export const requests: typeof en = {
     },
     no_access: {
       label: 'Visite manquée',
-      customer: 'Nous vous avons manqué',
+      customer: 'Nous n’avons pas pu entrer',
       office: 'Le technicien n’a pas pu entrer',
     },
     customer_cancelled: {
