@@ -3,6 +3,7 @@ import {
   createErrorResponse,
   getApiCalls,
   mockApi,
+  mockApiOnce,
   renderScreen,
   seedProperty,
   seedServiceRequest,
@@ -38,6 +39,23 @@ describe('Property edit', () => {
 
     await screen.findByRole('heading', {name: 'Studio'});
     expect(store.properties).toMatchObject([{lat: 12.9, lng: 77.5}]);
+  });
+
+  it('repeats the idempotency key on Retry', async () => {
+    mockApiOnce('createProperty', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+    const {user} = await renderFilledPropertyForm();
+    await pressControl(user, 'button', 'Use my location');
+    await pressControl(user, 'button', 'Save');
+
+    await pressControl(user, 'button', 'Retry');
+
+    await screen.findByRole('heading', {name: 'Studio'});
+    const keys = getApiCalls('createProperty').map(call =>
+      call.headers.get('Idempotency-Key'),
+    );
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   it('offers Settings when the location permission is denied', async () => {

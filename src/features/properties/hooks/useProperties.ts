@@ -1,5 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {
+  createIdempotencyKey,
   createProperty,
   deletePropertyMutation,
   getPropertyOptions,
@@ -31,11 +33,13 @@ export function useProperty(id: string) {
 /** Creates a property, or updates the one with `id`. */
 export function useSaveProperty(id?: string) {
   const queryClient = useQueryClient();
+  const [idempotencyKey] = useState(createIdempotencyKey);
+  const headers = {'Idempotency-Key': idempotencyKey};
   return useMutation({
     async mutationFn(body: PropertyCreate) {
       const {data} = id
         ? await updateProperty({path: {id}, body})
-        : await createProperty({body});
+        : await createProperty({body, headers});
       return data;
     },
     onSuccess: property =>

@@ -1,5 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {
+  createIdempotencyKey,
   createUnit,
   deleteUnitMutation,
   getUnitOptions,
@@ -47,11 +49,13 @@ export function useUnitHistory(unitId: string) {
 /** Creates a unit, or updates the one with `id`. */
 export function useSaveUnit(id?: string) {
   const queryClient = useQueryClient();
+  const [idempotencyKey] = useState(createIdempotencyKey);
+  const headers = {'Idempotency-Key': idempotencyKey};
   return useMutation({
     async mutationFn(body: UnitCreate) {
       const {data} = id
         ? await updateUnit({path: {id}, body})
-        : await createUnit({body});
+        : await createUnit({body, headers});
       return data;
     },
     onSuccess: unit =>
