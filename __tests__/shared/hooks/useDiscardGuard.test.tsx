@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {BackHeader, Button} from '../../../src/shared/components';
 import {useDiscardGuard} from '../../../src/shared/hooks/useDiscardGuard';
 import {pressControl, renderInScreen} from '../renderInScreen';
@@ -54,5 +54,15 @@ describe('useDiscardGuard', () => {
     await pressControl('Save');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+  });
+
+  it('closes its dialog when a save succeeds behind it', async () => {
+    await renderInScreen(<GuardedForm isDirty />);
+    const saveButton = screen.getByRole('button', {name: 'Save'});
+    await pressControl('Back');
+
+    fireEvent.press(saveButton);
+
+    expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 });

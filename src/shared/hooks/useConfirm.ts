@@ -10,6 +10,8 @@ export interface ConfirmOptions {
   cancelLabel?: string;
   isDestructive?: boolean;
   icon?: IconName;
+  /** Aborting it closes the dialog, which resolves to false. */
+  signal?: AbortSignal;
 }
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from './useConfirm';
 
@@ -11,24 +11,24 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const isDisabledRef = useRef(false);
+  const [controller] = useState(() => new AbortController());
 
   usePreventRemove(isDirty, async ({data}) => {
     const canLeave =
-      isDisabledRef.current ||
+      controller.signal.aborted ||
       (await confirm({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
         confirmLabel: t('common.discard.confirm'),
         cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
+        // A save can succeed while the dialog is open.
+        signal: controller.signal,
       }));
     if (canLeave) {
       navigation.dispatch(data.action);
     }
   });
 
-  return useCallback(() => {
-    isDisabledRef.current = true;
-  }, []);
+  return useCallback(() => controller.abort(), [controller]);
 }

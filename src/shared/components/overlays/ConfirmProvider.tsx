@@ -18,6 +18,9 @@ export function ConfirmProvider({children}: ConfirmProviderProps) {
 
   const confirm = useCallback((options: ConfirmOptions) => {
     Keyboard.dismiss();
+    options.signal?.addEventListener('abort', () =>
+      setPending(current => (current?.options === options ? null : current)),
+    );
     return new Promise<boolean>(resolve => setPending({options, resolve}));
   }, []);
 
