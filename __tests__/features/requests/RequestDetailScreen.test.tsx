@@ -4,12 +4,14 @@ import {
   buildExtraCharge,
   buildPayment,
   createErrorResponse,
+  emitLiveEvent,
   getApiCalls,
   mockApi,
   renderScreen,
   seedServiceRequest,
   seedSlot,
   START_TIME,
+  store,
 } from '../../support';
 import {pressControl} from '../../support/pressControl';
 
@@ -117,6 +119,19 @@ describe('for the customer', () => {
     expect(
       await screen.findByText('Slot just filled, pick another'),
     ).toBeOnTheScreen();
+  });
+
+  it('closes Reschedule when the server no longer allows it', async () => {
+    const {pressButton} = await renderRequest({canReschedule: true});
+    await pressButton('Reschedule');
+    await screen.findByText('Pick a new time');
+    store.serviceRequests[0].canReschedule = false;
+
+    await emitLiveEvent({type: 'request_changed', requestId: 'request'});
+
+    await waitFor(() =>
+      expect(screen.queryByText('Pick a new time')).toBeNull(),
+    );
   });
 
   it('asks for approval when the engineer proposes an extra charge', async () => {

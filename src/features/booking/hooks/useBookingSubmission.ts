@@ -4,6 +4,7 @@ import {
   getErrorCode,
   type ServiceRequestDetail,
 } from '../../../services/api';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useStackNavigation} from '../../../shared/navigation';
 import type {Booking} from './useBooking';
@@ -23,6 +24,7 @@ export function useBookingSubmission(booking: Booking): BookingSubmission {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const {mutate, isPending, error, reset} = useCreateRequest();
   const {draft, uploads, slot, quoteBody} = booking;
   const quote = booking.quoteQuery.data;
@@ -50,7 +52,13 @@ export function useBookingSubmission(booking: Booking): BookingSubmission {
   }
 
   function handleError(failure: unknown) {
-    if (getErrorCode(failure) === 'photo_unavailable') {
+    const code = getErrorCode(failure);
+    // The refetch after these refusals returns to step 1, which has no ErrorNotice.
+    if (code === 'invalid_units' || code === 'service_unavailable') {
+      reset();
+      showErrorToast(failure);
+    }
+    if (code === 'photo_unavailable') {
       reset();
       uploads.uploadAgain();
       showToast(t('booking.problem.photosExpired'), 'info');

@@ -23,14 +23,20 @@ export function VisitSection({serviceRequest}: ServiceRequestProps) {
   const canCancel = allowedTransitions.includes('cancelled');
   const hasActions = canReschedule || canCancel;
 
+  if (rescheduleSheet.isOpen && !canReschedule) {
+    rescheduleSheet.close();
+  }
+
   return (
     <>
       <SectionHeader title={t('requests.detail.visit')} caption={reference} />
       <VisitSummaryCard serviceRequest={serviceRequest} />
-      <ErrorNotice
-        error={cancellation.error}
-        onRetry={cancellation.confirmCancellation}
-      />
+      {canCancel && (
+        <ErrorNotice
+          error={cancellation.error}
+          onRetry={cancellation.confirmCancellation}
+        />
+      )}
       {canCancel && !canReschedule && (
         <Note
           icon="information-circle-outline"

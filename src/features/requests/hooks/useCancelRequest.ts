@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {ServiceRequestDetail} from '../../../services/api';
+import {isClientError, type ServiceRequestDetail} from '../../../services/api';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
+import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useToast} from '../../../shared/hooks/useToast';
 import {calculatePaidAmount} from '../../payments';
@@ -11,9 +12,17 @@ export function useCancelRequest(serviceRequest: ServiceRequestDetail) {
   const {formatMoney, formatSlot} = useFormatters();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const {mutate, isPending, error} = useChangeStatus({
     onSuccess: () => showToast(t('requests.cancel.success')),
   });
+
+  // A refusal follows a status change, which removes the button and its ErrorNotice.
+  function handleError(failure: unknown) {
+    if (isClientError(failure)) {
+      showErrorToast(failure);
+    }
+  }
 
   async function confirmCancellation() {
     const paidAmount = calculatePaidAmount(serviceRequest);
@@ -33,7 +42,10 @@ export function useCancelRequest(serviceRequest: ServiceRequestDetail) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutate({path: {id: serviceRequest.id}, body: {status: 'cancelled'}});
+      mutate(
+        {path: {id: serviceRequest.id}, body: {status: 'cancelled'}},
+        {onError: handleError},
+      );
     }
   }
 
