@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PropertyRead} from '../../../services/api';
-import {Screen, SubmitButton} from '../../../shared/components';
+import {Notice, Screen, SubmitButton} from '../../../shared/components';
 import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
-import {useToast} from '../../../shared/hooks/useToast';
 import {useSaveProperty} from '../hooks/useProperties';
 import {usePropertyForm} from '../hooks/usePropertyForm';
 import {PropertyFields} from './PropertyFields';
@@ -22,7 +21,6 @@ export function PropertyForm({
   onSaved,
 }: PropertyFormProps) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const save = useSaveProperty(property?.id);
   const {control, handleSubmit, formState} = usePropertyForm(property);
   const completeForm = useFormCompletion(formState.isDirty);
@@ -31,23 +29,26 @@ export function PropertyForm({
     completeForm(t('properties.property.saved'), () => onSaved(id));
   }
 
-  const handleSave = handleSubmit(
-    ({pin, ...values}) =>
-      save.mutate({...values, ...pin, ownerId}, {onSuccess: handleSaved}),
-    // The map cannot take focus, so its error can be scrolled out of view.
-    errors => errors.pin && showToast(t('properties.pin.missing'), 'error'),
+  const handleSave = handleSubmit(({pin, ...values}) =>
+    save.mutate({...values, ...pin, ownerId}, {onSuccess: handleSaved}),
   );
 
   return (
     <Screen
       header={header}
       footer={
-        <SubmitButton
-          label={t('common.save')}
-          isLoading={save.isPending}
-          error={save.error}
-          onPress={handleSave}
-        />
+        <>
+          {/* The map cannot take focus, so its own error can be out of view. */}
+          {formState.errors.pin && (
+            <Notice tone="danger" message={t('properties.pin.missing')} />
+          )}
+          <SubmitButton
+            label={t('common.save')}
+            isLoading={save.isPending}
+            error={save.error}
+            onPress={handleSave}
+          />
+        </>
       }>
       <PropertyFields control={control} />
     </Screen>

@@ -40,7 +40,7 @@ export const requests: typeof en = {
     assign: 'Attribuer à un technicien',
     reassign: 'Réattribuer',
     receipt: 'Reçu',
-    bookAgain: 'Réserver à nouveau',
+    bookAgain: 'Réserver',
     offline: 'Connectez-vous à Internet pour modifier cette visite',
   },
   customerHeading: {

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginLeft: -spacing.md,
   },
-  title: {flex: 1, marginRight: spacing.sm, paddingVertical: 6},
+  title: {flex: 1, marginRight: spacing.sm, marginVertical: 6},
   progress: {paddingTop: 2, paddingBottom: 10},
   children: {
     gap: spacing.md,
