@@ -78,19 +78,17 @@ for (const {name, buttonName, title} of CHECKOUT_RESULTS) {
 }
 
 test('captures an expired Payment', async ({firm, captureScreen}) => {
-  const {account, path} = await bookUnpaidRequest(firm);
+  const {id, account, path} = await bookUnpaidRequest(firm);
+  const {data} = await api.getRequest({client: account.client, path: {id}});
+  const json = {...data, paymentExpiresAt: data.createdAt};
+
   await captureScreen('payment-expired', {
     account,
     path,
     async open(page) {
       await expect(getVisibleText(page, /^Slot held for/)).toBeVisible();
       // The shared firm has no worker, so the deadline is moved in the response.
-      await page.route(`**${path}`, async route => {
-        const detail = await (await route.fetch()).json();
-        await route.fulfill({
-          json: {...detail, paymentExpiresAt: detail.createdAt},
-        });
-      });
+      await page.route(`**${path}`, route => route.fulfill({json}));
       await pressButton(page, 'Review & pay ₹1,200');
       await expect(
         page.getByRole('button', {name: 'Book again'}),
