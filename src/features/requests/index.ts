@@ -5,7 +5,6 @@ export {ReceiptButton} from './components/ReceiptButton';
 export {RequestCard} from './components/RequestCard';
 export {RequestStatusBadge} from './components/RequestStatusBadge';
 export {RescheduleSheet} from './components/RescheduleSheet';
-export {SiteNotes} from './components/SiteNotes';
 export {WorkReportSection} from './components/WorkReportSection';
 export {
   useChangeStatus,

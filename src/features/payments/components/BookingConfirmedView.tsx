@@ -14,7 +14,7 @@ import {
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useCurrentUser} from '../../auth';
-import {useServiceName} from '../../serviceTypes';
+import {useServiceTitle} from '../../serviceTypes';
 import {calculateAmountDue} from '../utils/amounts.utils';
 import {AddressRow} from './AddressRow';
 import {ViewRequestButton} from './ViewRequestButton';
@@ -28,10 +28,10 @@ interface BookingConfirmedViewProps {
 export function BookingConfirmedView({
   serviceRequest,
 }: BookingConfirmedViewProps) {
-  const {id, reference, total, service, unitIds, property} = serviceRequest;
+  const {id, reference, total, property} = serviceRequest;
   const {t} = useTranslation();
   const {formatMoney, formatSlot} = useFormatters();
-  const getServiceName = useServiceName();
+  const serviceTitle = useServiceTitle(serviceRequest);
   const audience = useCurrentUser().role === 'customer' ? 'customer' : 'staff';
   const steps = STEP_NAMES.map<TimelineStep>((name, index) => ({
     title: t(`payments.booked.${audience}.${name}`),
@@ -62,10 +62,7 @@ export function BookingConfirmedView({
         <Row
           leading={<IconTile icon="calendar-outline" tone="info" />}
           title={formatSlot(serviceRequest)}
-          subtitle={joinDetails(
-            getServiceName(service),
-            t('common.unitCount', {count: unitIds.length}),
-          )}
+          subtitle={serviceTitle}
         />
         <AddressRow property={property} />
       </ListCard>

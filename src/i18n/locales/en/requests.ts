@@ -28,8 +28,6 @@ export const requests = {
     progress: 'Progress',
     engineer: 'Engineer',
     yourEngineer: 'Your engineer',
-    deletedAccount: 'Deleted account',
-    siteContact: 'Site contact: {{contact}}',
     callOffice: 'Call office',
     callPerson: 'Call {{name}}',
     collect: 'Collect {{amount}}',

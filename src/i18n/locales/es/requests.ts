@@ -31,8 +31,6 @@ export const requests: typeof en = {
     progress: 'Progreso',
     engineer: 'Técnico',
     yourEngineer: 'Tu técnico',
-    deletedAccount: 'Cuenta eliminada',
-    siteContact: 'Contacto en el lugar: {{contact}}',
     callOffice: 'Llámanos',
     callPerson: 'Llamar a {{name}}',
     collect: 'Cobrar {{amount}}',

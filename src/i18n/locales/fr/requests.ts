@@ -32,8 +32,6 @@ export const requests: typeof en = {
     progress: 'Avancement',
     engineer: 'Technicien',
     yourEngineer: 'Technicien',
-    deletedAccount: 'Compte supprimé',
-    siteContact: 'Contact sur place : {{contact}}',
     callOffice: 'Nous appeler',
     callPerson: 'Appeler {{name}}',
     collect: 'Encaisser {{amount}}',
