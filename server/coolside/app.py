@@ -25,7 +25,7 @@ from coolside.properties.router import router as properties_router
 from coolside.public_pages.router import router as public_pages_router
 from coolside.realtime.hub import EventHub
 from coolside.realtime.listener import relay_events
-from coolside.realtime.router import router as realtime_router
+from coolside.realtime.socket import EventSocketMiddleware
 from coolside.reports.router import router as reports_router
 from coolside.service_requests.router import router as service_requests_router
 from coolside.service_types.router import router as service_types_router
@@ -53,7 +53,6 @@ ROUTERS = (
     customers_router,
     reports_router,
     account_deletion_router,
-    realtime_router,
     system_router,
 )
 
@@ -88,6 +87,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, {"/media": MAX_PHOTO_BYTES + MAX_BODY_BYTES})
     app.add_middleware(AccessLogMiddleware)
+    app.add_middleware(EventSocketMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

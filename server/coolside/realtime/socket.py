@@ -1,9 +1,10 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from coolside.auth.actor import Actor
 from coolside.auth.service import authenticate_token
@@ -13,14 +14,24 @@ from coolside.realtime.hub import CloseCode, EventHub, Subscriber
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
 
-router = APIRouter()
-
 
 class AuthenticationMessage(ApiModel):
     token: str
 
 
-@router.websocket("/events")
+class EventSocketMiddleware:
+    """Serves the /events WebSocket ahead of routing, whose frames each open socket would keep."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket" and scope["path"] == "/events":
+            await stream_events(WebSocket(scope, receive, send))
+        else:
+            await self._app(scope, receive, send)
+
+
 async def stream_events(websocket: WebSocket) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
