@@ -34,6 +34,9 @@ class QuoteCreate(ApiModel):
 class ServiceRequestCreate(QuoteCreate):
     """The units determine the property and the customer."""
 
+    property_id: Annotated[UUID | None, Field(description="If sent, it must hold the units.")] = (
+        None
+    )
     description: Annotated[Text, Field(min_length=10, max_length=1000)]
     photo_keys: PhotoKeys = []
     slot_id: UUID

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 
-from coolside.auth.dependencies import CustomerOrOfficeActor, ManagerActor, OfficeActor
+from coolside.auth.dependencies import AnyActor, CustomerOrOfficeActor, ManagerActor, OfficeActor
 from coolside.core.dependencies import AppSettings, DatabaseSession, use_autocommit
 from coolside.core.pagination import FullPageQuery, Page
 from coolside.core.schemas import CalendarDate
@@ -36,7 +36,7 @@ async def create_slot(body: SlotCreate, actor: ManagerActor, session: DatabaseSe
 
 
 @router.get("/slots/{id}")
-async def get_slot(id: UUID, actor: OfficeActor, session: DatabaseSession) -> SlotRead:
+async def get_slot(id: UUID, actor: AnyActor, session: DatabaseSession) -> SlotRead:
     return await service.get_slot(session, slot_id=id)
 
 

@@ -103,7 +103,7 @@ ROUTES = {
     "PATCH /service-types/{id}": Route(MANAGER, ["$service_type"], {"basePrice": 1}),
     "GET /slots": Route(CUSTOMERS | OFFICE),
     "POST /slots": Route(MANAGER, body=SLOT_TIMES | {"date": "$date"}),
-    "GET /slots/{id}": Route(OFFICE, ["$slot"]),
+    "GET /slots/{id}": Route(SIGNED_IN, ["$slot"]),
     "PATCH /slots/{id}": Route(MANAGER, ["$slot"], {"capacity": 3}),
     "DELETE /slots/{id}": Route(MANAGER, ["$slot"]),
     "GET /slot-template": Route(MANAGER),
