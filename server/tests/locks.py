@@ -24,3 +24,12 @@ async def run_until_blocked(database, call):
         while True:
             if task.done() or await count_blocked_connections(database) > initial_count:
                 return task
+
+
+async def run_race(database, locked_records, *contenders):
+    """Queue `contenders` in order behind `locked_records`, release them, and return the results."""
+    async with database.open_session() as session:
+        for record in locked_records:
+            await session.get(type(record), record.id, with_for_update={"key_share": True})
+        tasks = [await run_until_blocked(database, contender) for contender in contenders]
+    return await asyncio.gather(*tasks)

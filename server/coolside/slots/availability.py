@@ -70,7 +70,11 @@ TEMPLATE_CAPACITY = (
 # Bookings can hold a slot above the template's capacity, or keep one that the template has dropped.
 # Releasing such a booking lowers the capacity too, so that nobody else can take it.
 RELEASED_CAPACITY = case(
-    (FOLLOWS_TEMPLATE, func.greatest(TEMPLATE_CAPACITY, Slot.booked - 1)), else_=Slot.capacity
+    (
+        FOLLOWS_TEMPLATE,
+        func.least(Slot.capacity, func.greatest(TEMPLATE_CAPACITY, Slot.booked - 1)),
+    ),
+    else_=Slot.capacity,
 )
 
 

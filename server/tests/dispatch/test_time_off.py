@@ -2,12 +2,14 @@ import asyncio
 from datetime import time, timedelta
 
 import pytest
+from sqlalchemy import text
 
 from coolside.models.slot import Slot
 from coolside.models.user import TimeOff
 from coolside.slots.template import fill_booking_window
 from tests.factories import create_service_request, create_slot, get_firm_date, save_record
 from tests.helpers import get_error, get_json, list_records, post_status
+from tests.locks import run_until_blocked
 
 
 def build_period(engineer, day, day_count=1):
@@ -24,12 +26,10 @@ async def period(dispatcher_client, engineer, day):
 
 
 @pytest.fixture
-async def reduced_template_slot(session, manager_client, day, period):
+async def reduced_template_slot(manager_client, day, period):
     """The weekly template gives it a capacity of 4, and the day off lowers that to 3."""
     await save_template(manager_client, day, capacity=4)
     await reduce_capacity(manager_client, period)
-    [slot] = await list_records(session, Slot, date=day)
-    return slot
 
 
 async def save_template(client, day, *, capacity):
@@ -183,12 +183,21 @@ async def test_weekly_template_preserves_a_reduction(
     assert await list_capacities(manager_client, day) == [3]
 
 
-async def test_cancellation_preserves_a_reduction(
-    session, manager_client, day, reduced_template_slot
+async def test_concurrent_cancellation_preserves_a_reduction(
+    database, session, manager_client, day, period
 ):
-    job = await create_service_request(session, slot=reduced_template_slot)
+    await save_template(manager_client, day, capacity=4)
+    [slot] = await list_records(session, Slot, date=day)
+    job = await create_service_request(session, slot=slot)
+    # The reduction writes this table last, after it has locked the slot.
+    await session.execute(text("LOCK TABLE time_off IN SHARE MODE"))
 
-    (await post_status(manager_client, job.id, "cancelled")).raise_for_status()
+    reduction = await run_until_blocked(database, reduce_capacity(manager_client, period))
+    cancellation = await run_until_blocked(
+        database, post_status(manager_client, job.id, "cancelled")
+    )
+    await session.rollback()
+    await asyncio.gather(reduction, cancellation)
 
     assert await list_capacities(manager_client, day) == [3]
 

@@ -1,6 +1,5 @@
 """Each contender has its own connection, and queues behind a lock that the test holds."""
 
-import asyncio
 from copy import copy
 from datetime import time
 
@@ -9,17 +8,8 @@ import pytest
 from coolside.service_requests.cancellation import expire_request
 from tests.factories import create_service_request, create_slot
 from tests.helpers import get_booked_count, post_status, post_webhook
-from tests.locks import run_until_blocked
+from tests.locks import run_race
 from tests.payments.helpers import get_detail, set_checkout_status, sum_balances
-
-
-async def run_race(database, locked_records, *contenders):
-    """Queue `contenders` in order behind `locked_records`, release them, and return the results."""
-    async with database.open_session() as session:
-        for record in locked_records:
-            await session.get(type(record), record.id, with_for_update={"key_share": True})
-        tasks = [await run_until_blocked(database, contender) for contender in contenders]
-    return await asyncio.gather(*tasks)
 
 
 async def expire_during_outage(database, gateway, request_id):
