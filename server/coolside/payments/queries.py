@@ -1,9 +1,7 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from coolside.core.pagination import Keyset, Page, PageQuery
 from coolside.core.sql import get_schema_columns
@@ -12,14 +10,7 @@ from coolside.models.payment import Payment, Refund, RefundStatus
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import User
 from coolside.payments.schemas import ExtraChargeRead, PaymentRead, PaymentSummary, UnsettledRefund
-
-StaffMember = aliased(User, name="staff_member")
-
-
-def select_first_name(user_id: SQLColumnExpression[Any]) -> ColumnElement[str]:
-    first_name = func.split_part(StaffMember.name, " ", 1)
-    return select(first_name).where(StaffMember.id == user_id).scalar_subquery()
-
+from coolside.users.queries import select_first_name
 
 REFUND_ORDER = Keyset(Refund.created_at, Refund.id)
 

@@ -14,7 +14,7 @@ from coolside.models.payment import Payment, Refund
 from coolside.models.property import Property
 from coolside.models.service_request import ServiceRequest
 from coolside.models.service_type import ServiceType
-from coolside.models.user import Role, User
+from coolside.models.user import Role
 from coolside.reports.definitions import (
     IS_ON_TIME,
     PAID_AMOUNT,
@@ -22,7 +22,8 @@ from coolside.reports.definitions import (
     build_period_condition,
 )
 from coolside.reports.schemas import ExportKind
-from coolside.service_requests.summaries import Customer, select_engineer_name, select_summaries
+from coolside.service_requests.summaries import Customer, select_summaries
+from coolside.users.queries import select_user_name
 
 
 def select_jobs(day: date) -> Executable:
@@ -44,7 +45,7 @@ def select_jobs(day: date) -> Executable:
             ServiceType.kind.label("service_kind"),
             ServiceType.name.label("service_name"),
             func.cardinality(ServiceRequest.unit_ids).label("unit_count"),
-            select_engineer_name(ServiceRequest.engineer_id, Role.MANAGER).label("engineer_name"),
+            select_user_name(ServiceRequest.engineer_id).label("engineer_name"),
             IS_ON_TIME.label("is_on_time"),
             PAID_AMOUNT.label("paid_amount"),
             REFUNDED_AMOUNT.label("refunded_amount"),
@@ -95,7 +96,7 @@ def select_transactions(
             literal(kind).label("kind"),
             timestamp.label("timestamp"),
             amount.label("amount"),
-            select(User.name).where(User.id == staff_id).label("staff_name"),
+            select_user_name(staff_id).label("staff_name"),
             reason.label("reason"),
             ServiceRequest.reference,
             Customer.name.label("customer_name"),

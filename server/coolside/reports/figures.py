@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.pagination import AnySelect
 from coolside.models.service_request import ServiceRequest
-from coolside.models.user import Role
 from coolside.reports.definitions import (
     IS_FIRST_VISIT,
     IS_JOB_DONE,
@@ -23,7 +22,7 @@ from coolside.reports.schemas import (
     ReportPeriod,
     RevenuePoint,
 )
-from coolside.service_requests.summaries import select_engineer_name
+from coolside.users.queries import select_user_name
 
 MAX_DAILY_POINT_COUNT = 31
 
@@ -36,7 +35,7 @@ def select_figures(period: ReportPeriod) -> AnySelect:
     return (
         select(
             ServiceRequest.engineer_id,
-            select_engineer_name(ServiceRequest.engineer_id, Role.MANAGER).label("engineer_name"),
+            select_user_name(ServiceRequest.engineer_id).label("engineer_name"),
             completion_date.label("date"),
             revenue,
             func.count().filter(IS_JOB_DONE).label("done_job_count"),

@@ -35,9 +35,9 @@ from coolside.service_requests.schemas import (
     ServiceRequestQuery,
     ServiceRequestSummary,
 )
+from coolside.users.queries import select_first_name, select_user_name
 
 Customer = aliased(User, name="customer")
-Engineer = aliased(User, name="engineer")
 
 SCHEDULE_COLUMNS = (ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number)
 REQUEST_ORDERS = {
@@ -81,8 +81,9 @@ def build_visibility_condition(role: Role) -> ColumnElement[bool]:
 
 
 def select_engineer_name(engineer_id: SQLColumnExpression[Any], role: Role) -> ColumnElement[str]:
-    name = func.split_part(Engineer.name, " ", 1) if role is Role.CUSTOMER else Engineer.name
-    return select(name).where(Engineer.id == engineer_id).scalar_subquery()
+    if role is Role.CUSTOMER:
+        return select_first_name(engineer_id)
+    return select_user_name(engineer_id)
 
 
 @cache

@@ -1,14 +1,18 @@
 import re
 import unicodedata
+from typing import Any
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from coolside.auth.schemas import UserRead
 from coolside.core.pagination import FullPageQuery, Keyset, Page
 from coolside.core.sql import get_schema_columns
 from coolside.models.user import Role, User
 from coolside.users.schemas import EngineerRead, UserQuery
+
+NamedUser = aliased(User, name="named_user")
 
 NAME_ORDER = Keyset(User.search_name, User.id)
 
@@ -20,6 +24,14 @@ ENGINEER_STATEMENT = select(User.id, User.name).where(
 PHONE_PATTERN = re.compile(r"[\d\s+()./\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]+")
 # The accents and apostrophes that `User.search_name` omits.
 IGNORED_NAME_CHARACTERS = re.compile("[\u0300-\u036f'’]")
+
+
+def select_user_name(user_id: SQLColumnExpression[Any]) -> ColumnElement[str]:
+    return select(NamedUser.name).where(NamedUser.id == user_id).scalar_subquery()
+
+
+def select_first_name(user_id: SQLColumnExpression[Any]) -> ColumnElement[str]:
+    return func.split_part(select_user_name(user_id), " ", 1)
 
 
 def extract_phone_digits(search: str) -> str:
