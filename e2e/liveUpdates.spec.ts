@@ -80,7 +80,9 @@ test('acceptance check 7: an assignment reaches the engineer, and the customer g
   );
   await expect(getPhoneNotification(engineerPage)).toContainText('New job');
   await expect(getVisibleText(customerPage, /^Assigned$/)).toBeVisible();
-  await expect(getVisibleText(engineerPage, /AC repair/)).toBeVisible();
+  await expect(
+    getVisibleText(engineerPage, 'AC repair · Ulsoor'),
+  ).toBeVisible();
 });
 
 test('acceptance check 8: after "On the way" the maps show the engineer moving, until Start', async ({
