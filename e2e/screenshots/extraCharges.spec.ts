@@ -20,7 +20,6 @@ async function proposeCharge(firm: TestFirm) {
   const {id} = await createServiceRequest(customer, {
     status: 'in_progress',
     engineer,
-    dayOffset: 0,
   });
   const {data: charge} = await api.proposeExtraCharge({
     client: engineer.client,
