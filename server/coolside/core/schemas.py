@@ -33,7 +33,7 @@ class ApiModel(BaseModel):
     )
 
 
-# The default of a PATCH field that may be omitted but must not be null.
+# The default of a field that may be omitted but must not be null.
 UNSET: Any = None
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from coolside.core.pagination import PageQuery
-from coolside.core.schemas import ApiModel, CalendarDate, Line, Text, UnitIds
+from coolside.core.schemas import UNSET, ApiModel, CalendarDate, Line, Text, UnitIds
 from coolside.media.schemas import Photo, PhotoKeys
 from coolside.models.payment import RefundStatus
 from coolside.models.service_request import (
@@ -34,9 +34,7 @@ class QuoteCreate(ApiModel):
 class ServiceRequestCreate(QuoteCreate):
     """The units determine the property and the customer."""
 
-    property_id: Annotated[UUID | None, Field(description="If sent, it must hold the units.")] = (
-        None
-    )
+    property_id: Annotated[UUID, Field(description="If sent, it must hold the units.")] = UNSET
     description: Annotated[Text, Field(min_length=10, max_length=1000)]
     photo_keys: PhotoKeys = []
     slot_id: UUID
