@@ -5,6 +5,7 @@ from datetime import date, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from coolside.core.clock import get_current_time
 from coolside.models.property import Property, Unit
 from coolside.models.service_type import Illustration, ServiceKind, ServiceType
 from coolside.models.slot import Slot, SlotTemplateEntry
@@ -15,6 +16,7 @@ from coolside.slots.template import build_template_key
 from dev.demo import content
 from dev.identity import PROVIDER_NAME, build_email
 
+ACCOUNT_AGE_DAYS = 420
 HISTORY_DAYS = 90
 
 
@@ -73,6 +75,7 @@ def build_user(index: int, subject: str, name: str, role: Role) -> User:
         phone=f"+9198450{12345 + index * 1111}",
         email=build_email(subject),
         role=role,
+        created_at=get_current_time() - timedelta(days=ACCOUNT_AGE_DAYS - index),
     )
 
 

@@ -87,7 +87,7 @@ class JobWriter:
         minutes_after_start = {
             RequestStatus.PENDING_PAYMENT: -1372,
             RequestStatus.PENDING: -1368,
-            RequestStatus.CANCELLED: -1290,
+            RequestStatus.CANCELLED: -1342,
             RequestStatus.ASSIGNED: -55,
             RequestStatus.ON_THE_WAY: job.arrival_minutes - 19,
             RequestStatus.IN_PROGRESS: job.arrival_minutes,
