@@ -15,7 +15,7 @@ from coolside.customers.schemas import (
 )
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import Role, User
-from coolside.users.queries import NAME_ORDER, build_user_search_condition
+from coolside.users.queries import build_user_search_condition, choose_user_order
 
 REFERENCE_PATTERN = re.compile(r"#?(?:CS\W*)?(?P<number>\d{1,9})\.?", re.IGNORECASE)
 
@@ -38,7 +38,8 @@ async def list_customers(
     # An account has no name until its first sign-in is completed.
     named_customers = CUSTOMER_STATEMENT.where(User.name != "")
     statement = select_matching_customers(query.search) if query.search else named_customers
-    return await NAME_ORDER.fetch_page(session, statement, CustomerSearchResult, query)
+    order = choose_user_order(query.search)
+    return await order.fetch_page(session, statement, CustomerSearchResult, query)
 
 
 def select_matching_customers(search: str) -> AnySelect:

@@ -52,7 +52,7 @@ class ServiceRequest(Record):
         CheckConstraint("rating BETWEEN 1 AND 5", name="rating"),
         Index(None, "customer_id", "number"),
         Index(None, "engineer_id", "number"),
-        Index(None, "engineer_id", "status", "date"),
+        Index(None, "engineer_id", "status", "date", "start_time", "number"),
         Index(None, "date", "start_time", "number"),
         Index(None, "status", "date", "start_time", "number"),
         Index(None, "completed_at", postgresql_where=text("completed_at IS NOT NULL")),

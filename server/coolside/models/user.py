@@ -39,6 +39,7 @@ class User(Record):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "role", "search_name", "id"),
+        Index(None, "created_at", "id"),
         Index(
             "ix_users_deletion_queue",
             "deletion_requested_at",

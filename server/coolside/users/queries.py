@@ -16,6 +16,7 @@ NamedUser = aliased(User, name="named_user")
 
 NAME_ORDER = Keyset(User.search_name, User.id)
 
+NEWEST_FIRST = Keyset(User.created_at, User.id, is_descending=True)
 ENGINEER_STATEMENT = select(User.id, User.name).where(
     User.role == Role.ENGINEER, User.deletion_requested_at.is_(None)
 )
@@ -60,6 +61,11 @@ def build_user_search_condition(search: str) -> ColumnElement[bool]:
     return or_(*conditions)
 
 
+def choose_user_order(search: str) -> Keyset:
+    """In name order, a search would scan every name that sorts before its first match."""
+    return NEWEST_FIRST if search else NAME_ORDER
+
+
 async def list_users(session: AsyncSession, *, query: UserQuery) -> Page[UserRead]:
     """List the accounts that can sign in."""
     statement = select(*get_schema_columns(User, UserRead).values()).where(
@@ -69,7 +75,7 @@ async def list_users(session: AsyncSession, *, query: UserQuery) -> Page[UserRea
         statement = statement.where(User.role.in_(query.role))
     if query.search:
         statement = statement.where(build_user_search_condition(query.search))
-    return await NAME_ORDER.fetch_page(session, statement, UserRead, query)
+    return await choose_user_order(query.search).fetch_page(session, statement, UserRead, query)
 
 
 async def list_engineers(session: AsyncSession, *, query: FullPageQuery) -> Page[EngineerRead]:

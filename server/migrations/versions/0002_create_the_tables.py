@@ -140,6 +140,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(
         "ix_users_deletion_queue",
         "users",
@@ -401,9 +402,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_service_requests_engineer_id_status_date"),
+        op.f("ix_service_requests_engineer_id_status_date_start_time_number"),
         "service_requests",
-        ["engineer_id", "status", "date"],
+        ["engineer_id", "status", "date", "start_time", "number"],
         unique=False,
     )
     op.create_index(
@@ -961,7 +962,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("expiry_due_at IS NOT NULL"),
     )
     op.drop_index(
-        op.f("ix_service_requests_engineer_id_status_date"), table_name="service_requests"
+        op.f("ix_service_requests_engineer_id_status_date_start_time_number"),
+        table_name="service_requests",
     )
     op.drop_index(op.f("ix_service_requests_engineer_id_number"), table_name="service_requests")
     op.drop_index(op.f("ix_service_requests_date_start_time_number"), table_name="service_requests")
@@ -1011,6 +1013,7 @@ def downgrade() -> None:
         table_name="users",
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
     )
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_slots_date_start_time_id"), table_name="slots")
     op.drop_table("slots")

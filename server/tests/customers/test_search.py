@@ -101,3 +101,16 @@ async def test_pages_are_ordered_by_name_whatever_the_case_and_accents(session, 
 
     items = first_page["items"] + last_page["items"]
     assert [item["name"] for item in items] == ["ana", "Émile", "Zoe"]
+
+
+async def test_pages_of_a_search_start_with_the_newest_match(session, dispatcher_client):
+    for name in ("Asha Nair", "Zoya Nair"):
+        await create_user(session, name=name)
+
+    first_page = await get_json(dispatcher_client, "/customers", search="nair", limit=1)
+    second_page = await get_json(
+        dispatcher_client, "/customers", search="nair", cursor=first_page["nextCursor"]
+    )
+
+    names = [item["name"] for item in first_page["items"] + second_page["items"]]
+    assert names == ["Zoya Nair", "Asha Nair"]
