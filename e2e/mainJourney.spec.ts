@@ -54,7 +54,7 @@ async function assignEngineer(page: Page) {
 }
 
 async function completeJob(page: Page) {
-  await pressButton(page, /Kingfisher Lane/);
+  await pressButton(page, /Ulsoor/);
   await pressButton(page, 'On the way');
   await pressButton(page, 'Go anyway');
   await pressButton(page, 'Start');
