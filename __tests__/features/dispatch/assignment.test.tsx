@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildEngineerFit,
   seedEngineerFit,
@@ -18,14 +18,19 @@ import {
 
 const LIVE_REFETCH_MS = 1_000;
 
-function renderAssign(overrides: Partial<ServiceRequestDetail> = {}) {
-  const {id} = seedServiceRequest({
+async function renderAssign(overrides: Partial<ServiceRequestDetail> = {}) {
+  const job = seedServiceRequest({
     allowedTransitions: ['assigned'],
     ...overrides,
   });
   seedEngineerFit({id: 'divya', name: 'Divya Nair'});
   seedEngineerFit({id: 'imran', name: 'Imran Shah', isBusy: true});
-  return renderScreen('Assign', {requestId: id}, {role: 'dispatcher'});
+  const view = await renderScreen(
+    'Assign',
+    {requestId: job.id},
+    {role: 'dispatcher'},
+  );
+  return {...view, job};
 }
 
 function renderAutoAssign() {
@@ -68,6 +73,36 @@ describe('Assign', () => {
     expect(
       await screen.findByText(/This engineer is off that day/),
     ).toBeVisible();
+  });
+
+  it('confirms the assignment when it was saved although the response failed', async () => {
+    const {user, job, navigation} = await renderAssign();
+    mockApi('changeRequestStatus', () => {
+      Object.assign(job, {engineerId: 'divya', engineerName: 'Divya Nair'});
+      return createErrorResponse(504, 'internal_error');
+    });
+
+    await user.press(await screen.findByRole('button', {name: 'Assign Divya'}));
+
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute()?.name).not.toBe('Assign'),
+    );
+    expect(screen.getByText('Assigned to Divya Nair')).toBeOnTheScreen();
+  });
+
+  it('preselects no engineer once a colleague has assigned the job', async () => {
+    const {job} = await renderAssign();
+    await screen.findByRole('button', {name: 'Assign Divya'});
+
+    Object.assign(job, {engineerId: 'arun', engineerName: 'Arun Kumar'});
+    await emitLiveEvent({type: 'request_changed', requestId: job.id});
+
+    await screen.findByText(
+      'Someone else has just assigned this job to Arun Kumar.',
+    );
+    expect(
+      screen.getByRole('button', {name: 'Choose an engineer'}),
+    ).toBeDisabled();
   });
 
   it('offers no engineer when the job is cancelled', async () => {

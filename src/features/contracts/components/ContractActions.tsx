@@ -23,6 +23,7 @@ export function ContractActions({contract}: ContractActionsProps) {
   const confirm = useConfirm();
   const showToast = useToast();
   const renewal = useRenewContract();
+  const canRenew = contract.renewalId === null;
 
   function handleRenewed({endDate}: ContractRead) {
     showToast(
@@ -53,7 +54,7 @@ export function ContractActions({contract}: ContractActionsProps) {
             navigation.push('ContractEdit', {contractId: contract.id})
           }
         />
-        {contract.renewalId === null && (
+        {canRenew && (
           <SubmitButton
             variant="tinted"
             icon="refresh"
@@ -64,7 +65,7 @@ export function ContractActions({contract}: ContractActionsProps) {
           />
         )}
       </ButtonRow>
-      <ErrorNotice error={renewal.error} />
+      {canRenew && <ErrorNotice error={renewal.error} onRetry={handleRenew} />}
     </>
   );
 }

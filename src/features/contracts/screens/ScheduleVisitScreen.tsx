@@ -6,7 +6,7 @@ import {
   QueryScreen,
   Screen,
 } from '../../../shared/components';
-import type {ScreenProps} from '../../../shared/navigation';
+import {useStackNavigation, type ScreenProps} from '../../../shared/navigation';
 import {useServiceTypes} from '../../serviceTypes';
 import {ScheduleVisitForm} from '../components/ScheduleVisitForm';
 import {useContract} from '../hooks/useContracts';
@@ -27,6 +27,7 @@ export function ScheduleVisitScreen({route}: ScreenProps<'ScheduleVisit'>) {
 
 function ScheduleVisitView({contract}: {contract: ContractDetail}) {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
   const serviceTypesQuery = useServiceTypes();
   const blockReason = useScheduleBlockReason(contract);
   const header = <BackHeader title={t('contracts.schedule.title')} />;
@@ -45,6 +46,11 @@ function ScheduleVisitView({contract}: {contract: ContractDetail}) {
               illustration="calendar"
               title={t('contracts.blocked.title')}
               message={blockReason ?? undefined}
+              action={{
+                label: t('contracts.blocked.viewVisits'),
+                onPress: () =>
+                  navigation.popTo('ContractDetail', {contractId: contract.id}),
+              }}
             />
           </Screen>
         );

@@ -11,7 +11,7 @@ import {
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {getFirstName} from '../../../shared/utils/text.utils';
-import {useAssignEngineer} from '../hooks/useAssignEngineer';
+import type {AssignmentState} from '../hooks/useAssignEngineer';
 import {useEngineerRanking} from '../hooks/useAssignments';
 import {findBestFit} from '../utils/ranking.utils';
 import {EngineerPicker} from './EngineerPicker';
@@ -20,18 +20,26 @@ import {JobSummaryCard} from './JobSummaryCard';
 interface AssignFormProps {
   job: ServiceRequestDetail;
   header: ReactNode;
+  assignment: AssignmentState;
 }
 
-export function AssignForm({job, header}: AssignFormProps) {
+export function AssignForm({job, header, assignment}: AssignFormProps) {
   const {t} = useTranslation();
   const {currentDate} = useFirmConfig();
   const rankingQuery = useEngineerRanking(job.id);
-  const {assignEngineer, isPending, error} = useAssignEngineer(job);
+  const {assignEngineer, isAssigned, isPending, error} = assignment;
   const [chosenId, setChosenId] = useState<string>();
+  const [initialEngineerId] = useState(job.engineerId);
+  const isAssignedElsewhere =
+    job.engineerId !== initialEngineerId && !isAssigned;
   const engineers = rankingQuery.data?.engineers ?? [];
+  // A default would let one tap undo a colleague's assignment.
+  const defaultEngineer = isAssignedElsewhere
+    ? undefined
+    : findBestFit(engineers);
   const selected = chosenId
     ? engineers.find(({id}) => id === chosenId)
-    : findBestFit(engineers);
+    : defaultEngineer;
   const labelKey = job.canReassign
     ? 'dispatch.assign.reassignTo'
     : 'dispatch.assign.assignTo';
@@ -58,10 +66,18 @@ export function AssignForm({job, header}: AssignFormProps) {
           onPress={handleSubmit}
           isDisabled={!selected}
           isLoading={isPending}
-          error={job.engineerId === chosenId ? null : error}
+          error={error}
         />
       }>
       <JobSummaryCard job={job} />
+      {isAssignedElsewhere && (
+        <Notice
+          tone="warning"
+          message={t('dispatch.assign.assignedElsewhere', {
+            name: job.engineerName,
+          })}
+        />
+      )}
       {job.date < currentDate && job.canReschedule && (
         <Notice tone="warning" message={t('dispatch.assign.overdue')} />
       )}

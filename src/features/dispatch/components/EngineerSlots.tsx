@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../../shared/components';
+import {Grid, Text} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {createStyleHook} from '../../../theme';
 
@@ -18,7 +18,7 @@ export function EngineerSlots({
   const {formatTime} = useFormatters();
 
   return (
-    <View style={styles.slots}>
+    <Grid columnCount={4}>
       {startTimes.map(startTime => {
         const state = bookedStartTimes.includes(startTime) ? 'booked' : 'free';
         const time = formatTime(startTime);
@@ -36,16 +36,14 @@ export function EngineerSlots({
           </View>
         );
       })}
-    </View>
+    </Grid>
   );
 }
 
 const useStyles = createStyleHook(({colors, isDark}) =>
   StyleSheet.create({
-    slots: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
     slot: {
       flexGrow: 1,
-      minWidth: '22%',
       alignItems: 'center',
       padding: 2,
       borderWidth: 1,

@@ -1,4 +1,6 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ServiceRequestDetail} from '../../../services/api';
 import {
   BackHeader,
   Notice,
@@ -9,6 +11,12 @@ import type {ScreenProps} from '../../../shared/navigation';
 import {useServiceRequest} from '../../payments';
 import {AssignForm} from '../components/AssignForm';
 import {JobSummaryCard} from '../components/JobSummaryCard';
+import {useAssignEngineer} from '../hooks/useAssignEngineer';
+
+interface AssignViewProps {
+  job: ServiceRequestDetail;
+  header: ReactNode;
+}
 
 export function AssignScreen({route}: ScreenProps<'Assign'>) {
   const {t} = useTranslation();
@@ -26,19 +34,25 @@ export function AssignScreen({route}: ScreenProps<'Assign'>) {
 
   return (
     <QueryScreen query={query} header={header}>
-      {job =>
-        job.canReassign || job.allowedTransitions.includes('assigned') ? (
-          <AssignForm job={job} header={header} />
-        ) : (
-          <Screen header={header}>
-            <JobSummaryCard job={job} />
-            <Notice
-              title={t(`common.status.${job.status}`)}
-              message={t('dispatch.assign.notAssignable')}
-            />
-          </Screen>
-        )
-      }
+      {job => <AssignView job={job} header={header} />}
     </QueryScreen>
+  );
+}
+
+function AssignView({job, header}: AssignViewProps) {
+  const {t} = useTranslation();
+  const assignment = useAssignEngineer(job);
+
+  if (job.canReassign || job.allowedTransitions.includes('assigned')) {
+    return <AssignForm job={job} header={header} assignment={assignment} />;
+  }
+  return (
+    <Screen header={header}>
+      <JobSummaryCard job={job} />
+      <Notice
+        title={t(`common.status.${job.status}`)}
+        message={t('dispatch.assign.notAssignable')}
+      />
+    </Screen>
   );
 }

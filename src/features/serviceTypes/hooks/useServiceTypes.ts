@@ -1,5 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {
+  createIdempotencyKey,
   createServiceType,
   listServiceTypes,
   listServiceTypesQueryKey,
@@ -23,9 +25,14 @@ export function useServiceTypes() {
 
 /** Creates a service type, or updates the one with `id`. */
 export function useSaveServiceType(id?: string) {
+  const [idempotencyKey] = useState(createIdempotencyKey);
+  const headers = {'Idempotency-Key': idempotencyKey};
+
   return useMutation({
     mutationFn: (body: ServiceTypeCreate) =>
-      id ? updateServiceType({path: {id}, body}) : createServiceType({body}),
+      id
+        ? updateServiceType({path: {id}, body})
+        : createServiceType({headers, body}),
     meta: {invalidates: ['service-types', 'reports']},
   });
 }

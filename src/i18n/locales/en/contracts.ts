@@ -52,6 +52,7 @@ export const contracts = {
     expired: 'This contract ended on {{date}}.',
     allUsed: 'All the visits in this contract are used.',
     allScheduled: 'All the remaining visits are already scheduled.',
+    viewVisits: 'View visits',
     notOpen: 'Visits can be scheduled from {{date}}.',
   },
   schedule: {

@@ -73,6 +73,7 @@ export const dispatch = {
     choose: 'Choose an engineer',
     assignTo: 'Assign {{name}}',
     reassignTo: 'Reassign to {{name}}',
+    assignedElsewhere: 'Someone else has just assigned this job to {{name}}.',
     assignedTo: 'Assigned to {{name}}',
   },
   fit: {

@@ -54,6 +54,7 @@ export const contracts: typeof en = {
     expired: 'Este contrato venció el {{date}}.',
     allUsed: 'Ya se han usado todas las visitas de este contrato.',
     allScheduled: 'Todas las visitas restantes ya están programadas.',
+    viewVisits: 'Ver visitas',
     notOpen: 'Las visitas se pueden programar desde el {{date}}.',
   },
   schedule: {

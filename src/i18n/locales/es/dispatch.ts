@@ -75,6 +75,7 @@ export const dispatch: typeof en = {
     choose: 'Elige un técnico',
     assignTo: 'Asignar a {{name}}',
     reassignTo: 'Reasignar a {{name}}',
+    assignedElsewhere: 'Otra persona acaba de asignar este trabajo a {{name}}.',
     assignedTo: 'Asignado a {{name}}',
   },
   fit: {

@@ -4,7 +4,7 @@ export const serviceTypes: typeof en = {
   builtIn: {
     contract_visit: 'Visita de contrato',
     follow_up: 'Visita de seguimiento',
-    pay_on_site: 'Pago en el domicilio',
+    pay_on_site: 'Pago en la visita',
   },
   pricePerUnit: '{{price}} por equipo',
   list: {

@@ -54,6 +54,7 @@ export const contracts: typeof en = {
     expired: 'Ce contrat a expiré le {{date}}.',
     allUsed: 'Toutes les visites de ce contrat sont utilisées.',
     allScheduled: 'Toutes les visites restantes sont déjà planifiées.',
+    viewVisits: 'Voir les visites',
     notOpen: 'Les visites pourront être planifiées dès le {{date}}.',
   },
   schedule: {

@@ -77,6 +77,8 @@ export const dispatch: typeof en = {
     choose: 'Choisissez un technicien',
     assignTo: 'Attribuer à {{name}}',
     reassignTo: 'Réattribuer à {{name}}',
+    assignedElsewhere:
+      'Quelqu’un vient d’attribuer cette intervention à {{name}}.',
     assignedTo: 'Attribuée à {{name}}',
   },
   fit: {
