@@ -26,7 +26,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**'},
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: '**/e2e/{benchmark,screenshots}/**',
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -16,6 +16,8 @@ export interface DeploymentOptions {
   env?: Record<string, string>;
 }
 
+export const PREVIEW_COMMAND =
+  'npm run --silent dev:preview -- --mode production';
 export const STARTUP_TIMEOUT_MS = 300_000;
 
 const BASE_PORT = Number(process.env.E2E_PORT ?? 8100);
@@ -63,7 +65,7 @@ export function getServerCommands({
       url: `${apiUrl}/ready`,
     },
     {
-      command: 'npm run --silent dev:preview -- --mode production',
+      command: PREVIEW_COMMAND,
       url: previewUrl,
     },
   ].map(server => ({...server, env, timeout: STARTUP_TIMEOUT_MS}));

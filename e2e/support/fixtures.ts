@@ -17,6 +17,7 @@ import {
   waitForServer,
   type DeploymentOptions,
 } from './deployment';
+import {storeSession} from './session';
 import {TestFirm, type Account} from './TestFirm';
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -40,18 +41,6 @@ interface Fixtures {
     options?: OpenAppOptions,
   ) => Promise<Page>;
   captureScreen: (name: string, options?: ScreenOptions) => Promise<void>;
-}
-
-/** Runs in the page on each load. The flag keeps a reload from undoing a sign-out. */
-function storeSessionOnce(session: {token: string; userId: string}) {
-  if (
-    window === window.top &&
-    location.protocol === 'http:' &&
-    !sessionStorage.hasStoredSession
-  ) {
-    sessionStorage.hasStoredSession = true;
-    sessionStorage.setItem('secure:session', JSON.stringify(session));
-  }
 }
 
 export const test = base.extend<Fixtures>({
@@ -89,7 +78,7 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       if (!(owner instanceof TestFirm)) {
-        await context.addInitScript(storeSessionOnce, {
+        await storeSession(context, {
           token: owner.token,
           userId: owner.id,
         });
