@@ -6,15 +6,9 @@ interface InputFrameProps {
   children: ReactNode;
   isFocused?: boolean;
   hasError: boolean;
-  isDisabled?: boolean;
 }
 
-export function InputFrame({
-  children,
-  isFocused,
-  hasError,
-  isDisabled,
-}: InputFrameProps) {
+export function InputFrame({children, isFocused, hasError}: InputFrameProps) {
   const styles = useStyles();
 
   return (
@@ -23,14 +17,13 @@ export function InputFrame({
         styles.frame,
         isFocused && styles.focused,
         hasError && styles.invalid,
-        isDisabled && styles.disabled,
       ]}>
       {children}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({colors, tones}) =>
+const useStyles = createStyleHook(({colors}) =>
   StyleSheet.create({
     frame: {
       minHeight: sizes.button,
@@ -52,6 +45,5 @@ const useStyles = createStyleHook(({colors, tones}) =>
       borderColor: colors.primary,
     },
     invalid: {borderColor: colors.danger},
-    disabled: {backgroundColor: tones.neutral.background},
   }),
 );

@@ -12,7 +12,6 @@ export interface PickerFieldProps extends FieldLabelProps {
   onPress: () => void;
   placeholder?: string;
   icon?: IconName;
-  isDisabled?: boolean;
 }
 
 /** A field whose value is chosen in a sheet or on another screen. */
@@ -21,7 +20,6 @@ export function PickerField({
   onPress,
   placeholder,
   icon = 'chevron-down',
-  isDisabled,
   ...fieldProps
 }: PickerFieldProps) {
   const {t} = useTranslation();
@@ -31,11 +29,8 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
-        disabled={isDisabled}
         onPress={() => onPress()}>
-        <InputFrame
-          hasError={Boolean(fieldProps.error)}
-          isDisabled={isDisabled}>
+        <InputFrame hasError={Boolean(fieldProps.error)}>
           <Text
             color={valueText ? 'text' : 'secondaryText'}
             style={styles.value}>

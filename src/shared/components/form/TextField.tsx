@@ -54,10 +54,7 @@ export function TextField({
       hint={hint}
       error={error}
       counter={counter}>
-      <InputFrame
-        isFocused={isFocused}
-        hasError={Boolean(error)}
-        isDisabled={inputProps.readOnly}>
+      <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
         {prefix ? <Text color="secondaryText">{prefix}</Text> : null}
         <Input
           aria-label={label}

@@ -22,7 +22,6 @@ export interface RowProps extends Pick<
   onPress?: () => void;
   hasChevron?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function Row({
@@ -37,7 +36,6 @@ export function Row({
   onPress,
   hasChevron = Boolean(onPress) && !accessory,
   isDisabled = false,
-  accessibilityLabel,
   ...accessibilityProps
 }: RowProps) {
   const content = (
@@ -67,7 +65,6 @@ export function Row({
       {onPress ? (
         <Touchable
           {...accessibilityProps}
-          aria-label={accessibilityLabel}
           disabled={isDisabled}
           onPress={() => onPress()}
           style={[
