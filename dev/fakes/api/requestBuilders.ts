@@ -71,6 +71,7 @@ export function buildServiceRequest(
     extraCharges: [],
     payments: [],
     refund: null,
+    needsApproval: false,
     refunds: [],
     receiptUrl: null,
     photoKeys: [],

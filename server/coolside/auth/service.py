@@ -79,7 +79,8 @@ async def authenticate_token(session: AsyncSession, settings: Settings, *, token
     except jwt.PyJWTError as error:
         raise UnauthorizedError(f"token is invalid: cause={type(error).__name__}") from None
     session_id = UUID(claims["sid"])
-    row = (await session.execute(ACTOR_STATEMENT, {"session_id": session_id})).first()
+    connection = await session.connection()
+    row = (await connection.execute(ACTOR_STATEMENT, {"session_id": session_id})).first()
     if row is None:
         raise UnauthorizedError(f"session_id={session_id} has ended")
     return Actor(id=row.id, role=row.role, session_id=session_id)

@@ -90,7 +90,8 @@ class Keyset:
     ) -> tuple[Sequence[AnyRow], str | None]:
         """Execute a statement from `build_page_statement`. Return its rows and the next cursor."""
         cursor_values = self._decode_cursor(query.cursor) if query.cursor else {}
-        result = await session.execute(
+        connection = await session.connection()
+        result = await connection.execute(
             page_statement, {**parameters, **cursor_values, "row_limit": query.limit + 1}
         )
         rows = result.all()

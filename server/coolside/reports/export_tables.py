@@ -22,7 +22,7 @@ from coolside.reports.definitions import (
     build_period_condition,
 )
 from coolside.reports.schemas import ExportKind
-from coolside.service_requests.summaries import Customer, select_summaries
+from coolside.service_requests.summaries import IS_REQUESTED_SERVICE, Customer, select_summaries
 from coolside.users.queries import select_user_name
 
 
@@ -50,6 +50,7 @@ def select_jobs(day: date) -> Executable:
             PAID_AMOUNT.label("paid_amount"),
             REFUNDED_AMOUNT.label("refunded_amount"),
         )
+        .join(ServiceType, IS_REQUESTED_SERVICE)
         .where(build_period_condition(ServiceRequest.completed_at, day, day))
         .order_by(ServiceRequest.completed_at, ServiceRequest.number)
     )

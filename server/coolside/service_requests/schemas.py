@@ -123,6 +123,7 @@ class ServiceRequestSummary(SlotTime):
     payment_expires_at: datetime | None
     cancellation_reason: CancellationReason | None
     refund: Annotated[RefundSummary | None, Field(description="Of a cancelled request.")]
+    needs_approval: Annotated[bool, Field(description="An extra charge awaits the customer.")]
     outcome: Outcome | None
     work_notes: str | None
     created_at: datetime

@@ -11,6 +11,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     case,
+    exists,
     func,
     select,
     true,
@@ -22,6 +23,7 @@ from coolside.auth.actor import Actor
 from coolside.core.idempotency import derive_record_id
 from coolside.core.pagination import AnySelect, Keyset
 from coolside.core.sql import build_json_object, get_schema_columns, select_json
+from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
 from coolside.models.payment import Refund
 from coolside.models.property import Property, Unit
 from coolside.models.service_request import ServiceRequest
@@ -45,6 +47,10 @@ REQUEST_ORDERS = {
     RequestOrder.SCHEDULE: Keyset(*SCHEDULE_COLUMNS),
     RequestOrder.LATEST: Keyset(*SCHEDULE_COLUMNS, is_descending=True),
 }
+
+IS_REQUESTED_SERVICE = ServiceType.id == func.coalesce(
+    ServiceRequest.quoted_service_type_id, ServiceRequest.service_type_id
+)
 
 UNIT_ID = bindparam("unit_id", type_=Uuid)
 UNIT_PROPERTY_ID = select(Unit.property_id).where(Unit.id == UNIT_ID).scalar_subquery()
@@ -70,6 +76,12 @@ LEADING_REFUND = (
     .scalar_subquery()
 )
 
+NEEDS_APPROVAL = ServiceRequest.started_at.is_not(None) & exists().where(
+    ExtraCharge.request_id == ServiceRequest.id,
+    ExtraCharge.is_due,
+    ExtraCharge.status == ExtraChargeStatus.PROPOSED,
+)
+
 
 def build_visibility_condition(role: Role) -> ColumnElement[bool]:
     """The condition takes the parameter `actor_id`."""
@@ -92,21 +104,19 @@ def select_summaries(role: Role) -> AnySelect:
     service = build_json_object(**get_schema_columns(ServiceType, RequestedService))
     site = build_json_object(**get_schema_columns(Property, PropertySummary))
     refund = case((ServiceRequest.cancellation_reason.is_not(None), LEADING_REFUND))
-    service_type_id = func.coalesce(
-        ServiceRequest.quoted_service_type_id, ServiceRequest.service_type_id
-    )
     return (
         select(
             *get_schema_columns(ServiceRequest, ServiceRequestSummary).values(),
             Customer.name.label("customer_name"),
             select_engineer_name(ServiceRequest.engineer_id, role).label("engineer_name"),
-            service.label("service"),
+            # As a join, its low row estimate makes the planner sort every match before the limit.
+            select(service).where(IS_REQUESTED_SERVICE).label("service"),
             site.label("property"),
             refund.label("refund"),
+            NEEDS_APPROVAL.label("needs_approval"),
         )
         .join_from(ServiceRequest, Property)
         .join(Customer, Customer.id == ServiceRequest.customer_id)
-        .join(ServiceType, ServiceType.id == service_type_id)
         .where(build_visibility_condition(role))
     )
 

@@ -2,7 +2,7 @@ import pytest
 
 from coolside.models.user import Role
 from tests.factories import create_user
-from tests.helpers import get_error, list_notification_kinds
+from tests.helpers import get_error, get_json, list_notification_kinds
 from tests.payments.helpers import list_statuses, post_decision, post_withdrawal
 
 
@@ -75,3 +75,12 @@ async def test_engineer_cannot_withdraw_a_charge_that_someone_else_proposed(
     response = await post_withdrawal(await create_client(next_engineer), charge_id)
 
     assert get_error(response) == (403, "forbidden")
+
+
+async def test_listed_request_needs_approval_until_the_decision(customer_client, charge_id):
+    [undecided_request] = (await get_json(customer_client, "/requests"))["items"]
+
+    await post_decision(customer_client, charge_id, "approved")
+
+    [decided_request] = (await get_json(customer_client, "/requests"))["items"]
+    assert (undecided_request["needsApproval"], decided_request["needsApproval"]) == (True, False)

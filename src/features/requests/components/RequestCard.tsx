@@ -74,12 +74,19 @@ function RequestCardFootnote({serviceRequest}: RequestCardProps) {
 function PriceOrNextAction({serviceRequest}: RequestCardProps) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
-  const {status, engineerName, total} = serviceRequest;
+  const {status, engineerName, total, needsApproval} = serviceRequest;
 
   if (status === 'pending_payment') {
     return (
       <Text variant="label" color="primary">
         {t('payments.pay', {amount: formatMoney(total)})}
+      </Text>
+    );
+  }
+  if (needsApproval) {
+    return (
+      <Text variant="label" color="primary">
+        {t('requests.card.reviewCharge')}
       </Text>
     );
   }

@@ -17,6 +17,7 @@ export const requests = {
     },
   },
   card: {
+    reviewCharge: 'Review extra work',
     track: 'Track {{name}}',
     refunded: 'Refunded on {{date}}',
     refundPending: 'Refund pending',

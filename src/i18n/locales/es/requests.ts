@@ -20,6 +20,7 @@ export const requests: typeof en = {
     },
   },
   card: {
+    reviewCharge: 'Revisar cargo',
     track: 'Seguir a {{name}}',
     refunded: 'Reembolsada el {{date}}',
     refundPending: 'Reembolso pendiente',

@@ -21,6 +21,7 @@ export const requests: typeof en = {
     },
   },
   card: {
+    reviewCharge: 'Voir le supplément',
     track: 'Suivre {{name}}',
     refunded: 'Remboursée le {{date}}',
     refundPending: 'Remboursement en attente',
