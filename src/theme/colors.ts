@@ -50,7 +50,7 @@ export const darkColors: Colors = {
   backdrop: '#000000b3',
 };
 
-export interface ToneColors {
+interface ToneColors {
   foreground: string;
   background: string;
 }

@@ -1,9 +1,4 @@
-export {
-  STATUS_TONES,
-  type ColorName,
-  type Tone,
-  type ToneColors,
-} from './colors';
+export {STATUS_TONES, type ColorName, type Tone} from './colors';
 export {opacity, radius, sizes, spacing} from './metrics';
 export {fonts, typography, type TextVariant} from './typography';
 export {

@@ -2,6 +2,7 @@ import type {
   Coordinates,
   LocationService,
 } from '../../../src/services/platform';
+import {isPermissionDenied} from './permissions';
 
 const DEMO_CITY_CENTER: Coordinates = {lat: 12.9716, lng: 77.6212};
 /** Each trip starts about 2.5 km south-west of its destination. */
@@ -14,10 +15,16 @@ export function createLocationService(): LocationService {
   let timer: number | undefined;
 
   return {
-    hasPermission: async () => true,
-    getCurrentPosition: async () => ({status: 'located', coordinates}),
+    hasPermission: async () => !isPermissionDenied,
+    getCurrentPosition: async () =>
+      isPermissionDenied
+        ? {status: 'denied'}
+        : {status: 'located', coordinates},
 
     async startSharing({destination, onPosition}) {
+      if (isPermissionDenied) {
+        return 'denied';
+      }
       let stepIndex = 0;
       function reportNextPosition() {
         const remainingFraction = Math.max(0, 1 - stepIndex / STEP_COUNT);

@@ -3,9 +3,13 @@ import {
   PHOTO_MAX_EDGE_PX,
 } from '../../../src/config/photos';
 import type {LocalPhoto, PhotoService} from '../../../src/services/platform';
+import {isPermissionDenied} from './permissions';
 
 export const photoService: PhotoService = {
   async pickPhotos({source}) {
+    if (isPermissionDenied) {
+      return {status: 'denied'};
+    }
     const files = await chooseFiles(source === 'gallery');
     if (files.length === 0) {
       return {status: 'cancelled'};

@@ -1,6 +1,2 @@
-export {
-  connectRealtime,
-  subscribeToRealtime,
-  type RealtimeEvent,
-} from './connection';
+export {connectRealtime, subscribeToRealtime} from './connection';
 export {invalidateOnRealtimeEvents} from './eventInvalidation';

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {BackHeader} from '../../../shared/components';
+import {BackHeader, Note} from '../../../shared/components';
 import type {BookingCatalog, BookingScope} from '../booking.types';
 import {useBooking} from '../hooks/useBooking';
+import {useCallerName} from '../hooks/useBookingQueries';
 import {STEPS, useBookingStep} from '../hooks/useBookingStep';
 import {useBookingSubmission} from '../hooks/useBookingSubmission';
 import {AlreadyBookedStep} from './AlreadyBookedStep';
@@ -17,6 +18,7 @@ interface BookingFormProps {
 export function BookingForm({scope, catalog}: BookingFormProps) {
   const {t} = useTranslation();
   const booking = useBooking(scope, catalog);
+  const callerName = useCallerName(scope.ownerId);
   const submission = useBookingSubmission(booking);
   const {step, setStep, goBack} = useBookingStep(
     booking,
@@ -43,8 +45,9 @@ export function BookingForm({scope, catalog}: BookingFormProps) {
         scope.isFollowUp ? 'serviceTypes.builtIn.follow_up' : 'booking.title',
       )}
       step={{current: step, total: STEPS.schedule}}
-      onBack={goBack}
-    />
+      onBack={goBack}>
+      {callerName ? <Note icon="person-outline" text={callerName} /> : null}
+    </BackHeader>
   );
   const stepProps = {header, booking};
 

@@ -1,6 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   createRequestMutation,
+  getCustomerOptions,
   getRequestQueryKey,
   listRequestsOptions,
 } from '../../../services/api';
@@ -24,6 +25,15 @@ export function useBookingCatalog(ownerId: string | undefined) {
     isPaused: queries.some(query => query.isPaused),
     refetch: () => Promise.all(queries.map(query => query.refetch())),
   };
+}
+
+/** Returns the name of the customer for whom the office is booking. */
+export function useCallerName(ownerId: string | undefined): string | undefined {
+  const {data} = useQuery({
+    ...getCustomerOptions({path: {id: ownerId ?? ''}}),
+    enabled: ownerId !== undefined,
+  });
+  return data?.name;
 }
 
 export function useCreateRequest() {
