@@ -11,12 +11,14 @@ export async function uploadPhotoFile(
   file: FilePart,
   {signal, onProgress}: UploadOptions,
 ): Promise<Photo> {
+  // React Native's FormData takes `{uri, name, type}` where the generated types say Blob.
+  const part = file as Blob;
   const formData = new FormData();
-  formData.append('file', file);
+  formData.append('file', part);
 
   const {data} = await uploadPhoto({
-    body: {file: file as Blob},
-    // The generated serializer would turn React Native's `{uri, name, type}` into a JSON string.
+    body: {file: part},
+    // The generated serializer would turn that object into a JSON string.
     bodySerializer: () => formData,
     headers: {'Content-Type': 'multipart/form-data'},
     signal,
