@@ -4,7 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import {version} from '../../../package.json';
+import packageJson from '../../../package.json';
 import {CACHE_MAX_AGE_MS, hasAnyTag, isClientError} from '../api';
 import type {KeyValueStorage} from '../platform';
 
@@ -77,7 +77,7 @@ export function createPersistOptions(
       serialize: serializeClient,
     }),
     // Responses cached by another release can lack fields that this one reads.
-    buster: version,
+    buster: packageJson.version,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {shouldDehydrateQuery},
   };
