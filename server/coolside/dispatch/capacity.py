@@ -1,5 +1,6 @@
 """An engineer's day off removes at most one unit of capacity from each slot of that day."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, all_, and_, case, func, select, update
@@ -21,21 +22,23 @@ RESTORED_CAPACITY = case(
 )
 
 
-def build_period_condition(period: TimeOffPeriod) -> ColumnElement[bool]:
-    return (TimeOff.engineer_id == period.engineer_id) & TimeOff.date.between(
-        period.from_date, period.to_date
+def build_time_off_condition(
+    engineer_id: UUID, from_date: date, to_date: date
+) -> ColumnElement[bool]:
+    return (TimeOff.engineer_id == engineer_id) & TimeOff.date.between(from_date, to_date)
+
+
+async def lock_time_off(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Call this before writing several days. Locking them in date order prevents deadlocks."""
+    await session.execute(
+        select(TimeOff.date).where(condition).order_by(TimeOff.date).with_for_update(key_share=True)
     )
 
 
 async def reduce_capacity(session: AsyncSession, *, period: TimeOffPeriod) -> CapacityReduction:
-    is_in_period = build_period_condition(period)
+    is_in_period = build_time_off_condition(period.engineer_id, period.from_date, period.to_date)
     # A concurrent retry waits here, and then reads the slots that this call has reduced.
-    await session.execute(
-        select(TimeOff.date)
-        .where(is_in_period)
-        .order_by(TimeOff.date)
-        .with_for_update(key_share=True)
-    )
+    await lock_time_off(session, is_in_period)
     result = await session.execute(
         select(Slot, TimeOff)
         .where(is_in_period, IS_REDUCIBLE)

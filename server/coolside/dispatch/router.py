@@ -91,6 +91,11 @@ async def reduce_capacity(
 
 @router.delete("/engineers/{id}/time-off/{date}", status_code=204)
 async def remove_time_off(
-    id: UUID, date: CalendarDate, actor: OfficeActor, session: DatabaseSession
+    id: UUID,
+    date: CalendarDate,
+    actor: OfficeActor,
+    session: DatabaseSession,
+    to_date: Annotated[CalendarDate | None, Query(alias="toDate")] = None,
 ) -> None:
-    await time_off.remove_time_off(session, engineer_id=id, day=date)
+    """Remove the day `date`, or every day from `date` through `toDate`."""
+    await time_off.remove_time_off(session, engineer_id=id, from_date=date, to_date=to_date or date)

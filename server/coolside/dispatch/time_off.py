@@ -1,4 +1,5 @@
 from datetime import date
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import delete, exists, func, select
@@ -8,7 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.core.errors import InvalidInputError
 from coolside.core.pagination import FullPageQuery, Keyset, Page, PageQuery
 from coolside.core.settings import Settings
-from coolside.dispatch.capacity import IS_REDUCIBLE, build_period_condition, restore_capacity
+from coolside.dispatch.capacity import (
+    IS_REDUCIBLE,
+    build_time_off_condition,
+    lock_time_off,
+    restore_capacity,
+)
 from coolside.dispatch.schemas import TimeOffPeriod, TimeOffRead
 from coolside.models.service_request import ServiceRequest
 from coolside.models.user import TimeOff, User
@@ -49,42 +55,45 @@ async def add_time_off(
     session: AsyncSession, settings: Settings, *, period: TimeOffPeriod
 ) -> Page[TimeOffRead]:
     """Add the days of `period` that are missing, and return all of its days."""
-    engineer_id = period.engineer_id
-    if period.from_date < settings.get_local_date():
-        raise TimeOffInPastError(f"from_date={period.from_date} is before the current date")
+    engineer_id, from_date, to_date = period.engineer_id, period.from_date, period.to_date
+    if from_date < settings.get_local_date():
+        raise TimeOffInPastError(f"from_date={from_date} is before the current date")
     if await session.scalar(ENGINEER_STATEMENT.where(User.id == engineer_id)) is None:
         raise NotAnEngineerError(f"engineer_id={engineer_id} is not an active engineer")
-    days = period.list_dates()
     await session.execute(
         insert(TimeOff).on_conflict_do_nothing(),
-        [{"engineer_id": engineer_id, "date": day} for day in days],
+        [{"engineer_id": engineer_id, "date": day} for day in period.list_dates()],
     )
-    await publish_job_changes(session, engineer_id=engineer_id, days=days)
+    await publish_job_changes(session, engineer_id, from_date, to_date)
     await session.commit()
-    statement = TIME_OFF_STATEMENT.where(build_period_condition(period))
+    statement = TIME_OFF_STATEMENT.where(build_time_off_condition(engineer_id, from_date, to_date))
     return await DATE_ORDER.fetch_page(session, statement, TimeOffRead, FullPageQuery())
 
 
-async def remove_time_off(session: AsyncSession, *, engineer_id: UUID, day: date) -> None:
-    reduced_slot_ids = await session.scalar(
-        delete(TimeOff)
-        .filter_by(engineer_id=engineer_id, date=day)
-        .returning(TimeOff.reduced_slot_ids)
+async def remove_time_off(
+    session: AsyncSession, *, engineer_id: UUID, from_date: date, to_date: date
+) -> None:
+    if to_date < from_date:
+        raise InvalidInputError(f"to_date={to_date} is before from_date={from_date}")
+    is_in_period = build_time_off_condition(engineer_id, from_date, to_date)
+    await lock_time_off(session, is_in_period)
+    slot_id_lists = await session.scalars(
+        delete(TimeOff).where(is_in_period).returning(TimeOff.reduced_slot_ids)
     )
-    await restore_capacity(session, slot_ids=reduced_slot_ids or [])
-    await publish_job_changes(session, engineer_id=engineer_id, days=[day])
+    await restore_capacity(session, slot_ids=list(chain.from_iterable(slot_id_lists)))
+    await publish_job_changes(session, engineer_id, from_date, to_date)
     await session.commit()
 
 
 async def publish_job_changes(
-    session: AsyncSession, *, engineer_id: UUID, days: list[date]
+    session: AsyncSession, engineer_id: UUID, from_date: date, to_date: date
 ) -> None:
     """Make open dispatch boards refetch the jobs whose `is_engineer_off` has changed."""
     jobs = await session.scalars(
         select(ServiceRequest).where(
             ServiceRequest.engineer_id == engineer_id,
             ServiceRequest.status.in_(REASSIGNABLE_STATUSES),
-            ServiceRequest.date.in_(days),
+            ServiceRequest.date.between(from_date, to_date),
         )
     )
     for job in jobs.all():

@@ -3,6 +3,7 @@ from datetime import time
 import pytest
 
 from coolside.models.user import Role
+from tests.dispatch.helpers import build_period
 from tests.factories import (
     create_property,
     create_service_request,
@@ -18,6 +19,14 @@ KILOMETERS_PER_DEGREE = 111.195
 @pytest.fixture
 def day():
     return get_firm_date(2)
+
+
+@pytest.fixture
+async def period(dispatcher_client, engineer, day):
+    """One saved day off."""
+    period = build_period(engineer, day)
+    await dispatcher_client.post("/time-off", json=period)
+    return period
 
 
 @pytest.fixture
