@@ -14,8 +14,7 @@ import {
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
-import {useLocationAge} from '../hooks/useLocationAge';
-import {calculateDistanceMeters} from '../utils/location.utils';
+import {useTripProgress} from '../hooks/useTripProgress';
 import type {MapJob} from '../utils/staffMap.utils';
 
 interface EngineerPinCardProps {
@@ -26,12 +25,9 @@ interface EngineerPinCardProps {
 export function EngineerPinCard({job, location}: EngineerPinCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDistance, formatTimeRange} = useFormatters();
+  const {formatTimeRange} = useFormatters();
   const getServiceName = useServiceName();
-  const age = useLocationAge(location);
-  const distance = formatDistance(
-    calculateDistanceMeters(location, job.coordinates),
-  );
+  const progress = useTripProgress(location, job.coordinates);
   const name = job.engineerName ?? '';
 
   return (
@@ -39,7 +35,7 @@ export function EngineerPinCard({job, location}: EngineerPinCardProps) {
       <Row
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={t('tracking.map.distance', {distance, age})}
+        subtitle={t('tracking.map.distance', progress)}
         numberOfLines={2}
         trailing={<StatusBadge status={job.status} />}
       />

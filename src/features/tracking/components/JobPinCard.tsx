@@ -17,26 +17,26 @@ import {PIN_APPEARANCES, type MapJob} from '../utils/staffMap.utils';
 interface JobPinCardProps {
   job: MapJob;
   /** Every job that shares the pin, including `job`. */
-  propertyJobs: MapJob[];
+  siteJobs: MapJob[];
   onSelectJob: (requestId: string) => void;
 }
 
-export function JobPinCard({job, propertyJobs, onSelectJob}: JobPinCardProps) {
+export function JobPinCard({job, siteJobs, onSelectJob}: JobPinCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatSlot} = useFormatters();
   const getServiceName = useServiceName();
   const isUnassigned = job.status === 'pending';
-  const jobIndex = propertyJobs.indexOf(job);
-  const nextJob = propertyJobs[(jobIndex + 1) % propertyJobs.length];
+  const jobIndex = siteJobs.indexOf(job);
+  const nextJob = siteJobs[(jobIndex + 1) % siteJobs.length];
 
   return (
     <Card>
       <Row
         leading={<ServiceTile drawing={job.service.illustration} />}
         title={getServiceName(job.service)}
-        subtitle={joinDetails(job.customerName, job.reference)}
-        numberOfLines={2}
+        subtitle={job.customerName}
+        numberOfLines={1}
         trailing={
           <Badge
             label={t(`tracking.map.pins.${job.pinKind}`)}
@@ -61,14 +61,14 @@ export function JobPinCard({job, propertyJobs, onSelectJob}: JobPinCardProps) {
           />
         }
       />
-      {propertyJobs.length > 1 && (
+      {siteJobs.length > 1 && (
         <>
           <Divider />
           <Note
             icon="layers-outline"
             text={t('tracking.map.jobPosition', {
               current: jobIndex + 1,
-              total: propertyJobs.length,
+              total: siteJobs.length,
             })}
             trailing={
               <TextLink

@@ -28,9 +28,7 @@ export function MapDetailCard({
   return (
     <JobPinCard
       job={job}
-      propertyJobs={jobs.filter(
-        ({propertyId}) => propertyId === job.propertyId,
-      )}
+      siteJobs={jobs.filter(({siteId}) => siteId === job.siteId)}
       onSelectJob={requestId => onSelect({type: 'job', requestId})}
     />
   );

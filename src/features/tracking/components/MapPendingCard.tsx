@@ -1,8 +1,8 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {Card, ContentSkeleton, ErrorState} from '../../../shared/components';
 
 interface MapPendingCardProps {
-  query: UseInfiniteQueryResult;
+  query: UseQueryResult;
 }
 
 /** Displays the state of a `query` that has no data yet. */

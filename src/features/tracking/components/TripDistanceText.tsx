@@ -2,9 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Location} from '../../../services/api';
 import type {Coordinates} from '../../../services/platform';
 import {Text} from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useLocationAge} from '../hooks/useLocationAge';
-import {calculateDistanceMeters} from '../utils/location.utils';
+import {useTripProgress} from '../hooks/useTripProgress';
 
 interface TripDistanceTextProps {
   location: Location;
@@ -16,15 +14,7 @@ export function TripDistanceText({
   destination,
 }: TripDistanceTextProps) {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
-  const age = useLocationAge(location);
-  const distance = formatDistance(
-    calculateDistanceMeters(location, destination),
-  );
+  const progress = useTripProgress(location, destination);
 
-  return (
-    <Text variant="caption">
-      {t('tracking.trip.distance', {distance, age})}
-    </Text>
-  );
+  return <Text variant="caption">{t('tracking.trip.distance', progress)}</Text>;
 }

@@ -1,10 +1,10 @@
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MapMarker} from '../../../services/platform';
-import {MapPin} from '../../../shared/components';
 import {joinDetails} from '../../../shared/utils/text.utils';
+import {StaffMapPin} from '../components/StaffMapPin';
 import {
-  groupJobsByProperty,
+  groupJobsBySite,
   PIN_APPEARANCES,
   type MapJob,
   type MapSelection,
@@ -14,9 +14,9 @@ import {
 function usePinElementCache() {
   const [elements] = useState(() => new Map<string, ReactElement>());
 
-  return (props: ComponentProps<typeof MapPin>): ReactElement => {
+  return (props: ComponentProps<typeof StaffMapPin>): ReactElement => {
     const cacheKey = JSON.stringify(props);
-    const element = elements.get(cacheKey) ?? <MapPin {...props} />;
+    const element = elements.get(cacheKey) ?? <StaffMapPin {...props} />;
     elements.set(cacheKey, element);
     return element;
   };
@@ -33,21 +33,27 @@ export function useMapMarkers(
   const isSelected = (type: MapSelection['type'], job: MapJob) =>
     selection?.type === type && selection.requestId === job.id;
 
-  function buildPropertyMarker(propertyJobs: MapJob[]): MapMarker {
+  function buildSiteMarker(siteJobs: MapJob[]): MapMarker {
     const job =
-      propertyJobs.find(candidate => isSelected('job', candidate)) ??
-      propertyJobs[0];
+      siteJobs.find(candidate => isSelected('job', candidate)) ?? siteJobs[0];
+    const jobCount = siteJobs.length;
     return {
-      id: job.propertyId,
+      id: job.siteId,
       coordinates: job.coordinates,
       label: joinDetails(
         job.reference,
         job.customerName,
         t(`tracking.map.pins.${job.pinKind}`),
+        jobCount > 1 &&
+          t('tracking.map.jobPosition', {
+            current: siteJobs.indexOf(job) + 1,
+            total: jobCount,
+          }),
       ),
       children: getPinElement({
         ...PIN_APPEARANCES[job.pinKind],
         isSelected: isSelected('job', job),
+        jobCount,
       }),
       onPress: () => onSelect({type: 'job', requestId: job.id}),
     };
@@ -74,7 +80,7 @@ export function useMapMarkers(
   }
 
   return [
-    ...groupJobsByProperty(jobs).map(buildPropertyMarker).reverse(),
+    ...groupJobsBySite(jobs).map(buildSiteMarker).reverse(),
     ...jobs.flatMap(buildEngineerMarkers),
   ];
 }

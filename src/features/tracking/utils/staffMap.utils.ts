@@ -7,6 +7,9 @@ import type {IconName} from '../../../shared/components';
 import {STATUS_TONES, type Tone} from '../../../theme';
 import {getJobCoordinates} from './location.utils';
 
+/** About 30 m. */
+const SITE_RADIUS_DEGREES = 0.0003;
+
 export const MAP_FILTERS = ['all', 'unassigned', 'engineers'] as const;
 export type MapFilter = (typeof MAP_FILTERS)[number];
 
@@ -33,6 +36,8 @@ export const PIN_APPEARANCES: Record<PinKind, {icon: IconName; tone: Tone}> = {
 export interface MapJob extends ServiceRequestSummary {
   coordinates: Coordinates;
   pinKind: PinKind;
+  /** Jobs at one site, such as a block of flats, share a pin, since separate pins would overlap. */
+  siteId: string;
   engineerLocation?: EngineerLocationRead;
 }
 
@@ -50,28 +55,33 @@ function getPinKind(
     : PIN_KINDS.find(kind => kind === status);
 }
 
+function isSameSite(first: Coordinates, second: Coordinates): boolean {
+  return (
+    Math.abs(first.lat - second.lat) < SITE_RADIUS_DEGREES &&
+    Math.abs(first.lng - second.lng) < SITE_RADIUS_DEGREES
+  );
+}
+
 /** Returns the jobs that have a pin, the most urgent first. */
 export function buildMapJobs(
   serviceRequests: ServiceRequestSummary[],
-  locations: EngineerLocationRead[],
   currentDate: string,
 ): MapJob[] {
-  const locationsByRequestId = new Map(
-    locations.map(location => [location.requestId, location]),
+  const jobs: MapJob[] = [];
+  for (const serviceRequest of serviceRequests) {
+    const coordinates = getJobCoordinates(serviceRequest);
+    const pinKind = getPinKind(serviceRequest, currentDate);
+    if (coordinates && pinKind) {
+      const siteId =
+        jobs.find(job => isSameSite(job.coordinates, coordinates))?.siteId ??
+        serviceRequest.propertyId;
+      jobs.push({...serviceRequest, coordinates, pinKind, siteId});
+    }
+  }
+  return jobs.sort(
+    (first, second) =>
+      PIN_KINDS.indexOf(first.pinKind) - PIN_KINDS.indexOf(second.pinKind),
   );
-  return serviceRequests
-    .flatMap(serviceRequest => {
-      const coordinates = getJobCoordinates(serviceRequest);
-      const pinKind = getPinKind(serviceRequest, currentDate);
-      const engineerLocation = locationsByRequestId.get(serviceRequest.id);
-      return coordinates && pinKind
-        ? [{...serviceRequest, coordinates, pinKind, engineerLocation}]
-        : [];
-    })
-    .sort(
-      (first, second) =>
-        PIN_KINDS.indexOf(first.pinKind) - PIN_KINDS.indexOf(second.pinKind),
-    );
 }
 
 export function filterMapJobs(jobs: MapJob[], filter: MapFilter): MapJob[] {
@@ -85,11 +95,10 @@ export function filterMapJobs(jobs: MapJob[], filter: MapFilter): MapJob[] {
   }
 }
 
-/** Jobs at one property share a pin, since separate pins would cover each other. */
-export function groupJobsByProperty(jobs: MapJob[]): MapJob[][] {
+export function groupJobsBySite(jobs: MapJob[]): MapJob[][] {
   const groups = new Map<string, MapJob[]>();
   for (const job of jobs) {
-    groups.set(job.propertyId, [...(groups.get(job.propertyId) ?? []), job]);
+    groups.set(job.siteId, [...(groups.get(job.siteId) ?? []), job]);
   }
   return [...groups.values()];
 }

@@ -68,7 +68,7 @@ export const tracking = {
     distance: '{{distance}} to go · {{age}}',
     openJob: 'Open job',
     assign: 'Assign',
-    jobPosition: 'Job {{current}} of {{total}} at this address',
+    jobPosition: 'Job {{current}} of {{total}} here',
     nextJob: 'Next job',
   },
 };

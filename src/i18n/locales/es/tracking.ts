@@ -71,7 +71,7 @@ export const tracking: typeof en = {
     distance: 'A {{distance}} · {{age}}',
     openJob: 'Ver trabajo',
     assign: 'Asignar',
-    jobPosition: 'Trabajo {{current}} de {{total}} en esta dirección',
+    jobPosition: 'Trabajo {{current}} de {{total}} aquí',
     nextJob: 'Siguiente',
   },
 };

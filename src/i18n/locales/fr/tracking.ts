@@ -72,7 +72,7 @@ export const tracking: typeof en = {
     distance: 'À {{distance}} · {{age}}',
     openJob: 'Ouvrir',
     assign: 'Attribuer',
-    jobPosition: 'Intervention {{current}} sur {{total}} à cette adresse',
+    jobPosition: 'Intervention {{current}} sur {{total}} ici',
     nextJob: 'Suivante',
   },
 };
