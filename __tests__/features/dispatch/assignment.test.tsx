@@ -37,6 +37,13 @@ function renderAutoAssign() {
   return renderScreen('AutoAssign', {date: TODAY}, {role: 'dispatcher'});
 }
 
+function mockSkippedJob(requestId: string) {
+  mockApi('applyAssignments', () => ({
+    assignedCount: 0,
+    skippedRequestIds: [requestId],
+  }));
+}
+
 describe('Assign', () => {
   it('assigns the best fit when no other engineer is chosen', async () => {
     const {user} = await renderAssign();
@@ -114,7 +121,7 @@ describe('Assign', () => {
 });
 
 describe('Auto-assign', () => {
-  it('leaves a job out by default when its engineer is busy', async () => {
+  it('excludes a job by default when its engineer is busy', async () => {
     const {job, engineer} = seedProposedAssignment();
     seedProposedAssignment({engineer: buildEngineerFit({isBusy: true})});
     const {user} = await renderAutoAssign();
@@ -149,10 +156,7 @@ describe('Auto-assign', () => {
 
   it('explains and proposes again when a job was skipped', async () => {
     const proposed = seedProposedAssignment();
-    mockApi('applyAssignments', () => ({
-      assignedCount: 0,
-      skippedRequestIds: [proposed.job.id],
-    }));
+    mockSkippedJob(proposed.job.id);
     const {user} = await renderAutoAssign();
     const confirmButton = await screen.findByRole('button', {
       name: 'Assign 1 job',
@@ -163,5 +167,20 @@ describe('Auto-assign', () => {
 
     expect(await screen.findByText('Imran Shah')).toBeVisible();
     expect(screen.getByText(/1 job was skipped/)).toBeVisible();
+  });
+
+  it('deselects a job when the next proposal double-books another engineer', async () => {
+    const proposed = seedProposedAssignment({
+      engineer: buildEngineerFit({isBusy: true}),
+    });
+    mockSkippedJob(proposed.job.id);
+    const {user} = await renderAutoAssign();
+    await user.press(await screen.findByRole('checkbox'));
+    proposed.engineer = buildEngineerFit({name: 'Imran Shah', isBusy: true});
+
+    await user.press(screen.getByRole('button', {name: 'Assign 1 job'}));
+
+    await screen.findByText('Imran Shah');
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 });

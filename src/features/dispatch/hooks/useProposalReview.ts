@@ -9,6 +9,9 @@ import type {
 import {useToast} from '../../../shared/hooks/useToast';
 import {useApplyAssignments, useAssignmentProposal} from './useAssignments';
 
+/** The id of the engineer that the dispatcher accepted, or null for an excluded job. */
+type Choice = string | null;
+
 function buildAssignment({job, engineer}: ProposedAssignment): Assignment {
   return {
     requestId: job.id,
@@ -25,17 +28,20 @@ export function useProposalReview(date: string) {
   const showToast = useToast();
   const query = useAssignmentProposal(date);
   const mutation = useApplyAssignments();
-  const [choicesByJobId, setChoicesByJobId] = useState<Record<string, boolean>>(
+  const [choicesByJobId, setChoicesByJobId] = useState<Record<string, Choice>>(
     {},
   );
   const selectedItems = query.data?.assignments.filter(isSelected) ?? [];
 
   function isSelected({job, engineer}: ProposedAssignment): boolean {
-    return choicesByJobId[job.id] ?? !engineer.isBusy;
+    const choice = choicesByJobId[job.id];
+    // A refetch can propose another engineer, whose double booking nobody has accepted.
+    return engineer.isBusy ? choice === engineer.id : choice !== null;
   }
 
   function toggleItem(item: ProposedAssignment) {
-    setChoicesByJobId({...choicesByJobId, [item.job.id]: !isSelected(item)});
+    const choice = isSelected(item) ? null : item.engineer.id;
+    setChoicesByJobId({...choicesByJobId, [item.job.id]: choice});
   }
 
   function handleResult({
