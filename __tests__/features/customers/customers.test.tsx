@@ -47,6 +47,19 @@ describe('the office', () => {
     });
   });
 
+  it('opens the customer page instead of the booking when the caller awaits deletion', async () => {
+    seedCustomer({deletionRequestedAt: START_TIME});
+    const {user, navigation} = await renderScreen(
+      'Customers',
+      {purpose: 'booking'},
+      AS_DISPATCHER,
+    );
+
+    await user.press(await screen.findByRole('button', {name: /Meera Rao/}));
+
+    expect(navigation.getCurrentRoute()?.name).toBe('CustomerDetail');
+  });
+
   it('warns of the existing record when a caller has a known phone number', async () => {
     seedCustomer({phone: '+919845012345'});
     const {user} = await renderNewCustomer('Mrs Rao');
@@ -130,7 +143,7 @@ describe('a customer with a link code', () => {
     expect(getApiCalls('linkAccount')[0].body).toEqual({code: '7KQM-2XWD'});
   });
 
-  it('uses no attempt when the code is too short', async () => {
+  it('makes no API call when the code is too short', async () => {
     await submitLinkCode('7KQM-2XW');
 
     await screen.findByText('Enter the 8 letters and digits from our message');

@@ -4,16 +4,14 @@ import {CustomerEditScreen} from './screens/CustomerEditScreen';
 import {CustomersScreen} from './screens/CustomersScreen';
 import {LinkAccountScreen} from './screens/LinkAccountScreen';
 import {NewCustomerScreen} from './screens/NewCustomerScreen';
+import type {NextRoute} from './utils/nextRoute.utils';
 
 export type CustomersParamList = {
   /** A `purpose` focuses the search field and determines what choosing a customer opens. */
   Customers: {purpose: 'search' | 'booking' | 'contract'} | undefined;
   CustomerDetail: {customerId: string};
   CustomerEdit: {customerId: string};
-  NewCustomer: {
-    search: string;
-    nextRoute: 'CustomerDetail' | 'NewRequest' | 'ContractEdit';
-  };
+  NewCustomer: {search: string; nextRoute: NextRoute};
   LinkAccount: undefined;
 };
 

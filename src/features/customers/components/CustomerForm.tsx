@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {CustomerRead} from '../../../services/api';
 import {
   BackHeader,
   FormPhoneField,
@@ -15,7 +16,7 @@ interface CustomerFormProps {
   form: CustomerFormState;
   mutation: {isPending: boolean; error: unknown};
   onSave: () => void;
-  onOpenDuplicate: (customerId: string) => void;
+  onOpenDuplicate: (customer: CustomerRead) => void;
 }
 
 export function CustomerForm({

@@ -5,7 +5,7 @@ import {CustomerRow} from './CustomerRow';
 
 interface DuplicatesSectionProps {
   customers: CustomerRead[];
-  onOpen: (customerId: string) => void;
+  onOpen: (customer: CustomerRead) => void;
 }
 
 export function DuplicatesSection({customers, onOpen}: DuplicatesSectionProps) {
@@ -23,7 +23,7 @@ export function DuplicatesSection({customers, onOpen}: DuplicatesSectionProps) {
           <CustomerRow
             key={customer.id}
             customer={customer}
-            onPress={() => onOpen(customer.id)}
+            onPress={() => onOpen(customer)}
           />
         ))}
       </ListCard>

@@ -52,8 +52,8 @@ function CustomerEditor({customer}: CustomerEditorProps) {
       form={form}
       mutation={mutation}
       onSave={handleSave}
-      onOpenDuplicate={customerId =>
-        navigation.push('CustomerDetail', {customerId})
+      onOpenDuplicate={({id}) =>
+        navigation.push('CustomerDetail', {customerId: id})
       }
     />
   );

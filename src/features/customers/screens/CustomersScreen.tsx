@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CustomerSearchResult} from '../../../services/api';
+import type {CustomerRead, CustomerSearchResult} from '../../../services/api';
 import {
   BackHeader,
   Button,
@@ -14,6 +14,7 @@ import {useDebouncedValue} from '../../../shared/hooks/useDebouncedValue';
 import type {ScreenProps} from '../../../shared/navigation';
 import {CustomerRow} from '../components/CustomerRow';
 import {useCustomers} from '../hooks/useCustomers';
+import {resolveNextRoute} from '../utils/nextRoute.utils';
 
 const NEXT_ROUTES_BY_PURPOSE = {
   browse: 'CustomerDetail',
@@ -31,11 +32,12 @@ export function CustomersScreen({route, navigation}: ScreenProps<'Customers'>) {
   const nextRoute = NEXT_ROUTES_BY_PURPOSE[purpose];
   const emptyReason = search ? 'noMatches' : 'empty';
 
-  function openCustomer(customerId: string) {
-    if (nextRoute === 'CustomerDetail') {
-      navigation.navigate(nextRoute, {customerId});
+  function openCustomer(customer: CustomerRead) {
+    const routeName = resolveNextRoute(customer, nextRoute);
+    if (routeName === 'CustomerDetail') {
+      navigation.navigate(routeName, {customerId: customer.id});
     } else {
-      navigation.replace(nextRoute, {customerId});
+      navigation.replace(routeName, {customerId: customer.id});
     }
   }
 
@@ -44,7 +46,7 @@ export function CustomersScreen({route, navigation}: ScreenProps<'Customers'>) {
       <>
         <CustomerRow
           customer={customer}
-          onPress={() => openCustomer(customer.id)}
+          onPress={() => openCustomer(customer)}
         />
         {matchedRequest && (
           <Button

@@ -30,12 +30,12 @@ export function LinkAccountScreen({navigation}: ScreenProps<'LinkAccount'>) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const mutation = useLinkAccount();
-  const code = z
+  const codeSchema = z
     .string()
     .transform(extractLinkCode)
     .refine(hasLinkCodeLength, t('customers.link.invalidLength'));
   const {control, handleSubmit, setError} = useForm({
-    resolver: zodResolver(z.object({code})),
+    resolver: zodResolver(z.object({code: codeSchema})),
     defaultValues: {code: ''},
   });
 
@@ -80,6 +80,7 @@ export function LinkAccountScreen({navigation}: ScreenProps<'LinkAccount'>) {
         autoComplete="one-time-code"
         autoCorrect={false}
         returnKeyType="done"
+        onSubmitEditing={handleLink}
       />
       <Button
         variant="link"

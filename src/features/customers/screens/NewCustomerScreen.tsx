@@ -8,6 +8,7 @@ import {useCurrentUser} from '../../auth';
 import {CustomerForm} from '../components/CustomerForm';
 import {useCustomerForm} from '../hooks/useCustomerForm';
 import {useCreateCustomer} from '../hooks/useCustomers';
+import {resolveNextRoute} from '../utils/nextRoute.utils';
 
 // A search that contains one of these is a phone number, a reference or an email.
 const NON_NAME_CHARACTERS = /[\d@]/;
@@ -28,14 +29,16 @@ export function NewCustomerScreen({
     locale: useCurrentUser().locale,
   });
 
-  function continueWithCustomer(customerId: string) {
+  function continueWithCustomer(customer: CustomerRead) {
     form.disableDiscardGuard();
-    navigation.replace(nextRoute, {customerId});
+    navigation.replace(resolveNextRoute(customer, nextRoute), {
+      customerId: customer.id,
+    });
   }
 
-  function handleSaved({id}: CustomerRead) {
+  function handleSaved(customer: CustomerRead) {
     showToast(t('customers.form.saved'));
-    continueWithCustomer(id);
+    continueWithCustomer(customer);
   }
 
   const handleSave = form.handleSubmit(body =>
