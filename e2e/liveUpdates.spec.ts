@@ -81,7 +81,7 @@ test('acceptance check 7: an assignment reaches the engineer, and the customer g
   await expect(getPhoneNotification(engineerPage)).toContainText('New job');
   await expect(getVisibleText(customerPage, /^Assigned$/)).toBeVisible();
   await expect(
-    getVisibleText(engineerPage, 'AC repair · Ulsoor'),
+    getVisibleText(engineerPage, '27 Palm Grove Road, Ulsoor'),
   ).toBeVisible();
 });
 

@@ -18,8 +18,8 @@ function renderBoard() {
   return renderScreen('Tabs', {screen: 'Jobs'}, {role: 'dispatcher'});
 }
 
-function mockQueue(queue: JobQueue, job: Partial<DispatchJob>, jobCount = 1) {
-  const queues = [{queue, jobCount, firstJobs: [buildDispatchJob(job)]}];
+function mockQueue(queue: JobQueue, job: Partial<DispatchJob>) {
+  const queues = [{queue, jobCount: 1, firstJobs: [buildDispatchJob(job)]}];
   mockApi('getBoardSummary', () => buildBoardSummary({queues}));
 }
 
@@ -33,6 +33,19 @@ it('opens Assign when an unassigned job is pressed', async () => {
     name: 'Assign',
     params: {requestId: id},
   });
+});
+
+it('shows the whole address when it ends with a state and a country', async () => {
+  const {property} = seedServiceRequest();
+  property.addressText = '500 Oak Street, Austin, TX 78701, USA';
+
+  await renderBoard();
+
+  expect(
+    await screen.findByText(
+      'Meera Rao · 500 Oak Street, Austin, TX 78701, USA',
+    ),
+  ).toBeVisible();
 });
 
 it('lists jobs on the way and in progress when Active is pressed', async () => {

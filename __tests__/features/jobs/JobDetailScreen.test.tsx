@@ -28,16 +28,19 @@ it('dials the customer when there is no site contact', async () => {
   ]);
 });
 
-it('dials the site contact when there is one', async () => {
+it.each([
+  ['Call Tara', '+919845099999'],
+  ['Call Meera', '+919845012345'],
+])('with a site contact, "%s" dials %s', async (label, expectedPhoneNumber) => {
   const {pressButton, services} = await renderJob({
     contactName: 'Tara Sen',
     contactPhone: '+919845099999',
   });
 
-  await pressButton('Call Tara');
+  await pressButton(label);
 
   expect(services.links.openedLinks).toEqual([
-    {type: 'dialer', phoneNumber: '+919845099999'},
+    {type: 'dialer', phoneNumber: expectedPhoneNumber},
   ]);
 });
 

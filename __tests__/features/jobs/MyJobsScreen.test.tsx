@@ -53,6 +53,19 @@ it('offers the action of a job under way before that of an earlier job', async (
   expect(screen.queryByRole('button', {name: 'On the way'})).toBeNull();
 });
 
+it('offers Start when the engineer is on the way to an overdue job', async () => {
+  seedJob({
+    date: '2027-04-11',
+    status: 'on_the_way',
+    allowedTransitions: ['in_progress'],
+  });
+  seedJob();
+
+  await renderMyJobs();
+
+  expect(await screen.findByRole('button', {name: 'Start'})).toBeEnabled();
+});
+
 it('shows a newly assigned job without a refresh', async () => {
   await renderMyJobs();
   await screen.findByText('No jobs right now');

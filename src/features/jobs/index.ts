@@ -1,3 +1,3 @@
 export {jobsRoutes, type JobsParamList} from './routes';
 export {MyJobsScreen} from './screens/MyJobsScreen';
-export {getAddressArea} from './utils/address.utils';
+export {formatAddressLine} from './utils/address.utils';

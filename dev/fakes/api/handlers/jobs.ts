@@ -1,9 +1,10 @@
 import type {HttpHandler} from 'msw';
+import type {RequestStatus} from '../../../../src/services/api';
 import {createHandler} from '../createHandler';
 import {createPage} from '../responses';
 import {getCurrentConfig, store} from '../store';
 
-function filterJobs(...statuses: string[]) {
+function filterJobs(...statuses: RequestStatus[]) {
   return store.serviceRequests.filter(({status}) => statuses.includes(status));
 }
 

@@ -4,9 +4,10 @@ import type {BoardFilter} from '../hooks/useBoardFilter';
 
 interface BoardEmptyStateProps {
   filter: BoardFilter;
+  isCompact: boolean;
 }
 
-export function BoardEmptyState({filter}: BoardEmptyStateProps) {
+export function BoardEmptyState({filter, isCompact}: BoardEmptyStateProps) {
   const {t} = useTranslation();
   const reason =
     filter.statusGroup === 'unassigned' ? 'allAssigned' : 'noMatches';
@@ -17,7 +18,7 @@ export function BoardEmptyState({filter}: BoardEmptyStateProps) {
 
   return (
     <EmptyState
-      isCompact
+      isCompact={isCompact}
       illustration="jobs"
       title={t(`dispatch.board.${reason}.title`)}
       message={t(`dispatch.board.${reason}.message`)}

@@ -6,8 +6,8 @@ import {Icon, Text, Touchable} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
+import {formatAddressLine} from '../../jobs';
 import {useServiceTitle} from '../../serviceTypes';
-import {getAddressArea} from '../../jobs';
 import {JobBadges} from './JobBadges';
 
 interface DispatchJobRowProps {
@@ -39,24 +39,26 @@ export function DispatchJobRow({job, hasDate = false}: DispatchJobRowProps) {
         </Text>
       </View>
       <View style={styles.details}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {isUnassigned ? (
+            <Text variant="label" color="primary">
+              {t('dispatch.job.assign')}
+            </Text>
+          ) : (
+            <Icon name="chevron-forward" size={18} />
+          )}
+        </View>
+        <Text variant="caption" numberOfLines={2}>
           {joinDetails(
-            job.customerName,
-            getAddressArea(job.property.addressText),
-          ) || job.reference}
+            job.customerName || t('common.deletedAccount'),
+            formatAddressLine(job.property.addressText),
+          )}
         </Text>
         <JobBadges job={job} />
       </View>
-      {isUnassigned ? (
-        <Text variant="label" color="primary">
-          {t('dispatch.job.assign')}
-        </Text>
-      ) : (
-        <Icon name="chevron-forward" size={18} />
-      )}
     </Touchable>
   );
 }
@@ -65,12 +67,13 @@ const styles = StyleSheet.create({
   // The touch target extends over the card's vertical padding.
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.xs,
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
   },
   // Fits "11:30 am", so that the titles of a list align.
-  time: {minWidth: 58},
-  details: {flex: 1, marginRight: spacing.xs},
+  time: {minWidth: 58, paddingTop: 1},
+  details: {flex: 1},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
 });

@@ -11,6 +11,7 @@ import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useStackNavigation} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
+import {formatAddressLine} from '../../jobs';
 import {RescheduleSheet} from '../../requests';
 import {useServiceTitle} from '../../serviceTypes';
 
@@ -31,7 +32,10 @@ export function JobSummaryCard({job}: JobSummaryCardProps) {
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
           title={title}
-          subtitle={joinDetails(job.customerName, job.property.addressText)}
+          subtitle={joinDetails(
+            job.customerName,
+            formatAddressLine(job.property.addressText),
+          )}
           numberOfLines={2}
           onPress={() =>
             navigation.navigate(

@@ -44,6 +44,7 @@ export function DispatchBoardScreen() {
         <QueueSection key={item.queue} {...item} maxCount={summary.maxCount} />
       ),
     );
+  const hasQueues = Boolean(queueSections?.length);
   const summaryError = jobsQuery.data && !summary && summaryQuery.error && (
     <ErrorNotice error={summaryQuery.error} onRetry={summaryQuery.refetch} />
   );
@@ -77,8 +78,8 @@ export function DispatchBoardScreen() {
         renderSectionHeader={
           isUnassignedGroup ? renderAutoAssignHeader : undefined
         }
-        header={queueSections?.length ? queueSections : summaryError}
-        empty={<BoardEmptyState filter={filter} />}
+        header={hasQueues ? queueSections : summaryError}
+        empty={<BoardEmptyState filter={filter} isCompact={hasQueues} />}
         onRefresh={() =>
           Promise.all([jobsQuery.refetch(), summaryQuery.refetch()])
         }

@@ -5,6 +5,7 @@ import {
   FormTextField,
   Note,
   Screen,
+  SectionHeader,
   SubmitButton,
 } from '../../../shared/components';
 import {PhotoPickerField} from '../../photos';
@@ -50,10 +51,12 @@ export function CompletionForm({job}: JobProps) {
         value={outcomeField.value}
         onChange={outcomeField.onChange}
       />
+      <SectionHeader title={t('jobs.completion.workNotes')} />
       <FormTextField
         control={control}
         name="workNotes"
         label={t('jobs.completion.workNotes')}
+        isLabelHidden
         placeholder={t('jobs.completion.workNotesPlaceholder')}
         hint={t('jobs.completion.workNotesHint')}
         multiline

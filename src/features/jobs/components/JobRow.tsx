@@ -4,7 +4,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {RequestStatusBadge} from '../../requests';
 import {useServiceName} from '../../serviceTypes';
-import {getAddressArea} from '../utils/address.utils';
+import {formatAddressLine} from '../utils/address.utils';
 
 interface JobRowProps {
   job: ServiceRequestSummary;
@@ -25,11 +25,8 @@ export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
   return (
     <Row
       leading={<ServiceTile drawing={job.service.illustration} />}
-      title={time}
-      subtitle={joinDetails(
-        getServiceName(job.service),
-        getAddressArea(job.property.addressText),
-      )}
+      title={joinDetails(time, getServiceName(job.service))}
+      subtitle={formatAddressLine(job.property.addressText)}
       numberOfLines={2}
       trailing={
         !hasDefaultStatus && <RequestStatusBadge serviceRequest={job} />

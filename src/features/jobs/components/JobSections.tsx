@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListCard, Notice, Row} from '../../../shared/components';
+import {IconTile, ListCard, Notice, Row} from '../../../shared/components';
 import {ExtraChargesSection} from '../../extraCharges';
 import {
   ProblemCard,
@@ -28,19 +28,19 @@ export function JobSections({job}: JobProps) {
       <ProblemCard serviceRequest={job} />
       <WorkReportSection serviceRequest={job} />
       <RatingCard serviceRequest={job} />
-      <JobUnitsSection job={job} />
-      <ExtraChargesSection serviceRequest={job} />
       {/* Complete is disabled offline; this row still opens its draft. */}
       {status === 'in_progress' && (
         <ListCard>
           <Row
-            icon="create-outline"
+            leading={<IconTile icon="create-outline" tone="purple" />}
             title={t('jobs.detail.draft')}
             subtitle={t('jobs.detail.draftHint')}
             onPress={() => navigation.navigate('CompleteJob', {requestId: id})}
           />
         </ListCard>
       )}
+      <JobUnitsSection job={job} />
+      <ExtraChargesSection serviceRequest={job} />
       {status === 'completed' && receiptUrl && (
         <ReceiptButton url={receiptUrl} />
       )}

@@ -25,13 +25,23 @@ export function JobSiteCard({job}: JobProps) {
 function SiteButtons({job}: JobProps) {
   const {t} = useTranslation();
   const {openDialer, openDirections} = useExternalLinks();
-  const {contactName, contactPhone, customerPhone} = job;
+  const {contactName, contactPhone, customerName, customerPhone} = job;
   const {lat, lng} = job.property;
-  const phoneNumber = contactPhone ?? customerPhone;
-  const callLabel =
-    contactPhone && contactName
-      ? t('requests.detail.callPerson', {name: getFirstName(contactName)})
-      : t('common.call');
+
+  function renderCallButton(phoneNumber: string, name: string | null) {
+    return (
+      <Button
+        variant="tinted"
+        icon="call-outline"
+        label={
+          name
+            ? t('requests.detail.callPerson', {name: getFirstName(name)})
+            : t('common.call')
+        }
+        onPress={() => openDialer(phoneNumber)}
+      />
+    );
+  }
 
   return (
     <ButtonRow>
@@ -43,14 +53,9 @@ function SiteButtons({job}: JobProps) {
           onPress={() => openDirections({lat, lng})}
         />
       )}
-      {phoneNumber && (
-        <Button
-          variant="tinted"
-          icon="call-outline"
-          label={callLabel}
-          onPress={() => openDialer(phoneNumber)}
-        />
-      )}
+      {contactPhone && renderCallButton(contactPhone, contactName)}
+      {customerPhone &&
+        renderCallButton(customerPhone, contactPhone ? customerName : null)}
     </ButtonRow>
   );
 }

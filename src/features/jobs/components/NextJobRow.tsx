@@ -11,6 +11,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {spacing} from '../../../theme';
 import {useServiceTitle} from '../../serviceTypes';
 import type {JobProps} from '../jobs.types';
+import {formatAddressLine} from '../utils/address.utils';
 import {JobActionButtons} from './JobActionButtons';
 
 interface NextJobRowProps extends JobProps {
@@ -36,7 +37,7 @@ export function NextJobRow({job, onPress}: NextJobRowProps) {
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
           title={title}
-          subtitle={job.property.addressText}
+          subtitle={formatAddressLine(job.property.addressText)}
           numberOfLines={2}
           hasChevron
         />

@@ -6,9 +6,9 @@ import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import type {OpenJobs} from '../hooks/useJobs';
 import {
-  sortJobsBySection,
   findNextJob,
   hasDueJobs,
+  sortJobsBySection,
 } from '../utils/schedule.utils';
 import {JobRow} from './JobRow';
 import {NextJobRow} from './NextJobRow';
@@ -27,11 +27,11 @@ export function OpenJobsList({query, jobs, onRefresh}: OpenJobsListProps) {
   const pages = [{items: sortJobsBySection(jobs, nextJob, currentDate)}];
 
   function getSectionTitle(job: ServiceRequestDetail): string {
-    if (job === nextJob) {
-      return t('jobs.sections.next');
-    }
     if (job.date < currentDate) {
       return t('jobs.sections.overdue');
+    }
+    if (job === nextJob) {
+      return t('jobs.sections.next');
     }
     return job.date === currentDate
       ? t('jobs.sections.laterToday')

@@ -1,28 +1,37 @@
 import type {ServiceRequestDetail} from '../../../services/api';
 
-/** The job under way, or else today's first. An overdue job stays in its own section. */
+function findJobUnderWay(
+  jobs: ServiceRequestDetail[],
+): ServiceRequestDetail | undefined {
+  return (
+    jobs.find(job => job.status === 'on_the_way') ??
+    jobs.find(job => job.status === 'in_progress')
+  );
+}
+
+/** A job under way, preferably one that is not overdue, or else today's first. */
 export function findNextJob(
   jobs: ServiceRequestDetail[],
   currentDate: string,
 ): ServiceRequestDetail | undefined {
-  const candidates = jobs.filter(job => job.date >= currentDate);
   return (
-    candidates.find(job => job.status === 'on_the_way') ??
-    candidates.find(job => job.status === 'in_progress') ??
-    candidates.find(job => job.date === currentDate)
+    findJobUnderWay(jobs.filter(job => job.date >= currentDate)) ??
+    findJobUnderWay(jobs) ??
+    jobs.find(job => job.date === currentDate)
   );
 }
 
-/** Moves `nextJob` to just after the overdue jobs. `jobs` is in schedule order. */
+/** Moves `nextJob` before the other jobs that are not overdue. `jobs` is in schedule order. */
 export function sortJobsBySection(
   jobs: ServiceRequestDetail[],
   nextJob: ServiceRequestDetail | undefined,
   currentDate: string,
 ): ServiceRequestDetail[] {
+  const laterJobs = jobs.filter(job => job.date >= currentDate);
   return [
     ...jobs.filter(job => job.date < currentDate),
-    ...jobs.filter(job => job === nextJob),
-    ...jobs.filter(job => job.date >= currentDate && job !== nextJob),
+    ...laterJobs.filter(job => job === nextJob),
+    ...laterJobs.filter(job => job !== nextJob),
   ];
 }
 

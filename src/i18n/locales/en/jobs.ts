@@ -33,14 +33,14 @@ export const jobs = {
     units: 'Units',
     cancelled: 'This job was cancelled. You do not need to go.',
     draft: 'Work notes and photos',
-    draftHint: 'Add them as you work, even with no signal',
+    draftHint: 'Add them as you work, even offline',
   },
   payment: {
     paid: 'Paid',
     nothingDue: 'Nothing to collect',
     toCollect: '{{amount}} to collect',
     reminder: 'Collect {{amount}} before you leave.',
-    awaitingApproval: 'The customer has not approved the extra work yet.',
+    awaitingApproval: 'The extra work is not approved or paid yet.',
     openJob: 'Open job',
   },
   outcomes: {

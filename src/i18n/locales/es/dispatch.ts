@@ -80,7 +80,7 @@ export const dispatch: typeof en = {
   },
   fit: {
     best: 'Ideal',
-    busy: 'Ocupado',
+    busy: 'Sin hueco',
     jobs_one: '{{count}} trabajo · a {{distance}}',
     jobs_other: '{{count}} trabajos · a {{distance}}',
     noJobs: 'Sin trabajos · a {{distance}} de la oficina',

@@ -20,7 +20,7 @@ export const jobs: typeof en = {
     onTheWay: 'En camino',
     start: 'Empezar',
     complete: 'Terminar',
-    started: 'Trabajo empezado',
+    started: 'Trabajo iniciado',
     offline: 'Conéctate a internet para actualizar este trabajo',
   },
   departure: {
@@ -39,21 +39,21 @@ export const jobs: typeof en = {
     units: 'Equipos',
     cancelled: 'Este trabajo se canceló. No hace falta que vayas.',
     draft: 'Notas y fotos del trabajo',
-    draftHint: 'Añádelas mientras trabajas, incluso sin señal',
+    draftHint: 'Añádelas mientras trabajas, incluso sin conexión',
   },
   payment: {
     paid: 'Pagado',
     nothingDue: 'Nada que cobrar',
     toCollect: '{{amount}} por cobrar',
     reminder: 'Cobra {{amount}} antes de irte.',
-    awaitingApproval: 'El cliente aún no ha aprobado el trabajo adicional.',
+    awaitingApproval: 'El trabajo adicional aún no está aprobado ni pagado.',
     openJob: 'Ver trabajo',
   },
   outcomes: {
     resolved: 'Trabajo terminado',
     follow_up_required: 'Hace falta otra visita',
     no_access: 'No pude entrar',
-    customer_cancelled: 'El cliente la suspendió',
+    customer_cancelled: 'El cliente anuló la visita',
   },
   completion: {
     title: 'Terminar trabajo',

@@ -83,12 +83,12 @@ export const dispatch: typeof en = {
   },
   fit: {
     best: 'Idéal',
-    busy: 'Occupé',
+    busy: 'Créneau pris',
     jobs_one: '{{count}} intervention · à {{distance}}',
     jobs_other: '{{count}} interventions · à {{distance}}',
     noJobs: 'Libre · à {{distance}} du bureau',
     slot: {
-      booked: 'Occupé à {{time}}',
+      booked: 'Créneau pris à {{time}}',
       free: 'Libre à {{time}}',
     },
   },

@@ -48,7 +48,7 @@ export const jobs: typeof en = {
     nothingDue: 'Rien à encaisser',
     toCollect: '{{amount}} à encaisser',
     reminder: 'Encaissez {{amount}} avant de partir.',
-    awaitingApproval: 'Le client n’a pas encore accepté le supplément.',
+    awaitingApproval: 'Le supplément n’est encore ni accepté ni payé.',
     openJob: 'Voir',
   },
   outcomes: {
