@@ -10,7 +10,7 @@ import {
   PaymentAttemptNotice,
   PriceBreakdown,
 } from '../../payments';
-import {isVisitPrice} from '../utils/extraCharges.utils';
+import {getChargeTitleKey} from '../utils/extraCharges.utils';
 import {ChargeNoteCard} from './ChargeNoteCard';
 
 interface CustomerChargeSectionProps {
@@ -36,13 +36,7 @@ export function CustomerChargeSection({
         </Text>
       )}
       {extraCharge.note ? <ChargeNoteCard extraCharge={extraCharge} /> : null}
-      <SectionHeader
-        title={t(
-          isVisitPrice(extraCharge)
-            ? 'extraCharges.payOnSite'
-            : 'extraCharges.title',
-        )}
-      />
+      <SectionHeader title={t(getChargeTitleKey(extraCharge))} />
       <PaymentAttemptNotice
         serviceRequest={serviceRequest}
         extraCharge={extraCharge}

@@ -11,7 +11,7 @@ import {
   RecordPaymentButton,
   SharePaymentLinkButton,
 } from '../../payments';
-import {isVisitPrice} from '../utils/extraCharges.utils';
+import {getChargeTitleKey} from '../utils/extraCharges.utils';
 import {ChargeStatusBadge} from './ChargeStatusBadge';
 import {WithdrawChargeButton} from './WithdrawChargeButton';
 
@@ -31,11 +31,7 @@ export function DueChargeSection(amountDue: DueChargeSectionProps) {
   return (
     <>
       <SectionHeader
-        title={t(
-          isVisitPrice(extraCharge)
-            ? 'extraCharges.payOnSite'
-            : 'extraCharges.title',
-        )}
+        title={t(getChargeTitleKey(extraCharge))}
         badge={<ChargeStatusBadge extraCharge={extraCharge} />}
       />
       <PaymentAttemptNotice {...amountDue} />

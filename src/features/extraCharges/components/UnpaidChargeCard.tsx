@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {UnpaidCharge} from '../../../services/api';
 import {Avatar, Card, Row, Text} from '../../../shared/components';
@@ -17,14 +18,16 @@ export function UnpaidChargeCard({
   onPress,
 }: UnpaidChargeCardProps) {
   const {customerName, reference, createdAt, total} = extraCharge;
+  const {t} = useTranslation();
   const {formatDate, formatMoney} = useFormatters();
 
   return (
     <Card onPress={onPress}>
       <Row
         leading={<Avatar name={customerName} />}
-        title={customerName}
+        title={customerName || t('common.deletedAccount')}
         subtitle={joinDetails(reference, formatDate(createdAt))}
+        numberOfLines={2}
         trailing={<Text variant="heading">{formatMoney(total)}</Text>}
       />
       <View style={styles.summary}>

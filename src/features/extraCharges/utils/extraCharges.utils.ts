@@ -14,9 +14,11 @@ export function findDueCharge({
   );
 }
 
-/** True for the quote of a "Pay on site" booking, as opposed to work that an engineer added. */
-export function isVisitPrice({lines}: ExtraChargeRead): boolean {
-  return lines.some(line => line.kind === 'service');
+/** Only the quote of a "Pay on site" booking has a service line. */
+export function getChargeTitleKey({lines}: ExtraChargeRead) {
+  return lines.some(line => line.kind === 'service')
+    ? 'extraCharges.payOnSite'
+    : 'extraCharges.title';
 }
 
 export function summarizeLines({lines}: ExtraChargeRead): string {
