@@ -3,12 +3,17 @@ import {
   createEmitter,
   type KeyValueStorage,
   type PushMessage,
+  type PushPermission,
   type PushService,
 } from '../../../src/services/platform';
+import {isPermissionDenied} from './permissions';
 import {removeSystemNotice, showSystemNotice} from './systemNotice';
 
 export function createPushService(storage: KeyValueStorage): PushService {
   const presses = createEmitter<PushMessage>();
+  let permission: PushPermission = isPermissionDenied
+    ? 'requestable'
+    : 'granted';
   return new LocalPushService(
     {
       showNotification: async message =>
@@ -20,8 +25,11 @@ export function createPushService(storage: KeyValueStorage): PushService {
         }),
       removeNotifications: async () => removeSystemNotice('Phone notification'),
       onPress: presses.subscribe,
-      getPermission: async () => 'granted',
-      requestPermission: async () => 'granted',
+      getPermission: async () => permission,
+      async requestPermission() {
+        permission = isPermissionDenied ? 'blocked' : 'granted';
+        return permission;
+      },
       // A background tab keeps its WebSocket open.
       startBackgroundFetch: async () => {},
       stopBackgroundFetch: async () => {},

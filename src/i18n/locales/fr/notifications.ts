@@ -10,7 +10,7 @@ export const notifications: typeof en = {
   empty: 'Aucune notification',
   channelName: 'Suivi des visites',
   permission: {
-    question: 'Recevoir les alertes sur ce téléphone\u00a0?',
+    question: 'Recevoir les alertes sur ce téléphone ?',
     off: 'Les alertes sont désactivées sur ce téléphone',
     turnOn: 'Activer',
     notNow: 'Plus tard',
@@ -18,7 +18,7 @@ export const notifications: typeof en = {
       customer:
         'Nous vous prévenons quand un technicien vous est attribué, se met en route et a terminé.',
       engineer:
-        'Nous vous prévenons quand une intervention vous est confiée, est déplacée ou annulée.',
+        'Nous vous prévenons quand une intervention vous est attribuée, change d’horaire ou est annulée.',
       office:
         'Nous vous prévenons quand une demande attend un technicien ou est annulée.',
     },
