@@ -1,6 +1,6 @@
 export {STATUS_TONES, type ColorName, type Tone} from './colors';
 export {opacity, radius, sizes, spacing} from './metrics';
-export {fonts, typography, type TextVariant} from './typography';
+export {fonts, maxFontScales, typography, type TextVariant} from './typography';
 export {
   createStyleHook,
   darkTheme,

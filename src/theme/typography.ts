@@ -37,4 +37,7 @@ export const typography = {
   tabLabel: {fontFamily: fonts.medium, fontSize: 11, lineHeight: 14},
 } as const satisfies Record<string, TextStyle>;
 
+/** Limits on the system's text size setting. `compact` is for headers, footers and calendars. */
+export const maxFontScales = {content: 2, compact: 1.3} as const;
+
 export type TextVariant = keyof typeof typography;

@@ -38,6 +38,8 @@ export function RoleTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed. iOS enlarges a tab's label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,

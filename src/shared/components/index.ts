@@ -68,3 +68,4 @@ export {TextLink} from './ui/TextLink';
 export {Timeline, type TimelineStep} from './ui/Timeline';
 export {Touchable} from './ui/Touchable';
 export {ValueRow} from './ui/ValueRow';
+export {WrappingRow} from './ui/WrappingRow';

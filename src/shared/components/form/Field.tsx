@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../theme';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Text} from '../ui/Text';
+import {WrappingRow} from '../ui/WrappingRow';
 
 export interface FieldLabelProps {
   label: string;
@@ -14,9 +15,14 @@ export interface FieldLabelProps {
   error?: string;
 }
 
+interface CharacterCounterProps {
+  length: number;
+  maxLength: number;
+}
+
 interface FieldProps extends FieldLabelProps {
   children: ReactNode;
-  counter?: {length: number; maxLength: number};
+  counter?: CharacterCounterProps;
 }
 
 /** The label, hint, error and character counter around an input. */
@@ -35,38 +41,41 @@ export function Field({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <View style={styles.row}>
-          <Text variant="label" style={styles.text}>
-            {label}
-          </Text>
-          {isOptional && <Text variant="caption">{t('common.optional')}</Text>}
-        </View>
+        <WrappingRow
+          trailing={
+            isOptional && <Text variant="caption">{t('common.optional')}</Text>
+          }>
+          <Text variant="label">{label}</Text>
+        </WrappingRow>
       )}
       {children}
       {error || hint || counter ? (
-        <View style={styles.row}>
+        <WrappingRow
+          style={styles.message}
+          trailing={counter && <CharacterCounter {...counter} />}>
           <Text
             variant="caption"
             role={error ? 'alert' : undefined}
-            color={error ? 'danger' : 'secondaryText'}
-            style={styles.text}>
+            color={error ? 'danger' : 'secondaryText'}>
             {error || hint}
           </Text>
-          {counter && (
-            <Text
-              variant="caption"
-              color={
-                counter.length > counter.maxLength ? 'danger' : 'secondaryText'
-              }>{`${counter.length} / ${counter.maxLength}`}</Text>
-          )}
-        </View>
+        </WrappingRow>
       ) : null}
     </View>
   );
 }
 
+function CharacterCounter({length, maxLength}: CharacterCounterProps) {
+  return (
+    <Text
+      variant="caption"
+      color={length > maxLength ? 'danger' : 'secondaryText'}>
+      {`${length} / ${maxLength}`}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   field: {gap: 6, paddingBottom: spacing.xs},
-  row: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
-  text: {flex: 1},
+  message: {alignItems: 'flex-start'},
 });

@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {fonts, spacing, typography, useTheme} from '../../../theme';
+import {useFontScale} from '../../hooks/useFontScale';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -9,12 +10,13 @@ export interface InputProps extends TextInputProps {
 /** A themed TextInput whose container draws the border and the focus state. */
 export function Input({style, ...inputProps}: InputProps) {
   const {colors} = useTheme();
+  const fontScale = useFontScale();
 
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={fontScale}
       style={[styles.input, {color: colors.text}, style]}
       {...inputProps}
     />

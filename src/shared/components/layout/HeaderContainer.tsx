@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, spacing} from '../../../theme';
+import {CompactTextScope} from '../ui/CompactTextScope';
 import {FocusedStatusBar} from './FocusedStatusBar';
 
 export const HEADER_TEXT_COLORS = {
@@ -28,7 +29,9 @@ export function HeaderContainer({
   return (
     <View style={[styles[variant], {paddingTop: insets.top}]}>
       <FocusedStatusBar isLight={variant === 'brand'} />
-      <View style={[styles.content, contentStyle]}>{children}</View>
+      <View style={[styles.content, contentStyle]}>
+        <CompactTextScope>{children}</CompactTextScope>
+      </View>
     </View>
   );
 }

@@ -3,8 +3,6 @@ import {createStyleHook, radius} from '../../../theme';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
-const MAX_FONT_SCALE = 1.3;
-
 interface Counter {
   label: string;
   /** A missing value is displayed as a dash. */
@@ -40,16 +38,12 @@ function CounterTile({label, value, isSelected, onPress}: Counter) {
   const valueText = value ?? '–';
   const content = (
     <>
-      <Text
-        variant="title"
-        color={isSelected ? 'header' : 'onHeader'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="title" color={isSelected ? 'header' : 'onHeader'}>
         {valueText}
       </Text>
       <Text
         variant="caption"
-        color={isSelected ? 'header' : 'onHeaderSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        color={isSelected ? 'header' : 'onHeaderSecondary'}>
         {label}
       </Text>
     </>

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, spacing} from '../../../theme';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {OfflineBanner} from '../data/OfflineBanner';
+import {CompactTextScope} from '../ui/CompactTextScope';
 import {FocusedStatusBar} from './FocusedStatusBar';
 
 // Space below the caret for the rest of the field and its error message.
@@ -49,15 +50,17 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      {header ? (
-        <>
-          {header}
-          <OfflineBanner />
-        </>
-      ) : (
-        <FocusedStatusBar />
-      )}
-      {banner}
+      <CompactTextScope>
+        {header ? (
+          <>
+            {header}
+            <OfflineBanner />
+          </>
+        ) : (
+          <FocusedStatusBar />
+        )}
+        {banner}
+      </CompactTextScope>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + focusedFieldMargin}
@@ -84,7 +87,7 @@ export function Screen({
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footerContent}>
-            {footer}
+            <CompactTextScope>{footer}</CompactTextScope>
           </View>
         </KeyboardStickyView>
       ) : null}

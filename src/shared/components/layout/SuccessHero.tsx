@@ -48,12 +48,7 @@ export function SuccessHero({title, subtitle}: SuccessHeroProps) {
           />
         </Svg>
       </FadeInView>
-      <Text
-        role="heading"
-        variant="display"
-        color="onHeader"
-        align="center"
-        maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display" color="onHeader" align="center">
         {title}
       </Text>
       {subtitle ? (

@@ -38,8 +38,7 @@ export function TitleHeader({
             role="heading"
             variant="display"
             color={textColors.title}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}>
+            numberOfLines={2}>
             {title}
           </Text>
         </View>

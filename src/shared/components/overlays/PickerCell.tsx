@@ -38,8 +38,7 @@ export function PickerCell({
       ]}>
       <Text
         variant={isDisabled ? 'body' : 'bodyStrong'}
-        color={isSelected ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.3}>
+        color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
       {hasDot && (

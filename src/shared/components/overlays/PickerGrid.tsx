@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {CompactTextScope} from '../ui/CompactTextScope';
 
 interface PickerGridProps {
   cells: readonly ReactNode[];
@@ -11,15 +12,17 @@ export function PickerGrid({cells, columnCount}: PickerGridProps) {
 
   return (
     <View>
-      {Array.from({length: rowCount}, (_row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {Array.from({length: columnCount}, (_column, columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {cells[rowIndex * columnCount + columnIndex]}
-            </View>
-          ))}
-        </View>
-      ))}
+      <CompactTextScope>
+        {Array.from({length: rowCount}, (_row, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {Array.from({length: columnCount}, (_column, columnIndex) => (
+              <View key={columnIndex} style={styles.cell}>
+                {cells[rowIndex * columnCount + columnIndex]}
+              </View>
+            ))}
+          </View>
+        ))}
+      </CompactTextScope>
     </View>
   );
 }

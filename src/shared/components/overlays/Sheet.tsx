@@ -13,6 +13,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {createStyleHook, radius, spacing} from '../../../theme';
+import {CompactTextScope} from '../ui/CompactTextScope';
 import {IconButton} from '../ui/IconButton';
 import {Text} from '../ui/Text';
 import {useSheetModal} from './useSheetModal';
@@ -32,7 +33,6 @@ interface SheetProps extends BaseSheetProps {
 }
 
 export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -71,17 +71,7 @@ export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
         style={styles.dialog}>
         <BottomSheetScrollView stickyHeaderIndices={[0]}>
           <View>
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                color="secondaryText"
-                onPress={onClose}
-              />
-            </View>
+            <SheetHeader title={title} onClose={onClose} />
           </View>
           <View
             style={[
@@ -98,11 +88,32 @@ export function Sheet({title, isOpen, onClose, children, footer}: SheetProps) {
               styles.footer,
               {paddingBottom: spacing.md + insets.bottom},
             ]}>
-            {footer}
+            <CompactTextScope>{footer}</CompactTextScope>
           </View>
         ) : null}
       </View>
     </BottomSheetModal>
+  );
+}
+
+function SheetHeader({title, onClose}: Omit<BaseSheetProps, 'isOpen'>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.header}>
+      <CompactTextScope>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </CompactTextScope>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        color="secondaryText"
+        onPress={onClose}
+      />
+    </View>
   );
 }
 

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing, type ColorName} from '../../../theme';
+import {typography, type ColorName} from '../../../theme';
+import {useFontScale} from '../../hooks/useFontScale';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {WrappingRow} from './WrappingRow';
 
 interface NoteProps {
   icon: IconName;
@@ -12,24 +14,24 @@ interface NoteProps {
 }
 
 export function Note({icon, text, color, trailing}: NoteProps) {
+  const lineHeight = typography.caption.lineHeight * useFontScale();
+
   return (
-    <View style={styles.row}>
+    <WrappingRow trailing={trailing}>
       <View style={styles.note}>
-        <View style={styles.icon}>
+        <View style={[styles.icon, {height: lineHeight}]}>
           <Icon name={icon} size={16} color={color} />
         </View>
         <Text variant="caption" color={color} style={styles.text}>
           {text}
         </Text>
       </View>
-      {trailing}
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  note: {flex: 1, flexDirection: 'row', gap: 6},
-  icon: {paddingTop: 1},
+  note: {flexDirection: 'row', gap: 6},
+  icon: {justifyContent: 'center'},
   text: {flex: 1},
 });

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing, useTheme, type Tone} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useFontScale';
 import type {Action} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {TextLink} from './TextLink';
+import {WrappingRow} from './WrappingRow';
 
 interface NoticeProps {
   message: string;
@@ -23,28 +25,35 @@ export function Notice({
   action,
 }: NoticeProps) {
   const {foreground, background} = useTheme().tones[tone];
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.notice, {backgroundColor: background}]}>
       <Icon name={icon} tone={tone} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        style={styles.text}>
-        {title ? (
-          <Text variant="label" style={{color: foreground}}>
-            {title}
+      <WrappingRow
+        style={styles.body}
+        trailing={
+          action && (
+            <View
+              style={hasLargeText ? styles.wrappedAction : styles.inlineAction}>
+              <TextLink {...action} color="text" />
+            </View>
+          )
+        }>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          style={styles.text}>
+          {title ? (
+            <Text variant="label" style={{color: foreground}}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" style={{color: foreground}}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="caption" style={{color: foreground}}>
-          {message}
-        </Text>
-      </View>
-      {action && (
-        <View style={styles.action}>
-          <TextLink {...action} color="text" />
         </View>
-      )}
+      </WrappingRow>
     </View>
   );
 }
@@ -56,6 +65,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
-  text: {flex: 1, justifyContent: 'center', gap: 2},
-  action: {maxWidth: '35%', justifyContent: 'center'},
+  body: {flex: 1},
+  text: {gap: 2},
+  inlineAction: {maxWidth: '40%'},
+  wrappedAction: {maxWidth: '100%'},
 });

@@ -53,6 +53,7 @@ const useStyles = createStyleHook(({colors}) =>
       justifyContent: 'center',
       gap: spacing.xs,
       paddingHorizontal: 14,
+      paddingVertical: spacing.xs,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.full,

@@ -1,22 +1,27 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type AccessibilityProps} from 'react-native';
 import {opacity, spacing, type ColorName} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useFontScale';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {WrappingRow} from './WrappingRow';
 
-export interface RowProps extends Pick<
-  AccessibilityProps,
-  'role' | 'aria-checked'
-> {
+interface RowTextProps {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;
   /** Truncates the title and the subtitle; by default both wrap. */
   numberOfLines?: number;
+  trailing?: ReactNode;
+}
+
+export interface RowProps
+  extends RowTextProps, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   icon?: IconName;
   leading?: ReactNode;
-  trailing?: ReactNode;
+  /** Stays at the end of the row when `trailing` wraps. */
+  indicator?: ReactNode;
   /** A control of its own, rendered outside the row's touch target. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -32,9 +37,10 @@ export function Row({
   icon,
   leading,
   trailing,
+  indicator,
   accessory,
   onPress,
-  hasChevron = Boolean(onPress) && !accessory,
+  hasChevron = Boolean(onPress) && !accessory && !indicator,
   isDisabled = false,
   ...accessibilityProps
 }: RowProps) {
@@ -42,26 +48,20 @@ export function Row({
     <>
       {icon && <Icon name={icon} size={22} color={titleColor ?? 'primary'} />}
       {leading}
-      <View style={styles.text}>
-        <Text
-          variant="bodyStrong"
-          color={titleColor}
-          numberOfLines={numberOfLines}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" numberOfLines={numberOfLines}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        titleColor={titleColor}
+        numberOfLines={numberOfLines}
+        trailing={trailing}
+      />
+      {indicator}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <WrappingRow trailing={accessory}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}
@@ -75,22 +75,53 @@ export function Row({
           {content}
         </Touchable>
       ) : (
-        content
+        <View style={styles.row}>{content}</View>
       )}
-      {accessory}
-    </View>
+    </WrappingRow>
+  );
+}
+
+function RowText({
+  title,
+  subtitle,
+  titleColor,
+  numberOfLines,
+  trailing,
+}: RowTextProps) {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <WrappingRow
+      style={styles.text}
+      trailing={
+        trailing ? (
+          <View
+            style={[styles.trailing, !hasLargeText && styles.inlineTrailing]}>
+            {trailing}
+          </View>
+        ) : null
+      }>
+      <Text
+        variant="bodyStrong"
+        color={titleColor}
+        numberOfLines={numberOfLines}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   // Extends over the container's vertical padding without changing the layout.
-  touchTarget: {
-    flex: 1,
-    marginVertical: -spacing.md,
-    paddingVertical: spacing.md,
-  },
+  touchTarget: {marginVertical: -spacing.md, paddingVertical: spacing.md},
   text: {flex: 1},
-  trailing: {maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs},
+  trailing: {maxWidth: '100%', alignItems: 'flex-end', gap: spacing.xs},
+  inlineTrailing: {maxWidth: '55%'},
   disabled: {opacity: opacity.disabled},
 });

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../theme';
 import {Text} from './Text';
 import {TextLink} from './TextLink';
+import {WrappingRow} from './WrappingRow';
 
 interface SectionHeaderProps {
   title: string;
@@ -18,26 +19,31 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps) {
   return (
-    <View style={styles.row}>
-      <View style={[styles.row, styles.titleGroup]}>
+    <WrappingRow
+      trailing={
+        <>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+          {action && <TextLink {...action} />}
+        </>
+      }>
+      <View style={styles.titleGroup}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
         {badge}
       </View>
-      {caption ? <Text variant="caption">{caption}</Text> : null}
-      {action && <TextLink {...action} />}
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 24,
+  titleGroup: {
+    paddingVertical: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  titleGroup: {flex: 1},
   title: {flexShrink: 1},
 });

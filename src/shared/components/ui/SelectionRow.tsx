@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {createStyleHook, radius, spacing} from '../../../theme';
+import {createStyleHook, radius} from '../../../theme';
 import {Icon} from './Icon';
 import {Row, type RowProps} from './Row';
 
 interface SelectionRowProps extends Omit<
   RowProps,
-  'aria-checked' | 'hasChevron'
+  'aria-checked' | 'hasChevron' | 'indicator'
 > {
   role: 'checkbox' | 'radio' | 'switch';
   isSelected: boolean;
@@ -15,7 +15,6 @@ interface SelectionRowProps extends Omit<
 export function SelectionRow({
   role,
   isSelected,
-  trailing,
   ...rowProps
 }: SelectionRowProps) {
   const styles = useStyles();
@@ -25,26 +24,20 @@ export function SelectionRow({
       {...rowProps}
       role={role}
       aria-checked={isSelected}
-      hasChevron={false}
-      trailing={
-        <View style={styles.trailing}>
-          {trailing}
-          <View
-            style={[
-              styles.indicator,
-              styles[role],
-              isSelected && styles.selected,
-            ]}>
-            {role === 'checkbox' && isSelected && (
-              <Icon name="checkmark-sharp" size={16} color="onPrimary" />
-            )}
-            {role === 'radio' && isSelected && <View style={styles.dot} />}
-            {role === 'switch' && (
-              <View
-                style={[styles.thumb, isSelected && styles.selectedThumb]}
-              />
-            )}
-          </View>
+      indicator={
+        <View
+          style={[
+            styles.indicator,
+            styles[role],
+            isSelected && styles.selected,
+          ]}>
+          {role === 'checkbox' && isSelected && (
+            <Icon name="checkmark-sharp" size={16} color="onPrimary" />
+          )}
+          {role === 'radio' && isSelected && <View style={styles.dot} />}
+          {role === 'switch' && (
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]} />
+          )}
         </View>
       }
     />
@@ -53,12 +46,6 @@ export function SelectionRow({
 
 const useStyles = createStyleHook(({colors}) =>
   StyleSheet.create({
-    trailing: {
-      maxWidth: '100%',
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-    },
     indicator: {
       width: 22,
       height: 22,

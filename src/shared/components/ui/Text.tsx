@@ -4,13 +4,20 @@ import {
   type TextStyle,
 } from 'react-native';
 import {
+  maxFontScales,
   typography,
   useTheme,
   type ColorName,
   type TextVariant,
 } from '../../../theme';
+import {useFontScale} from '../../hooks/useFontScale';
 
-const MAX_FONT_SCALE = 2;
+// Large type grows less than body text, as in the system's own styles, so that a word fits on a line.
+const MAX_VARIANT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  display: 1.3,
+  title: 1.6,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,14 +29,21 @@ export function Text({
   variant = 'body',
   color = variant === 'caption' ? 'secondaryText' : 'text',
   align,
+  numberOfLines,
   style,
   ...textProps
 }: TextProps) {
   const {colors} = useTheme();
+  const fontScale = Math.min(
+    useFontScale(),
+    MAX_VARIANT_SCALES[variant] ?? maxFontScales.content,
+  );
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={fontScale}
+      // Larger text needs more lines for the same words.
+      numberOfLines={numberOfLines && Math.ceil(numberOfLines * fontScale)}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

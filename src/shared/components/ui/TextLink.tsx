@@ -31,11 +31,12 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin gives a full touch target the layout height of one line.
+  // The negative margin gives a full touch target the layout height of its text.
   link: {
     minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
   },

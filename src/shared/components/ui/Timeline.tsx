@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {createStyleHook, radius, spacing} from '../../../theme';
+import {createStyleHook, radius, spacing, typography} from '../../../theme';
+import {useFontScale} from '../../hooks/useFontScale';
 import {Icon} from './Icon';
 import {Text} from './Text';
+
+const MARKER_SIZE = 18;
 
 export interface TimelineStep {
   title: string;
@@ -38,10 +41,12 @@ function TimelineRow({
 }: TimelineStep & {isLast: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const lineHeight = typography.body.lineHeight * useFontScale();
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.track}>
+      <View
+        style={[styles.track, {paddingTop: (lineHeight - MARKER_SIZE) / 2}]}>
         <View
           role="img"
           aria-label={t(`common.timeline.${state}`)}
@@ -80,10 +85,10 @@ function TimelineRow({
 const useStyles = createStyleHook(({colors}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.md},
-    track: {alignItems: 'center', gap: 2, paddingTop: 2},
+    track: {alignItems: 'center', gap: 2},
     marker: {
-      width: 18,
-      height: 18,
+      width: MARKER_SIZE,
+      height: MARKER_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.full,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing, type TextVariant} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useFontScale';
 import {Text} from './Text';
 
 interface ValueRowProps {
@@ -9,12 +10,17 @@ interface ValueRowProps {
 }
 
 export function ValueRow({label, value, variant}: ValueRowProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, hasLargeText && styles.wrapping]}>
       <Text variant={variant} style={styles.label}>
         {label}
       </Text>
-      <Text variant={variant} align="right" style={styles.value}>
+      <Text
+        variant={variant}
+        align="right"
+        style={[styles.value, !hasLargeText && styles.inlineValue]}>
         {value}
       </Text>
     </View>
@@ -22,7 +28,9 @@ export function ValueRow({label, value, variant}: ValueRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.md},
-  label: {flex: 1},
-  value: {maxWidth: '60%'},
+  row: {flexDirection: 'row', columnGap: spacing.md},
+  wrapping: {flexWrap: 'wrap'},
+  label: {flexShrink: 1},
+  value: {flexGrow: 1, flexShrink: 0, maxWidth: '100%'},
+  inlineValue: {maxWidth: '60%'},
 });

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {spacing} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useFontScale';
+
+interface WrappingRowProps {
+  children: ReactNode;
+  /** With large text it wraps below `children`, unless it is as narrow as an icon button. */
+  trailing: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function WrappingRow({children, trailing, style}: WrappingRowProps) {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <View style={[styles.row, hasLargeText && styles.wrapping, style]}>
+      <View style={[styles.content, hasLargeText && styles.wideContent]}>
+        {children}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  wrapping: {flexWrap: 'wrap'},
+  content: {flex: 1},
+  wideContent: {minWidth: '75%'},
+});

@@ -1,0 +1,18 @@
+import {createContext, useContext} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {maxFontScales} from '../../theme';
+
+export const MaxFontScaleContext = createContext<number>(maxFontScales.content);
+
+/** The system's text size setting, between 1 and the limit of the enclosing part of the screen. */
+export function useFontScale(): number {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const {fontScale} = useWindowDimensions();
+
+  return Math.min(Math.max(fontScale, 1), maxFontScale);
+}
+
+/** True when text is too large to share a line with a badge, a value or a link. */
+export function useHasLargeText(): boolean {
+  return useFontScale() > maxFontScales.compact;
+}
