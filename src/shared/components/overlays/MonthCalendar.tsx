@@ -23,6 +23,8 @@ const WEEK_COUNT = 6;
 
 export interface MonthCalendarProps {
   value: string | null | undefined;
+  /** With `value`, selects a range. */
+  endDate?: string;
   onChange: (date: string) => void;
   minDate?: string;
   maxDate?: string;
@@ -31,6 +33,7 @@ export interface MonthCalendarProps {
 
 export function MonthCalendar({
   value,
+  endDate,
   onChange,
   minDate = '0001-01-01',
   maxDate = '9999-12-31',
@@ -59,12 +62,16 @@ export function MonthCalendar({
     if (getMonthStart(date) !== monthStart) {
       return <View style={styles.emptyCell} />;
     }
+    const isInRange = Boolean(
+      value && endDate && date > value && date < endDate,
+    );
     return (
       <PickerCell
         label={formatDate(date, 'day')}
         accessibilityLabel={formatDate(date, 'full')}
-        isSelected={date === value}
-        isHighlighted={date === currentDate}
+        isSelected={date === value || date === endDate}
+        isHighlighted={isInRange}
+        isToday={date === currentDate}
         isDisabled={date < minDate || date > maxDate}
         hasDot={markedDates?.includes(date)}
         onPress={() => onChange(date)}

@@ -7,6 +7,7 @@ import {Touchable} from '../ui/Touchable';
 interface PickerCellProps extends Action {
   isSelected: boolean;
   isHighlighted?: boolean;
+  isToday?: boolean;
   isDisabled?: boolean;
   hasDot?: boolean;
   accessibilityLabel?: string;
@@ -17,6 +18,7 @@ export function PickerCell({
   onPress,
   isSelected,
   isHighlighted,
+  isToday,
   isDisabled,
   hasDot,
   accessibilityLabel = label,
@@ -33,6 +35,7 @@ export function PickerCell({
       style={[
         styles.cell,
         isHighlighted && styles.highlighted,
+        isToday && styles.today,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}>
@@ -57,6 +60,7 @@ const useStyles = createStyleHook(({colors}) =>
       borderRadius: radius.control,
     },
     highlighted: {backgroundColor: colors.primaryTint},
+    today: {borderWidth: 1, borderColor: colors.primary},
     selected: {backgroundColor: colors.primary},
     disabled: {opacity: opacity.disabled},
     dot: {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {createStyleHook, radius, sizes, spacing} from '../../../theme';
+import {createStyleHook, opacity, radius, sizes, spacing} from '../../../theme';
 import type {Action} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -9,6 +9,7 @@ interface PillProps extends Action {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: IconName;
   isSelected?: boolean;
+  isDisabled?: boolean;
 }
 
 export function Pill({
@@ -17,6 +18,7 @@ export function Pill({
   role = 'button',
   icon,
   isSelected = false,
+  isDisabled = false,
 }: PillProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
@@ -26,8 +28,9 @@ export function Pill({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.touchTarget}>
+      style={[styles.touchTarget, isDisabled && styles.disabled]}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
@@ -60,6 +63,7 @@ const useStyles = createStyleHook(({colors}) =>
       backgroundColor: colors.surface,
     },
     selected: {borderColor: colors.primary, backgroundColor: colors.primary},
+    disabled: {opacity: opacity.disabled},
     label: {flexShrink: 1},
   }),
 );

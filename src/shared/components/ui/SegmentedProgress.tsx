@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {createStyleHook, radius, spacing} from '../../../theme';
 
+const MAX_SEGMENT_COUNT = 12;
+
 interface SegmentedProgressProps {
   current: number;
   total: number;
@@ -15,6 +17,8 @@ export function SegmentedProgress({
 }: SegmentedProgressProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const segmentCount = Math.min(total, MAX_SEGMENT_COUNT);
+  const filledCount = Math.floor((current * segmentCount) / total);
 
   return (
     <View
@@ -25,10 +29,10 @@ export function SegmentedProgress({
       aria-valuemax={total}
       aria-valuenow={current}
       style={styles.track}>
-      {Array.from({length: total}, (_, index) => (
+      {Array.from({length: segmentCount}, (_, index) => (
         <View
           key={index}
-          style={[styles.segment, index < current && styles.filled]}
+          style={[styles.segment, index < filledCount && styles.filled]}
         />
       ))}
     </View>
