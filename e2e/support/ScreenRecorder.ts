@@ -3,13 +3,30 @@ import {expectAccessible} from './accessibility';
 import type {ApiInterceptor} from './ApiInterceptor';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const SHEET_COLUMN_COUNT = 5;
-const SHEET_COLUMN_WIDTH = 406;
+const MAX_IMAGE_HEIGHT = 1700;
+const SHEET_HEIGHT = 1760;
 
 interface CaptureOptions {
   /** Matches the paths of calls that stay unanswered. */
   pendingPath?: RegExp;
   checksAccessibility?: boolean;
+}
+
+/** Runs in the page. */
+function getOverflowHeight(): number {
+  const overflowHeights = [...document.querySelectorAll('div')]
+    .filter(element => getComputedStyle(element).overflowY === 'auto')
+    .filter(element => !element.closest('[aria-hidden="true"]'))
+    .map(element => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...overflowHeights);
+}
+
+function renderContactSheet(images: Map<string, Buffer>): string {
+  const figures = [...images].map(
+    ([variant, image]) =>
+      `<figure style="margin: 6px">${variant}<br><img srcset="data:image/png;base64,${image.toString('base64')} 2x"></figure>`,
+  );
+  return `<main style="display: flex; flex-flow: column wrap; width: max-content; max-height: ${SHEET_HEIGHT}px; font: 16px sans-serif; background: lightgray">${figures.join('')}</main>`;
 }
 
 /** Writes each variant to build/screenshots/NAME/, and all of them side by side to NAME.png. */
@@ -37,22 +54,25 @@ export class ScreenRecorder {
     }
   }
 
-  async saveContactSheet(): Promise<void> {
-    const figures = [...this.images].map(
-      ([variant, image]) =>
-        `<figure style="margin: 8px; width: 390px">${variant}<br><img srcset="data:image/png;base64,${image.toString('base64')} 2x"></figure>`,
-    );
-    const sheet = await this.page.context().newPage();
-    await sheet.setViewportSize({
-      width: Math.min(figures.length, SHEET_COLUMN_COUNT) * SHEET_COLUMN_WIDTH,
-      height: 1,
+  /** Captures with a viewport that is tall enough to show the scrolling content. */
+  async captureFullHeight(variant: string): Promise<void> {
+    await this.waitUntilStable();
+    const viewport = this.page.viewportSize()!;
+    const height =
+      viewport.height + (await this.page.evaluate(getOverflowHeight));
+    await this.page.setViewportSize({
+      ...viewport,
+      height: Math.min(height, MAX_IMAGE_HEIGHT),
     });
-    await sheet.setContent(
-      `<body style="display: flex; flex-wrap: wrap; margin: 0; font: 16px sans-serif; background: lightgray">${figures.join('')}`,
-    );
-    await sheet.screenshot({
+    await this.captureVariant(variant);
+    await this.page.setViewportSize(viewport);
+  }
+
+  async saveContactSheet(): Promise<void> {
+    const sheet = await this.page.context().newPage();
+    await sheet.setContent(renderContactSheet(this.images));
+    await sheet.locator('main').screenshot({
       path: `${OUTPUT_DIRECTORY}/${this.name}.png`,
-      fullPage: true,
       scale: 'css',
     });
   }
@@ -73,7 +93,7 @@ export class ScreenRecorder {
       return {pendingPaths, isRendering};
     };
     await expect
-      .poll(getActivity, {intervals: [150]})
+      .poll(getActivity, {intervals: [100]})
       .toEqual({pendingPaths: [], isRendering: false});
   }
 }

@@ -1,146 +1,76 @@
-import {expect, type Page, type Route} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {ApiInterceptor, passThrough, type Responder} from './ApiInterceptor';
+import type {Capture, ScreenOptions} from './capture.types';
+import {captureDataStates} from './captureDataStates';
+import {loadScreen} from './loadScreen';
 import {
   respondInFrench,
-  respondWithError,
-  respondWithForbidden,
+  respondInSpanish,
   respondWithLongTexts,
-  respondWithNoRecords,
 } from './responders';
 import {ScreenRecorder} from './ScreenRecorder';
-import type {Account} from './TestFirm';
-
-type DataState = 'loading' | 'empty' | 'error' | 'denied';
-
-export interface ScreenOptions {
-  /** Without it, the app starts signed out. */
-  account?: Account;
-  /** A deep link, such as `/requests/${requestId}`. */
-  path?: string;
-  /** Navigates to the screen, in English. It runs again for `loading` and `error`, with `dataPath` unanswered. */
-  open?: (page: Page) => Promise<void>;
-  /** Matches the paths of the GET calls that fill the screen. */
-  dataPath?: RegExp;
-  /** The states to capture when there is a `dataPath`. Defaults to `loading` and `error`. */
-  states?: DataState[];
-  /** The response for `empty`. Defaults to the real one with empty lists and zero counters. */
-  emptyResponse?: object;
-}
-
-interface Capture extends ScreenOptions {
-  page: Page;
-  interceptor: ApiInterceptor;
-  recorder: ScreenRecorder;
-}
 
 const DEFAULT_VIEWPORT = {width: 390, height: 844};
 const SMALL_VIEWPORT = {width: 360, height: 640};
-const WITH_AXE = {checksAccessibility: true};
+// Approximates a system font scale of 1.3, which react-native-web does not implement.
+const LARGE_TEXT_CSS = '[dir="auto"]:not([aria-hidden]) {zoom: 1.3}';
 
-function restrictToPath(dataPath: RegExp, responder: Responder): Responder {
-  return (route, path) =>
-    (dataPath.test(path) ? responder : passThrough)(route, path);
-}
-
-async function loadScreen({page, path = '/', open}: Capture): Promise<void> {
-  await page.goto(path);
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await open?.(page);
-}
-
-async function captureAppearances({page, recorder}: Capture): Promise<void> {
-  await recorder.captureVariant('light', WITH_AXE);
-  await page.emulateMedia({colorScheme: 'dark'});
-  await recorder.captureVariant('dark', WITH_AXE);
-  await page.emulateMedia({colorScheme: 'light'});
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await recorder.captureVariant('small');
-}
-
-/** These use the small viewport, where longer texts clip first. */
-async function captureTexts({
-  page,
-  account,
-  interceptor,
-  recorder,
-}: Capture): Promise<void> {
-  if (account) {
-    await interceptor.refetchWith(respondInFrench);
-    await recorder.captureVariant('french');
-    await interceptor.refetchWith(respondWithLongTexts);
-    await recorder.captureVariant('long-text');
-    await interceptor.refetchWith(passThrough);
+/** Runs in the page on each load, so that no cached list or draft outlives a reload. */
+function clearCacheStorage() {
+  if (window === window.top && location.protocol === 'http:') {
+    Object.keys(sessionStorage)
+      .filter(key => key.startsWith('cache:'))
+      .forEach(key => sessionStorage.removeItem(key));
   }
-  await page.setViewportSize(DEFAULT_VIEWPORT);
+}
+
+async function reopenAndTrigger(
+  capture: Capture,
+  responder: Responder,
+): Promise<void> {
+  const {page, interceptor, recorder, getTrigger} = capture;
+  interceptor.responder = passThrough;
+  await loadScreen(capture);
+  // Unlike a locator, a handle still refers to the control once its name is translated.
+  const trigger = await getTrigger?.(page).elementHandle();
+  await interceptor.refetchWith(responder);
+  await recorder.waitUntilStable();
+  await trigger?.click();
+}
+
+function applyResponder(capture: Capture, responder: Responder): Promise<void> {
+  return capture.getTrigger
+    ? reopenAndTrigger(capture, responder)
+    : capture.interceptor.refetchWith(responder);
+}
+
+async function captureColorSchemes({page, recorder}: Capture): Promise<void> {
+  await recorder.captureVariant('light', {checksAccessibility: true});
+  await page.emulateMedia({colorScheme: 'dark'});
+  await recorder.captureVariant('dark', {checksAccessibility: true});
+  await page.emulateMedia({colorScheme: 'light'});
+}
+
+async function captureLargeText({page, recorder}: Capture): Promise<void> {
+  const style = await page.addStyleTag({content: LARGE_TEXT_CSS});
+  await recorder.captureFullHeight('large-text');
+  await style.evaluate((element: Element) => element.remove());
 }
 
 async function captureOffline({page, recorder}: Capture): Promise<void> {
-  await recorder.waitUntilStable();
   await page.context().setOffline(true);
   await recorder.captureVariant('offline');
   await page.context().setOffline(false);
 }
 
-async function captureFirstLoad(
-  capture: Capture,
-  dataPath: RegExp,
-  states: DataState[],
-): Promise<void> {
-  const {page, interceptor, recorder} = capture;
-  const heldCalls: Array<[Route, string]> = [];
-  await page.goto('about:blank');
-  await page.addInitScript(
-    () => window === window.top && sessionStorage.removeItem('cache:queries'),
-  );
-  interceptor.responder = restrictToPath(dataPath, async (...call) => {
-    heldCalls.push(call);
-  });
-  await loadScreen(capture);
-  await expect
-    .poll(() => heldCalls.length, `GET calls that match dataPath=${dataPath}`)
-    .toBeGreaterThan(0);
-
-  if (states.includes('loading')) {
-    await recorder.captureVariant('loading', {pendingPath: dataPath});
-  }
-  interceptor.responder = restrictToPath(dataPath, respondWithError);
-  await Promise.all(heldCalls.map(call => respondWithError(...call)));
-  if (states.includes('error')) {
-    await expect(
-      page.getByRole('button', {name: 'Retry'}).first(),
-    ).toBeVisible();
-    await recorder.captureVariant('error');
-  }
-}
-
-async function captureDataStates(
-  capture: Capture,
-  dataPath: RegExp,
-): Promise<void> {
-  const {
-    interceptor,
-    recorder,
-    emptyResponse: json,
-    states = ['loading', 'error'],
-  } = capture;
-  if (states.includes('loading') || states.includes('error')) {
-    await captureFirstLoad(capture, dataPath, states);
-  }
-  if (states.includes('empty')) {
-    await interceptor.refetchWith(
-      restrictToPath(
-        dataPath,
-        json ? route => route.fulfill({json}) : respondWithNoRecords,
-      ),
-    );
-    await recorder.captureVariant('empty', WITH_AXE);
-  }
-  if (states.includes('denied')) {
-    await interceptor.refetchWith(
-      restrictToPath(dataPath, respondWithForbidden),
-    );
-    await recorder.captureVariant('denied');
-  }
+async function captureTexts(capture: Capture): Promise<void> {
+  const {interceptor, recorder} = capture;
+  await interceptor.refetchWith(respondWithLongTexts);
+  await recorder.captureFullHeight('long-text');
+  await applyResponder(capture, respondInFrench);
+  await recorder.captureFullHeight('french');
+  await applyResponder(capture, respondInSpanish);
+  await recorder.captureVariant('spanish');
 }
 
 /** Captures the screen `name` in each appearance and state. `page` must be blank. */
@@ -150,15 +80,24 @@ export async function captureScreen(
   options: ScreenOptions,
 ): Promise<void> {
   const interceptor = new ApiInterceptor(page);
-  await interceptor.install();
   const recorder = new ScreenRecorder(name, page, interceptor);
   const capture = {...options, page, interceptor, recorder};
+  await interceptor.install();
+  await page.addInitScript(clearCacheStorage);
 
   await loadScreen(capture);
-  await captureAppearances(capture);
-  await captureTexts(capture);
+  await options.getTrigger?.(page).click();
+  await captureColorSchemes(capture);
   await captureOffline(capture);
+  // Longer and larger texts clip first on the small viewport.
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await recorder.captureVariant('small');
+  await captureLargeText(capture);
+  if (options.account) {
+    await captureTexts(capture);
+  }
   if (options.dataPath) {
+    await page.setViewportSize(DEFAULT_VIEWPORT);
     await captureDataStates(capture, options.dataPath);
   }
   await recorder.saveContactSheet();

@@ -6,7 +6,8 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import {captureScreen, type ScreenOptions} from './captureScreen';
+import type {ScreenOptions} from './capture.types';
+import {captureScreen} from './captureScreen';
 import {
   defineDeployment,
   getServerCommands,

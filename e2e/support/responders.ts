@@ -2,6 +2,7 @@ import type {ErrorCode} from '../../src/services/api/generated';
 import type {Responder} from './ApiInterceptor';
 
 const LONG_PERSON_NAME = 'Venkatanarasimha Rajagopalachari Subramaniam';
+const LONG_SERVICE_NAME = 'Installation with copper piping and stand';
 
 const LONG_TEXTS: Partial<Record<string, string>> = {
   addressText:
@@ -15,6 +16,10 @@ const LONG_TEXTS: Partial<Record<string, string>> = {
   propertyLabel: 'Grandparents’ lakeside weekend apartment',
   roomLabel: 'Second-floor guest bedroom, east side',
 };
+
+function isServiceType(value: unknown): value is object {
+  return value instanceof Object && 'illustration' in value;
+}
 
 /** Passes each key and value of the real response through `reviver`, as `JSON.parse` does. */
 function createRewriter(
@@ -37,12 +42,18 @@ function createErrorResponder(status: number, code: ErrorCode): Responder {
     route.fulfill({status, json: {code, message: `status=${status}`}});
 }
 
-export const respondInFrench = createRewriter((key, value) =>
-  key === 'locale' ? 'fr' : value,
-);
+function createLocaleResponder(locale: string): Responder {
+  return createRewriter((key, value) => (key === 'locale' ? locale : value));
+}
 
-export const respondWithLongTexts = createRewriter(
-  (key, value) => value && (LONG_TEXTS[key] ?? value),
+export const respondInFrench = createLocaleResponder('fr');
+
+export const respondInSpanish = createLocaleResponder('es');
+
+export const respondWithLongTexts = createRewriter((key, value) =>
+  isServiceType(value)
+    ? {...value, name: LONG_SERVICE_NAME}
+    : value && (LONG_TEXTS[key] ?? value),
 );
 
 /** Empties every list and zeroes every counter. */
