@@ -1,7 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-import {createStyleHook, radius} from '../../../theme';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {createStyleHook, radius, spacing} from '../../../theme';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
+
+const MAX_EQUAL_WIDTH_COUNT = 3;
 
 interface Counter {
   label: string;
@@ -17,19 +19,27 @@ interface HeaderCountersProps {
 
 export function HeaderCounters({counters}: HeaderCountersProps) {
   const styles = useStyles();
-
-  return (
-    <View style={styles.row}>
-      {counters.map(counter => (
-        <View
-          key={counter.label}
-          style={
-            counters.length > 3 ? styles.contentSizedCell : styles.equalCell
-          }>
-          <CounterTile {...counter} />
-        </View>
-      ))}
+  const hasEqualWidths = counters.length <= MAX_EQUAL_WIDTH_COUNT;
+  const cells = counters.map(counter => (
+    <View
+      key={counter.label}
+      style={hasEqualWidths ? styles.equalCell : styles.contentSizedCell}>
+      <CounterTile {...counter} />
     </View>
+  ));
+
+  if (hasEqualWidths) {
+    return <View style={styles.row}>{cells}</View>;
+  }
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.row, styles.scrollContent]}>
+      {cells}
+    </ScrollView>
   );
 }
 
@@ -70,13 +80,15 @@ function CounterTile({label, value, isSelected, onPress}: Counter) {
 
 const useStyles = createStyleHook(({colors}) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+    row: {flexDirection: 'row', gap: 6},
+    scrollView: {marginHorizontal: -spacing.lg},
+    scrollContent: {flexGrow: 1, paddingHorizontal: spacing.lg},
     equalCell: {flex: 1},
     contentSizedCell: {flexGrow: 1},
     tile: {
       flexGrow: 1,
       paddingLeft: 10,
-      paddingRight: 3,
+      paddingRight: 6,
       paddingVertical: 10,
       borderRadius: radius.control,
       backgroundColor: colors.headerTile,

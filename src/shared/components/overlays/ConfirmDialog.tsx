@@ -4,6 +4,7 @@ import {createStyleHook, radius, spacing} from '../../../theme';
 import {useBackHandler} from '../../hooks/useBackHandler';
 import type {ConfirmOptions} from '../../hooks/useConfirm';
 import {Button} from '../ui/Button';
+import {CompactTextScope} from '../ui/CompactTextScope';
 import {FadeInView} from '../ui/FadeInView';
 import {IconTile} from '../ui/IconTile';
 import {Text} from '../ui/Text';
@@ -45,16 +46,18 @@ export function ConfirmDialog({
             {message}
           </Text>
         </ScrollView>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => onAnswer(true)}
-        />
-        <Button
-          variant="tinted"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => onAnswer(false)}
-        />
+        <CompactTextScope>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            variant="tinted"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        </CompactTextScope>
       </FadeInView>
     </FadeInView>
   );

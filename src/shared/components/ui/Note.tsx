@@ -33,5 +33,5 @@ export function Note({icon, text, color, trailing}: NoteProps) {
 const styles = StyleSheet.create({
   note: {flexDirection: 'row', gap: 6},
   icon: {justifyContent: 'center'},
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 });

@@ -28,7 +28,11 @@ export function ValueRow({label, value, variant}: ValueRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', columnGap: spacing.md},
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   wrapping: {flexWrap: 'wrap'},
   label: {flexShrink: 1},
   value: {flexGrow: 1, flexShrink: 0, maxWidth: '100%'},

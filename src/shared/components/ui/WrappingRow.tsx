@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   wrapping: {flexWrap: 'wrap'},
-  content: {flex: 1},
-  wideContent: {minWidth: '75%'},
+  content: {flexGrow: 1, flexBasis: 0},
+  wideContent: {flexBasis: '75%'},
 });
