@@ -64,8 +64,8 @@ async function captureOffline({page, recorder}: Capture): Promise<void> {
 }
 
 async function captureTexts(capture: Capture): Promise<void> {
-  const {interceptor, recorder} = capture;
-  await interceptor.refetchWith(respondWithLongTexts);
+  const {recorder} = capture;
+  await applyResponder(capture, respondWithLongTexts);
   await recorder.captureFullHeight('long-text');
   await applyResponder(capture, respondInFrench);
   await recorder.captureFullHeight('french');
