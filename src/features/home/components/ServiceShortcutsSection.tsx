@@ -5,10 +5,11 @@ import type {ServiceTypeRead} from '../../../services/api';
 import {Card, SectionHeader} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
-import {spacing} from '../../../theme';
+import {opacity, spacing} from '../../../theme';
 import {ServiceSummary} from '../../serviceTypes';
 
-const CARD_WIDTH = 110;
+// Leaves the third card partly visible on a phone, which shows that the strip scrolls.
+const CARD_WIDTH = 130;
 
 interface ServiceShortcutsSectionProps {
   serviceTypes: ServiceTypeRead[];
@@ -40,7 +41,7 @@ export function ServiceShortcutsSection({
             onPress={
               isOffline ? undefined : () => openNewRequest(serviceType.id)
             }
-            style={[styles.card, {width}]}>
+            style={[styles.card, isOffline && styles.disabled, {width}]}>
             <ServiceSummary
               serviceType={serviceType}
               priceText={t('home.pricePerUnit', {
@@ -59,4 +60,5 @@ const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
   content: {gap: 10, paddingHorizontal: spacing.lg},
   card: {paddingHorizontal: spacing.sm, paddingVertical: spacing.sm},
+  disabled: {opacity: opacity.disabled},
 });

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {invalidateTags, type PropertyRead} from '../../../services/api';
 import {
   Button,
-  ContentSkeleton,
   QueryView,
   Screen,
   SectionHeader,
@@ -18,9 +17,10 @@ import {OPEN_STATUSES, useServiceRequests} from '../../requests';
 import {isOffered, useServiceTypes} from '../../serviceTypes';
 import {ActiveRequestsSection} from '../components/ActiveRequestsSection';
 import {HomeHeader} from '../components/HomeHeader';
+import {HomeSkeleton} from '../components/HomeSkeleton';
 import {ServiceShortcutsSection} from '../components/ServiceShortcutsSection';
 
-const MAX_PROPERTY_COUNT = 3;
+const MAX_VISIBLE_PROPERTY_COUNT = 3;
 
 export function HomeScreen() {
   const {t} = useTranslation();
@@ -62,7 +62,7 @@ export function HomeScreen() {
           }}
         />
         <PropertyListCard
-          properties={properties.slice(0, MAX_PROPERTY_COUNT)}
+          properties={properties.slice(0, MAX_VISIBLE_PROPERTY_COUNT)}
         />
       </>
     );
@@ -79,9 +79,7 @@ export function HomeScreen() {
           'service-types',
         ])
       }>
-      <QueryView
-        query={propertiesQuery}
-        skeleton={<ContentSkeleton layout="cards" count={3} />}>
+      <QueryView query={propertiesQuery} skeleton={<HomeSkeleton />}>
         {renderContent}
       </QueryView>
     </Screen>
