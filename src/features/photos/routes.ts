@@ -1,8 +1,9 @@
 import {ALL_ROLES, type FeatureRoute} from '../../shared/navigation';
+import type {CaptionedPhoto} from './photos.types';
 import {PhotoViewerScreen} from './screens/PhotoViewerScreen';
 
 export type PhotosParamList = {
-  PhotoViewer: {urls: string[]; initialIndex: number};
+  PhotoViewer: {photos: CaptionedPhoto[]; initialIndex: number};
 };
 
 export const photosRoutes: FeatureRoute[] = [

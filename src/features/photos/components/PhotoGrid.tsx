@@ -1,20 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../shared/components';
 import {spacing} from '../../../theme';
+import type {CaptionedPhoto} from '../photos.types';
 import {PhotoThumbnail, THUMBNAIL_SIZE} from './PhotoThumbnail';
 
 interface PhotoGridProps {
-  photos: ReadonlyArray<{url: string; caption?: string}>;
+  photos: CaptionedPhoto[];
 }
 
 export function PhotoGrid({photos}: PhotoGridProps) {
-  const urls = photos.map(photo => photo.url);
-
   return (
     <View style={styles.grid}>
       {photos.map(({caption}, index) => (
         <View key={index} style={styles.photo}>
-          <PhotoThumbnail urls={urls} index={index} />
+          <PhotoThumbnail photos={photos} index={index} />
           {caption ? (
             <Text variant="caption" align="center">
               {caption}

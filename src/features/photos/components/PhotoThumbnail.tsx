@@ -3,16 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import {Icon, Touchable} from '../../../shared/components';
 import {createStyleHook, radius} from '../../../theme';
+import type {CaptionedPhoto} from '../photos.types';
 
 export const THUMBNAIL_SIZE = 80;
 
 interface PhotoThumbnailProps {
   /** Every photo that the viewer pages through. */
-  urls: string[];
+  photos: CaptionedPhoto[];
   index: number;
 }
 
-export function PhotoThumbnail({urls, index}: PhotoThumbnailProps) {
+export function PhotoThumbnail({photos, index}: PhotoThumbnailProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -21,11 +22,14 @@ export function PhotoThumbnail({urls, index}: PhotoThumbnailProps) {
     <Touchable
       aria-label={t('photos.open', {number: index + 1})}
       onPress={() =>
-        navigation.navigate('PhotoViewer', {urls, initialIndex: index})
+        navigation.navigate('PhotoViewer', {photos, initialIndex: index})
       }
       style={styles.thumbnail}>
       <Icon name="image-outline" size={24} />
-      <Image source={{uri: urls[index]}} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{uri: photos[index].url}}
+        style={StyleSheet.absoluteFill}
+      />
     </Touchable>
   );
 }

@@ -19,12 +19,15 @@ export function UploadThumbnail({
   const {t} = useTranslation();
   const styles = useStyles();
   const {key, progress, error} = photos[index];
-  const number = index + 1;
-  const percent = Math.round(progress * 100);
+  const photoNumber = index + 1;
+  const progressPercent = Math.round(progress * 100);
 
   return (
     <View>
-      <PhotoThumbnail urls={photos.map(photo => photo.uri)} index={index} />
+      <PhotoThumbnail
+        photos={photos.map(({uri}) => ({url: uri}))}
+        index={index}
+      />
       {key === null && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           {error ? (
@@ -33,18 +36,18 @@ export function UploadThumbnail({
             <View
               accessible
               role="progressbar"
-              aria-label={t('photos.uploading', {number})}
+              aria-label={t('photos.uploading', {number: photoNumber})}
               aria-valuemin={0}
               aria-valuemax={100}
-              aria-valuenow={percent}
+              aria-valuenow={progressPercent}
               style={styles.track}>
-              <View style={[styles.progress, {width: `${percent}%`}]} />
+              <View style={[styles.progress, {width: `${progressPercent}%`}]} />
             </View>
           )}
         </View>
       )}
       <Touchable
-        aria-label={t('photos.remove', {number})}
+        aria-label={t('photos.remove', {number: photoNumber})}
         onPress={onRemove}
         style={styles.removeTarget}>
         <View style={styles.removeIcon}>

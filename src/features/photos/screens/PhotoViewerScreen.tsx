@@ -1,42 +1,26 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {BackHeader, IconButton, Screen} from '../../../shared/components';
+import {useReducedMotion} from 'react-native-reanimated';
+import {BackHeader, Screen} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {createStyleHook} from '../../../theme';
+import {PhotoPagerBar} from '../components/PhotoPagerBar';
 import {ZoomablePhoto} from '../components/ZoomablePhoto';
+import type {CaptionedPhoto} from '../photos.types';
 
 export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
-  const {urls, initialIndex} = route.params;
+  const {photos, initialIndex} = route.params;
   const {t} = useTranslation();
   const styles = useStyles();
-  const listRef = useRef<FlatList<string>>(null);
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<CaptionedPhoto>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({width: 0, height: 0});
   const {width} = pageSize;
 
   const getTitle = (index: number) =>
-    t('photos.viewerTitle', {current: index + 1, total: urls.length});
-  const showPhoto = (index: number) => listRef.current?.scrollToIndex({index});
-
-  const pageButtons = urls.length > 1 && (
-    <>
-      <IconButton
-        variant="header"
-        icon="chevron-back"
-        label={t('photos.previous')}
-        isDisabled={currentIndex <= 0}
-        onPress={() => showPhoto(currentIndex - 1)}
-      />
-      <IconButton
-        variant="header"
-        icon="chevron-forward"
-        label={t('photos.next')}
-        isDisabled={currentIndex >= urls.length - 1}
-        onPress={() => showPhoto(currentIndex + 1)}
-      />
-    </>
-  );
+    t('photos.viewerTitle', {current: index + 1, total: photos.length});
 
   return (
     <Screen
@@ -47,7 +31,6 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
           variant="brand"
           backAction="close"
           title={getTitle(currentIndex)}
-          accessory={pageButtons}
         />
       }>
       <View
@@ -60,9 +43,9 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
             pagingEnabled
             bounces={false}
             showsHorizontalScrollIndicator={false}
-            data={urls}
+            data={photos}
             initialScrollIndex={initialIndex}
-            getItemLayout={(_urls, index) => ({
+            getItemLayout={(_photos, index) => ({
               index,
               length: width,
               offset: width * index,
@@ -72,7 +55,7 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
             }
             renderItem={({item, index}) => (
               <ZoomablePhoto
-                url={item}
+                url={item.url}
                 label={getTitle(index)}
                 size={pageSize}
               />
@@ -80,6 +63,13 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
           />
         )}
       </View>
+      <PhotoPagerBar
+        photos={photos}
+        index={currentIndex}
+        onChange={index =>
+          listRef.current?.scrollToIndex({index, animated: !isMotionReduced})
+        }
+      />
     </Screen>
   );
 }

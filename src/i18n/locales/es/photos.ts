@@ -17,9 +17,9 @@ export const photos: typeof en = {
   pickFailure: {
     limitReached:
       'Puedes añadir hasta {{max}} fotos. Quita una para añadir otra.',
-    tooLarge: 'No hemos añadido una foto porque supera los 5 MB.',
+    tooLarge: 'Una foto no se ha añadido porque supera los 5 MB.',
     denied:
-      'Coolside no tiene permiso para usar tu cámara o tus fotos. Permítelo en Ajustes o continúa sin fotos.',
+      'Coolside no tiene permiso para usar tu cámara o tus fotos. Actívalo en Ajustes o continúa sin fotos.',
     unavailable: 'La cámara no está disponible. Elige una foto de tu galería.',
     failed: 'No hemos podido leer esa foto. Elige otra.',
   },

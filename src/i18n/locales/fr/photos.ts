@@ -19,7 +19,7 @@ export const photos: typeof en = {
       'Vous pouvez ajouter jusqu’à {{max}} photos. Retirez-en une pour en ajouter une autre.',
     tooLarge: 'Une photo n’a pas été ajoutée car elle dépasse 5 Mo.',
     denied:
-      'Coolside n’a pas accès à votre appareil photo ou à vos photos. Autorisez-le dans les réglages, ou continuez sans photo.',
+      'Coolside ne peut pas utiliser votre appareil photo ou vos photos. Autorisez l’accès dans les réglages ou continuez sans photo.',
     unavailable:
       'L’appareil photo n’est pas disponible. Choisissez une photo dans votre galerie.',
     failed: 'Impossible de lire cette photo. Choisissez-en une autre.',

@@ -1,0 +1,4 @@
+export interface CaptionedPhoto {
+  url: string;
+  caption?: string;
+}
