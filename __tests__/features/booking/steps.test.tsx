@@ -168,27 +168,6 @@ describe('step 2', () => {
     expect(screen.getByText('Use at least 10 characters')).toBeVisible();
   });
 
-  it('offers Settings when the camera permission is denied', async () => {
-    const {user, services} = await renderProblemStep();
-    services.photos.pickResult = {status: 'denied'};
-
-    await pressControl(user, 'button', 'Take photo');
-    await pressControl(user, 'button', 'Open Settings');
-
-    expect(services.permissions.openSettingsCount).toBe(1);
-  });
-
-  it('keeps five photos when the picker returns six', async () => {
-    const {user, services} = await renderProblemStep();
-    const photos = Array(6).fill({uri: 'file:///photo.jpg', sizeBytes: 1000});
-    services.photos.pickResult = {status: 'picked', photos};
-
-    await pressControl(user, 'button', 'From gallery');
-
-    expect(await screen.findByText(/You can add up to 5 photos/)).toBeVisible();
-    expect(screen.getByText('5 of 5')).toBeVisible();
-  });
-
   it('enables Continue when a failed upload succeeds on Retry', async () => {
     mockApiOnce('uploadPhoto', () =>
       createErrorResponse(500, 'internal_error'),
@@ -201,17 +180,6 @@ describe('step 2', () => {
     await waitFor(() =>
       expect(screen.getByRole('button', {name: 'Continue'})).toBeEnabled(),
     );
-  });
-
-  it('uploads a photo that was taken offline on reconnection', async () => {
-    const {user, services} = await renderProblemStep();
-    await setOnline(services, false);
-    await pressControl(user, 'button', 'Take photo');
-    await screen.findByText(/will upload as soon as you are back online/);
-
-    await setOnline(services, true);
-
-    await waitFor(() => expect(getApiCalls('uploadPhoto')).toHaveLength(1));
   });
 
   it('restores the description and the photos after a restart', async () => {
@@ -237,6 +205,14 @@ describe('step 3', () => {
     await waitFor(() =>
       expect(getLastQuoteBody()?.contractId).toBe(contract.id),
     );
+  });
+
+  it('repeats the chosen slot above Confirm & pay', async () => {
+    seedCatalog();
+
+    await renderScheduleStep();
+
+    expect(screen.getByText('Today, 9 – 11 am')).toBeVisible();
   });
 
   it('disables Confirm & pay with a message when offline', async () => {

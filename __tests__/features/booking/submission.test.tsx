@@ -86,9 +86,20 @@ it('shows the new total in the summary and the footer when the price has changed
 
   await pressControl(user, 'button', 'Confirm & pay');
 
-  await screen.findByText('New total');
-  expect(screen.getAllByText('₹900')).toHaveLength(2);
+  expect(await screen.findAllByText('₹900')).toHaveLength(2);
   expect(screen.getByText(/The price has changed/)).toBeVisible();
+});
+
+it('clears a refusal when the user returns from an earlier step', async () => {
+  mockApi('createRequest', () => createErrorResponse(409, 'price_changed'));
+  const {user} = await renderScheduleStep();
+  await pressControl(user, 'button', 'Confirm & pay');
+  await screen.findByText(/The price has changed/);
+
+  await pressControl(user, 'button', 'Back');
+  await pressControl(user, 'button', 'Continue');
+
+  expect(screen.queryByText(/The price has changed/)).toBeNull();
 });
 
 it('shows the booked request when only its response was lost', async () => {

@@ -29,7 +29,7 @@ export interface BookingDraft {
   serviceTypeId: string | null;
   description: string;
   slotId: string | null;
-  usesContract: boolean;
+  isContractUsed: boolean;
   isPaidOnSite: boolean;
   /**
    * Set by the first attempt and kept through later edits. The server stores at most one request

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {
   BackHeader,
   Button,
+  EmptyState,
   QueryView,
   Screen,
   StatusBadge,
-  Text,
 } from '../../../shared/components';
 import {useStackNavigation} from '../../../shared/navigation';
 import {useServiceRequest, VisitSummaryCard} from '../../payments';
@@ -51,10 +51,12 @@ export function AlreadyBookedStep({
           />
         </>
       }>
-      <Text role="heading" variant="title">
-        {t('booking.alreadyBooked.heading')}
-      </Text>
-      <Text color="secondaryText">{t('booking.alreadyBooked.message')}</Text>
+      <EmptyState
+        isCompact
+        illustration="calendar"
+        title={t('booking.alreadyBooked.heading')}
+        message={t('booking.alreadyBooked.message')}
+      />
       <QueryView query={query} isCompact>
         {serviceRequest => <VisitSummaryCard serviceRequest={serviceRequest} />}
       </QueryView>

@@ -30,6 +30,12 @@ export function BookingForm({scope, catalog}: BookingFormProps) {
     booking.discardDraft();
   }
 
+  // An error of the last attempt does not apply to work that may have changed since.
+  function openScheduleStep() {
+    submission.clearError();
+    setStep(STEPS.schedule);
+  }
+
   if (submission.bookedRequestId) {
     return (
       <AlreadyBookedStep
@@ -46,7 +52,12 @@ export function BookingForm({scope, catalog}: BookingFormProps) {
       )}
       step={{current: step, total: STEPS.schedule}}
       onBack={goBack}>
-      {callerName ? <Note icon="person-outline" text={callerName} /> : null}
+      {callerName ? (
+        <Note
+          icon="person-outline"
+          text={t('booking.forCaller', {name: callerName})}
+        />
+      ) : null}
     </BackHeader>
   );
   const stepProps = {header, booking};
@@ -61,12 +72,7 @@ export function BookingForm({scope, catalog}: BookingFormProps) {
         />
       );
     case STEPS.problem:
-      return (
-        <ProblemStep
-          {...stepProps}
-          onContinue={() => setStep(STEPS.schedule)}
-        />
-      );
+      return <ProblemStep {...stepProps} onContinue={openScheduleStep} />;
     default:
       return (
         <ScheduleStep

@@ -13,13 +13,12 @@ import {countRemainingVisits} from '../utils/contract.utils';
 
 interface PriceSectionProps {
   booking: Booking;
-  isFree: boolean;
 }
 
-export function PriceSection({booking, isFree}: PriceSectionProps) {
+export function PriceSection({booking}: PriceSectionProps) {
   const {t} = useTranslation();
   const getServiceName = useServiceName();
-  const {draft, serviceType, contract, canUseContract} = booking;
+  const {draft, serviceType, contract, canUseContract, isFree} = booking;
 
   return (
     <>
@@ -33,9 +32,9 @@ export function PriceSection({booking, isFree}: PriceSectionProps) {
             subtitle={t('booking.contract.useHint', {
               count: countRemainingVisits(contract),
             })}
-            isSelected={draft.usesContract}
+            isSelected={draft.isContractUsed}
             onPress={() =>
-              booking.updateDraft({usesContract: !draft.usesContract})
+              booking.updateDraft({isContractUsed: !draft.isContractUsed})
             }
           />
         </Card>

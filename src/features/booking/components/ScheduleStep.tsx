@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getErrorCode} from '../../../services/api';
-import {Screen, SubmitButton, Text, ValueRow} from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {Screen, Text} from '../../../shared/components';
 import {SlotPicker} from '../../slots';
 import type {Booking} from '../hooks/useBooking';
 import type {BookingSubmission} from '../hooks/useBookingSubmission';
+import {ConfirmFooter} from './ConfirmFooter';
 import {PaymentChoiceSection} from './PaymentChoiceSection';
 import {PriceSection} from './PriceSection';
 import {WorkSummaryCard} from './WorkSummaryCard';
@@ -24,14 +23,7 @@ export function ScheduleStep({
   onChangeWork,
 }: ScheduleStepProps) {
   const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
   const {scope, draft, slotsQuery, quoteQuery, updateDraft} = booking;
-  const quote = quoteQuery.data;
-  const hasNewPrice =
-    getErrorCode(submission.error) === 'price_changed' &&
-    !quoteQuery.isFetching;
-  const isForCaller = scope.ownerId !== undefined;
-  const isFree = scope.isFollowUp || quote?.total === 0;
 
   function handleSlotChange(slotId: string | null) {
     submission.clearError();
@@ -44,27 +36,7 @@ export function ScheduleStep({
       onRefresh={() =>
         Promise.all([slotsQuery.refetch(), quoteQuery.refetch()])
       }
-      footer={
-        <>
-          {hasNewPrice && quote && (
-            <ValueRow
-              variant="heading"
-              label={t('booking.schedule.newTotal')}
-              value={formatMoney(quote.total)}
-            />
-          )}
-          <SubmitButton
-            label={t(
-              `booking.schedule.${isForCaller || isFree ? 'confirm' : 'confirmAndPay'}`,
-            )}
-            offlineMessage={t('booking.schedule.offline')}
-            isDisabled={!submission.canSubmit && !submission.isPending}
-            isLoading={submission.isPending}
-            error={submission.error}
-            onPress={submission.submitBooking}
-          />
-        </>
-      }>
+      footer={<ConfirmFooter booking={booking} submission={submission} />}>
       {scope.source && (
         <WorkSummaryCard booking={booking} onChange={onChangeWork} />
       )}
@@ -76,13 +48,13 @@ export function ScheduleStep({
         selectedSlotId={draft.slotId}
         onChange={handleSlotChange}
       />
-      {isForCaller && !isFree && (
+      {booking.isForCaller && !booking.isFree && (
         <PaymentChoiceSection
           isPaidOnSite={draft.isPaidOnSite}
           onChange={isPaidOnSite => updateDraft({isPaidOnSite})}
         />
       )}
-      <PriceSection booking={booking} isFree={isFree} />
+      <PriceSection booking={booking} />
     </Screen>
   );
 }

@@ -29,6 +29,8 @@ export function SelectionStep({
   const navigation = useNavigation();
   const {property, properties, updateDraft} = booking;
   const {ownerId, isFollowUp} = booking.scope;
+  // A follow-up is at the property of the original job.
+  const canChangeProperty = !isFollowUp;
 
   const handleAddProperty = () =>
     navigation.navigate('PropertyEdit', {ownerId, isForBooking: true});
@@ -55,12 +57,14 @@ export function SelectionStep({
         <Text role="heading" variant="title" style={styles.heading}>
           {t('booking.selection.heading')}
         </Text>
-        <TextLink
-          label={t('properties.title')}
-          onPress={() => navigation.navigate('Properties', {ownerId})}
-        />
+        {canChangeProperty && (
+          <TextLink
+            label={t('properties.title')}
+            onPress={() => navigation.navigate('Properties', {ownerId})}
+          />
+        )}
       </View>
-      {!isFollowUp && (
+      {canChangeProperty && (
         <PropertyPicker
           properties={properties}
           value={property}

@@ -36,7 +36,7 @@ export function useBooking(scope: BookingScope, catalog: BookingCatalog) {
           serviceTypeId: serviceType.id,
           unitIds,
           contractId:
-            canUseContract && draft.usesContract ? contract?.id : undefined,
+            canUseContract && draft.isContractUsed ? contract?.id : undefined,
           followUpOfId: scope.isFollowUp ? scope.source?.id : undefined,
         }
       : undefined;
@@ -46,6 +46,8 @@ export function useBooking(scope: BookingScope, catalog: BookingCatalog) {
     ...draftState,
     ...selection,
     scope,
+    isForCaller: scope.ownerId !== undefined,
+    isFree: scope.isFollowUp || quoteQuery.data?.total === 0,
     properties: catalog.properties,
     descriptionError: descriptionSchema.safeParse(draft.description).error
       ?.issues[0].message,

@@ -7,6 +7,7 @@ import {useCurrentUser} from '../../auth';
 import {useServiceRequest} from '../../payments';
 import type {BookingScope} from '../booking.types';
 import {BookingForm} from '../components/BookingForm';
+import {SelectionSkeleton} from '../components/SelectionSkeleton';
 import {useBookingCatalog} from '../hooks/useBookingQueries';
 import {getDraftKey} from '../utils/draft.utils';
 
@@ -60,7 +61,8 @@ function CatalogLoader({scope}: CatalogLoaderProps) {
   return (
     <QueryScreen
       query={query}
-      header={<BackHeader title={t('booking.title')} />}>
+      header={<BackHeader title={t('booking.title')} />}
+      skeleton={<SelectionSkeleton />}>
       {catalog => <BookingForm scope={scope} catalog={catalog} />}
     </QueryScreen>
   );

@@ -28,7 +28,7 @@ export function buildInitialDraft({
     serviceTypeId: source?.service.id ?? null,
     description: (isFollowUp ? source?.workNotes : source?.description) ?? '',
     slotId: null,
-    usesContract: false,
+    isContractUsed: false,
     isPaidOnSite: false,
     idempotencyKey: null,
   };

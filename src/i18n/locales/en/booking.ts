@@ -1,5 +1,6 @@
 export const booking = {
   title: 'New request',
+  forCaller: 'For {{name}}',
   selection: {
     heading: 'What needs attention?',
     changeProperty: 'Change property',
@@ -18,7 +19,7 @@ export const booking = {
     covered_one: 'A contract covers this unit',
     covered_other: 'A contract covers these units',
     coveredMessage:
-      'Routine maintenance is free. For other work, a contract visit removes the visit charge in step 3.',
+      'Routine maintenance is included. For other work, step 3 lets you skip the visit charge.',
     view: 'View',
     use: 'Use a contract visit',
     useHint_one: 'No visit charge. Uses the last visit.',
@@ -56,13 +57,13 @@ export const booking = {
     },
     noFault: {
       label: 'No fault',
-      sentence: 'There is no fault, this is planned work.',
+      sentence: 'There is no fault; this is planned work.',
     },
   },
   schedule: {
     heading: 'When should we come?',
     change: 'Change',
-    newTotal: 'New total',
+    chooseSlot: 'Choose a time slot',
     partsNote: 'Parts are extra, only with your approval',
     refundNote: 'Full refund until your engineer is on the way',
     confirmAndPay: 'Confirm & pay',

@@ -2,6 +2,7 @@ import type {booking as en} from '../en/booking';
 
 export const booking: typeof en = {
   title: 'Nueva solicitud',
+  forCaller: 'Para {{name}}',
   selection: {
     heading: '¿Qué hay que revisar?',
     changeProperty: 'Cambiar de propiedad',
@@ -20,7 +21,7 @@ export const booking: typeof en = {
     covered_one: 'Un contrato cubre este equipo',
     covered_other: 'Un contrato cubre estos equipos',
     coveredMessage:
-      'El mantenimiento periódico es gratis. Para otros trabajos, una visita de contrato quita el cargo por visita en el paso 3.',
+      'Incluye el mantenimiento. En otros trabajos, puedes ahorrarte el cargo por visita en el paso 3.',
     view: 'Ver',
     use: 'Usar una visita de contrato',
     useHint_one: 'Sin cargo por visita. Usa la última visita.',
@@ -33,40 +34,40 @@ export const booking: typeof en = {
     placeholder: '¿Qué has notado y desde cuándo?',
     minLength: 'Al menos {{min}} caracteres',
     photos: 'Fotos',
-    photosHint: 'Las fotos ayudan al técnico a traer las piezas adecuadas.',
+    photosHint: 'Las fotos ayudan al técnico a llevar las piezas adecuadas.',
     photosExpired:
       'Tus fotos habían caducado, así que las estamos subiendo de nuevo',
   },
   symptoms: {
     notCooling: {
       label: 'No enfría',
-      sentence: 'El aire funciona, pero no enfría.',
+      sentence: 'El equipo funciona, pero no enfría.',
     },
     leaking: {
       label: 'Pierde agua',
-      sentence: 'El aire pierde agua.',
+      sentence: 'El equipo pierde agua.',
     },
     noisy: {
       label: 'Hace ruido',
-      sentence: 'El aire hace un ruido extraño.',
+      sentence: 'El equipo hace un ruido extraño.',
     },
     badSmell: {
       label: 'Huele mal',
-      sentence: 'El aire desprende mal olor.',
+      sentence: 'El equipo desprende mal olor.',
     },
     noPower: {
       label: 'No enciende',
-      sentence: 'El aire no se enciende.',
+      sentence: 'El equipo no se enciende.',
     },
     noFault: {
       label: 'Sin avería',
-      sentence: 'No hay avería, es un trabajo planificado.',
+      sentence: 'No hay avería: es un trabajo planificado.',
     },
   },
   schedule: {
     heading: '¿Cuándo quieres que vayamos?',
     change: 'Cambiar',
-    newTotal: 'Nuevo total',
+    chooseSlot: 'Elige una franja',
     partsNote: 'Las piezas se cobran aparte, solo con tu aprobación',
     refundNote: 'Reembolso completo hasta que el técnico esté en camino',
     confirmAndPay: 'Confirmar y pagar',
@@ -77,7 +78,7 @@ export const booking: typeof en = {
     title: '¿Cómo pagará el cliente?',
     link: 'Enlace de pago',
     linkHint:
-      'Lo compartes a continuación. La franja se reserva un rato mientras paga.',
+      'Lo compartes a continuación. La franja queda reservada mientras paga.',
     onSiteHint: 'Se reserva ahora y se paga al técnico.',
   },
   quote: {
@@ -90,7 +91,7 @@ export const booking: typeof en = {
   alreadyBooked: {
     heading: 'Tu solicitud se ha enviado',
     message:
-      'La confirmación no llegó a este teléfono, pero recibimos esta solicitud. Se reservó una sola vez, sin los cambios posteriores.',
+      'La confirmación no llegó a este teléfono, pero hemos recibido la solicitud. Se ha reservado una sola vez, sin los cambios posteriores.',
     pay: 'Continuar al pago',
     view: 'Ver solicitud',
     startNew: 'Empezar otra solicitud',

@@ -2,6 +2,7 @@ import type {booking as en} from '../en/booking';
 
 export const booking: typeof en = {
   title: 'Nouvelle demande',
+  forCaller: 'Pour {{name}}',
   selection: {
     heading: 'Que faut-il examiner ?',
     changeProperty: 'Changer d’adresse',
@@ -9,7 +10,7 @@ export const booking: typeof en = {
     service: 'Service',
     noServicesTitle: 'Aucun service à réserver',
     noServicesMessage:
-      'Rien n’est réservable dans l’application pour le moment. Réessayez plus tard ou appelez le bureau.',
+      'La réservation n’est pas disponible dans l’application pour le moment. Réessayez plus tard ou appelez le bureau.',
     draftRestored: 'Nous avons gardé votre brouillon.',
     startOver: 'Recommencer',
     startOverTitle: 'Recommencer ?',
@@ -20,7 +21,7 @@ export const booking: typeof en = {
     covered_one: 'Un contrat couvre cet appareil',
     covered_other: 'Un contrat couvre ces appareils',
     coveredMessage:
-      'L’entretien courant est inclus. Pour le reste, une visite sous contrat supprime les frais de déplacement à l’étape 3.',
+      'L’entretien est inclus. Pour le reste, vous pouvez éviter les frais de déplacement à l’étape 3.',
     view: 'Voir',
     use: 'Utiliser une visite sous contrat',
     useHint_one: 'Sans frais de déplacement. Utilise la dernière visite.',
@@ -63,9 +64,9 @@ export const booking: typeof en = {
     },
   },
   schedule: {
-    heading: 'Quand devons-nous venir ?',
+    heading: 'Quand pouvons-nous venir ?',
     change: 'Modifier',
-    newTotal: 'Nouveau total',
+    chooseSlot: 'Choisissez un créneau',
     partsNote: 'Les pièces sont en supplément, uniquement avec votre accord',
     refundNote:
       'Remboursement intégral tant que le technicien n’est pas en route',
@@ -88,9 +89,9 @@ export const booking: typeof en = {
     visitCharge: 'Dont {{amount}} de déplacement',
   },
   alreadyBooked: {
-    heading: 'Votre demande est bien partie',
+    heading: 'Votre demande a bien été reçue',
     message:
-      'La confirmation n’est pas arrivée sur ce téléphone, mais nous avons reçu cette demande. Elle n’a été réservée qu’une fois, sans les modifications ultérieures.',
+      'La confirmation n’est pas arrivée sur ce téléphone, mais la demande est enregistrée. Elle n’a été réservée qu’une fois, sans les modifications ultérieures.',
     pay: 'Passer au paiement',
     view: 'Voir la demande',
     startNew: 'Faire une nouvelle demande',
