@@ -124,6 +124,19 @@ describe('Unit detail', () => {
     expect(screen.queryByText(/Refilled the gas/)).not.toBeOnTheScreen();
   });
 
+  it('marks a missed visit in the history', async () => {
+    const unit = seedUnit({propertyId: seedProperty().id});
+    seedServiceRequest({
+      status: 'completed',
+      outcome: 'no_access',
+      unitIds: [unit.id],
+    });
+
+    await renderScreen('UnitDetail', {unitId: unit.id});
+
+    expect(await screen.findByText('Visit missed')).toBeOnTheScreen();
+  });
+
   it('clears the capacity when its field is emptied', async () => {
     const unit = seedUnit({propertyId: seedProperty().id, capacityTons: 1.5});
     const {user} = await renderScreen('UnitDetail', {unitId: unit.id});

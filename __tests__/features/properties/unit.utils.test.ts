@@ -11,7 +11,11 @@ it.each(['1.5', '1,5', ' 1.50 ', '1.5 ton', '1.5TR', '１.５'])(
   },
 );
 
-it.each(['0', '-1', 'big', '1.5.2', '18,000', '18000', '5 kW'])(
+it.each(['2', '2.', '2,'])('parses the capacity %p as 2 tons', text => {
+  expect(parseCapacityTons(text)).toBe(2);
+});
+
+it.each(['0', '.', '-1', 'big', '1.5.2', '18,000', '18000', '5 kW'])(
   'refuses the capacity %p',
   text => {
     expect(parseCapacityTons(text)).toBeNull();

@@ -21,16 +21,19 @@ export function PropertyForm({
   onSaved,
 }: PropertyFormProps) {
   const {t} = useTranslation();
-  const save = useSaveProperty(property?.id);
+  const saveMutation = useSaveProperty(property?.id);
   const {control, handleSubmit, formState} = usePropertyForm(property);
   const completeForm = useFormCompletion(formState.isDirty);
+  const {errors} = formState;
+  // An invalid text field scrolls into view by taking focus, which the map cannot do.
+  const isOnlyPinInvalid = 'pin' in errors && Object.keys(errors).length === 1;
 
   function handleSaved({id}: PropertyRead) {
     completeForm(t('properties.property.saved'), () => onSaved(id));
   }
 
   const handleSave = handleSubmit(({pin, ...values}) =>
-    save.mutate({...values, ...pin, ownerId}, {onSuccess: handleSaved}),
+    saveMutation.mutate({...values, ...pin, ownerId}, {onSuccess: handleSaved}),
   );
 
   return (
@@ -38,14 +41,13 @@ export function PropertyForm({
       header={header}
       footer={
         <>
-          {/* The map cannot take focus, so its own error can be out of view. */}
-          {formState.errors.pin && (
+          {isOnlyPinInvalid && (
             <Notice tone="danger" message={t('properties.pin.missing')} />
           )}
           <SubmitButton
             label={t('common.save')}
-            isLoading={save.isPending}
-            error={save.error}
+            isLoading={saveMutation.isPending}
+            error={saveMutation.error}
             onPress={handleSave}
           />
         </>

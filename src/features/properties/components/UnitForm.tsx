@@ -16,7 +16,7 @@ interface UnitFormProps {
 
 export function UnitForm({header, propertyId, unit, onSaved}: UnitFormProps) {
   const {t} = useTranslation();
-  const save = useSaveUnit(unit?.id);
+  const saveMutation = useSaveUnit(unit?.id);
   const {control, handleSubmit, formState} = useUnitForm(unit);
   const completeForm = useFormCompletion(formState.isDirty);
 
@@ -30,10 +30,13 @@ export function UnitForm({header, propertyId, unit, onSaved}: UnitFormProps) {
       footer={
         <SubmitButton
           label={t('common.save')}
-          isLoading={save.isPending}
-          error={save.error}
+          isLoading={saveMutation.isPending}
+          error={saveMutation.error}
           onPress={handleSubmit(values =>
-            save.mutate({...values, propertyId}, {onSuccess: handleSaved}),
+            saveMutation.mutate(
+              {...values, propertyId},
+              {onSuccess: handleSaved},
+            ),
           )}
         />
       }>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import type {ServiceRequestSummary} from '../../../services/api';
-import {Row, ServiceTile, StatusBadge} from '../../../shared/components';
+import {Badge, Row, ServiceTile, StatusBadge} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
@@ -10,10 +11,22 @@ interface UnitHistoryRowProps {
 }
 
 export function UnitHistoryRow({serviceRequest}: UnitHistoryRowProps) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDay} = useFormatters();
   const getServiceName = useServiceName();
-  const {id, service, status, date, workNotes} = serviceRequest;
+  const {id, service, status, outcome, date, workNotes} = serviceRequest;
+
+  function renderBadge() {
+    if (outcome === null) {
+      return <StatusBadge status={status} />;
+    }
+    return (
+      outcome !== 'resolved' && (
+        <Badge tone="warning" label={t(`requests.outcome.${outcome}.label`)} />
+      )
+    );
+  }
 
   return (
     <Row
@@ -21,8 +34,8 @@ export function UnitHistoryRow({serviceRequest}: UnitHistoryRowProps) {
       title={getServiceName(service)}
       subtitle={joinDetails(formatDay(date), workNotes)}
       numberOfLines={3}
-      trailing={status !== 'completed' && <StatusBadge status={status} />}
-      hasChevron={status === 'completed'}
+      trailing={renderBadge()}
+      hasChevron={outcome === 'resolved'}
       onPress={() => navigation.navigate('RequestDetail', {requestId: id})}
     />
   );

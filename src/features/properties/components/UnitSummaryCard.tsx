@@ -1,25 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UnitRead} from '../../../services/api';
-import {Card, Note} from '../../../shared/components';
+import {Card, Note, Row, UnitTile} from '../../../shared/components';
 import {useUnitFormatters} from '../hooks/useUnitFormatters';
 import {useDeleteUnit} from '../hooks/useUnits';
 import {RecordActions} from './RecordActions';
 import {ServiceDueBadge} from './ServiceDueBadge';
-import {UnitRow} from './UnitRow';
 
 interface UnitSummaryCardProps {
   unit: UnitRead;
+  /** Undefined while the property is loading. */
+  propertyLabel: string | undefined;
 }
 
-export function UnitSummaryCard({unit}: UnitSummaryCardProps) {
+export function UnitSummaryCard({unit, propertyLabel}: UnitSummaryCardProps) {
   const navigation = useNavigation();
-  const {formatLastService} = useUnitFormatters();
+  const {formatUnitDetails, formatLastService} = useUnitFormatters();
   const deletion = useDeleteUnit();
   const {id, propertyId, roomLabel, notes} = unit;
 
   return (
     <Card>
-      <UnitRow unit={unit} />
+      <Row
+        leading={<UnitTile unitType={unit.unitType} />}
+        title={formatUnitDetails(unit)}
+        subtitle={propertyLabel}
+      />
       <Note
         icon="time-outline"
         text={formatLastService(unit)}

@@ -1,15 +1,21 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   BackHeader,
   ContentSkeleton,
   QueryView,
   Screen,
+  Skeleton,
   SubmitButton,
 } from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
+import {createStyleHook, radius} from '../../../theme';
 import {NoPropertiesState} from '../components/NoPropertiesState';
 import {PropertyListCard} from '../components/PropertyListCard';
+import {PropertyMap} from '../components/PropertyMap';
 import {useProperties} from '../hooks/useProperties';
+
+const MAP_HEIGHT = 200;
 
 export function PropertiesScreen({
   route,
@@ -17,6 +23,7 @@ export function PropertiesScreen({
 }: ScreenProps<'Properties'>) {
   const ownerId = route.params?.ownerId;
   const {t} = useTranslation();
+  const styles = useStyles();
   const query = useProperties(ownerId);
   const hasProperties = Boolean(query.data?.length);
 
@@ -35,10 +42,20 @@ export function PropertiesScreen({
           />
         )
       }>
-      <QueryView query={query} skeleton={<ContentSkeleton layout="rows" />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={MAP_HEIGHT} />
+            <ContentSkeleton layout="rows" count={2} />
+          </>
+        }>
         {properties =>
           hasProperties ? (
-            <PropertyListCard properties={properties} ownerId={ownerId} />
+            <>
+              <PropertyMap properties={properties} style={styles.map} />
+              <PropertyListCard properties={properties} ownerId={ownerId} />
+            </>
           ) : (
             <NoPropertiesState onAdd={handleAdd} />
           )
@@ -47,3 +64,14 @@ export function PropertiesScreen({
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({colors}) =>
+  StyleSheet.create({
+    map: {
+      height: MAP_HEIGHT,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+    },
+  }),
+);

@@ -9,7 +9,6 @@ import {
   SectionHeader,
 } from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
-import {joinDetails} from '../../../shared/utils/text.utils';
 import {BookServiceButton} from '../components/BookServiceButton';
 import {UnitHistoryRow} from '../components/UnitHistoryRow';
 import {UnitSummaryCard} from '../components/UnitSummaryCard';
@@ -24,16 +23,17 @@ export function UnitDetailScreen({route}: ScreenProps<'UnitDetail'>) {
     <QueryScreen
       query={query}
       header={<BackHeader title={t('properties.unit.title')} />}>
-      {unit => <UnitDetail unit={unit} />}
+      {unit => <UnitDetail unit={unit} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }
 
 interface UnitDetailProps {
   unit: UnitRead;
+  onRefresh: () => Promise<unknown>;
 }
 
-function UnitDetail({unit}: UnitDetailProps) {
+function UnitDetail({unit, onRefresh}: UnitDetailProps) {
   const {t} = useTranslation();
   const property = useProperty(unit.propertyId).data;
   const historyQuery = useUnitHistory(unit.id);
@@ -41,16 +41,13 @@ function UnitDetail({unit}: UnitDetailProps) {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <BackHeader
-          title={joinDetails(t('properties.unit.title'), property?.label)}
-        />
-      }
+      header={<BackHeader title={unit.roomLabel} />}
       footer={
         property && <BookServiceButton property={property} unitId={unit.id} />
       }>
       <QueryList
         query={historyQuery}
+        onRefresh={() => Promise.all([onRefresh(), historyQuery.refetch()])}
         layout="rows"
         getKey={serviceRequest => serviceRequest.id}
         renderItem={serviceRequest => (
@@ -58,7 +55,7 @@ function UnitDetail({unit}: UnitDetailProps) {
         )}
         header={
           <>
-            <UnitSummaryCard unit={unit} />
+            <UnitSummaryCard unit={unit} propertyLabel={property?.label} />
             <SectionHeader title={t('properties.unit.history')} />
           </>
         }

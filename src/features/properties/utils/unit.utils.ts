@@ -4,7 +4,7 @@ import {addMonthsToDate} from '../../../shared/utils/date.utils';
 const SERVICE_INTERVAL_MONTHS = 6;
 const MAX_CAPACITY_TONS = 1000;
 // At most two decimals, so that a BTU rating such as 18,000 is not read as 18 tons.
-const CAPACITY_PATTERN = /^(\d*[.,]?\d{1,2})\s*(t|tr|tons?)?$/i;
+const CAPACITY_PATTERN = /^(\d+[.,]?|\d*[.,]\d{1,2})\s*(t|tr|tons?)?$/i;
 
 export function isDueForService(
   {lastServicedDate}: UnitRead,

@@ -41,7 +41,7 @@ export const properties = {
       'Its units are deleted too. Past requests stay in the history.',
     deleted: 'Property deleted',
   },
-  deleteTitle: 'Delete {{label}}?',
+  deleteTitle: 'Delete “{{label}}”?',
   pin: {
     label: 'Map pin',
     map: 'Map',
@@ -65,7 +65,7 @@ export const properties = {
     type: 'Type',
     capacity: 'Capacity',
     capacitySuffix: 'ton',
-    capacityValue: '{{tons}} ton',
+    capacityValue: '{{tons}} ton',
     capacityHint: 'Tons of cooling, printed on the unit’s label',
     capacityInvalid: 'Enter the tons as a number, such as {{example}}',
     notes: 'Notes',

@@ -11,7 +11,7 @@ export const properties: typeof en = {
   empty: {
     title: 'Ajoutez une adresse pour commencer',
     message:
-      'Enregistrez une fois votre adresse et vos appareils. Ensuite, chaque réservation se fait en quelques gestes.',
+      'Enregistrez votre adresse et vos appareils une seule fois. Ensuite, chaque réservation se fait en quelques gestes.',
     officeMessage:
       'Enregistrez l’adresse et les appareils de ce client, puis réservez pour lui.',
   },
@@ -44,17 +44,17 @@ export const properties: typeof en = {
       'Ses appareils seront aussi supprimés. Les demandes passées restent dans l’historique.',
     deleted: 'Adresse supprimée',
   },
-  deleteTitle: 'Supprimer {{label}} ?',
+  deleteTitle: 'Supprimer « {{label}} » ?',
   pin: {
     label: 'Repère sur la carte',
     map: 'Carte',
     unsetHint: 'Touchez la carte là où le technicien doit arriver.',
     setHint:
-      'Repère placé. Touchez la carte ou faites-le glisser pour le déplacer.',
+      'Repère placé. Pour le déplacer, faites-le glisser ou touchez la carte.',
     required: 'Touchez la carte pour placer le repère',
     useLocation: 'Utiliser ma position',
     denied:
-      'Coolside n’a pas accès à votre position. Autorisez-le dans les réglages, ou touchez la carte.',
+      'Coolside ne peut pas utiliser votre position. Autorisez l’accès dans les réglages ou touchez la carte.',
     unavailable: 'Votre position est introuvable. Touchez plutôt la carte.',
     missing: 'Le repère n’est pas encore placé',
   },
@@ -68,9 +68,9 @@ export const properties: typeof en = {
     brandPlaceholder: 'Daikin, LG, Mitsubishi…',
     type: 'Type',
     capacity: 'Puissance',
-    capacitySuffix: 't',
-    capacityValue: '{{tons}} t',
-    capacityHint: 'Tonnes de froid, indiquées sur l’étiquette de l’appareil',
+    capacitySuffix: 'TR',
+    capacityValue: '{{tons}} TR',
+    capacityHint: 'Tonnes de réfrigération, selon l’étiquette de l’appareil',
     capacityInvalid:
       'Saisissez les tonnes en chiffres, par exemple {{example}}',
     notes: 'Notes',
