@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {RequestCard} from '../../../src/features/requests';
 import {
   mockApi,
+  renderComponent,
   renderScreen,
   seedServiceRequest,
   setOnline,
@@ -30,6 +32,27 @@ it('shows the refund date on a cancelled request', async () => {
   await renderRequests();
 
   expect(await screen.findByText('Refunded on 9 Feb')).toBeOnTheScreen();
+});
+
+it('shows the time left to pay on an unpaid request', async () => {
+  seedServiceRequest({
+    status: 'pending_payment',
+    paymentExpiresAt: '2027-04-12T08:10:30+05:30',
+  });
+
+  await renderRequests();
+
+  expect(await screen.findByText(/^Slot held for 10:/)).toBeOnTheScreen();
+});
+
+it('asks the office to collect an unpaid request, not to pay it', async () => {
+  const serviceRequest = seedServiceRequest({status: 'pending_payment'});
+
+  await renderComponent(<RequestCard serviceRequest={serviceRequest} />, {
+    role: 'dispatcher',
+  });
+
+  expect(screen.getByText('Collect ₹700')).toBeOnTheScreen();
 });
 
 it('shows the cached list with no spinner while the server has not answered', async () => {

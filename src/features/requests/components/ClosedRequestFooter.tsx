@@ -1,19 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ButtonRow, SubmitButton, Text} from '../../../shared/components';
-import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
+import {ButtonRow, SubmitButton} from '../../../shared/components';
 import type {ServiceRequestProps} from '../requests.types';
+import {isCustomerErased} from '../utils/status.utils';
+import {CallOfficeButton} from './CallOfficeButton';
+import {OfflineHint} from './OfflineHint';
 import {ReceiptButton} from './ReceiptButton';
 
 export function ClosedRequestFooter({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isOffline} = useOfflineStatus();
-  const {id, contractId, customerName, receiptUrl} = serviceRequest;
-  const isCustomerErased = customerName === '';
+  const {id, service, contractId, needsFollowUp, receiptUrl} = serviceRequest;
 
   function handleBookAgain() {
-    if (contractId) {
+    // A repair also has a contractId when a contract visit paid its visit charge.
+    if (contractId && service.kind === 'contract_visit') {
       navigation.navigate('ScheduleVisit', {contractId});
     } else {
       navigation.navigate('NewRequest', {sourceRequestId: id});
@@ -24,20 +25,21 @@ export function ClosedRequestFooter({serviceRequest}: ServiceRequestProps) {
     <>
       <ButtonRow>
         {receiptUrl && <ReceiptButton url={receiptUrl} />}
-        <SubmitButton
-          variant={receiptUrl ? 'tinted' : 'primary'}
-          icon="repeat-outline"
-          label={t('requests.detail.bookAgain')}
-          isDisabled={isCustomerErased}
-          offlineMessage={null}
-          onPress={handleBookAgain}
-        />
+        {/* Booking again would charge for a visit that the office books for free. */}
+        {needsFollowUp ? (
+          <CallOfficeButton />
+        ) : (
+          <SubmitButton
+            variant={receiptUrl ? 'tinted' : 'primary'}
+            icon="repeat-outline"
+            label={t('requests.detail.bookAgain')}
+            isDisabled={isCustomerErased(serviceRequest)}
+            offlineMessage={null}
+            onPress={handleBookAgain}
+          />
+        )}
       </ButtonRow>
-      {isOffline && (
-        <Text variant="caption" align="center">
-          {t('common.offline.actionDisabled')}
-        </Text>
-      )}
+      <OfflineHint />
     </>
   );
 }

@@ -32,6 +32,7 @@ export function CustomerCard({serviceRequest}: ServiceRequestProps) {
         leading={avatar}
         title={name}
         subtitle={formatPhone(customerPhone)}
+        numberOfLines={2}
         hasChevron
         onPress={() => navigation.navigate('CustomerDetail', {customerId})}
         accessory={

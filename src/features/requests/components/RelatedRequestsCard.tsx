@@ -4,19 +4,19 @@ import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 import {useStackNavigation} from '../../../shared/navigation';
 import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
+import {isCustomerErased} from '../utils/status.utils';
 
 export function RelatedRequestsCard({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {isOffline} = useOfflineStatus();
   const isOffice = useIsOffice();
-  const {id, status, customerName, followUpId, followUpOfId, needsFollowUp} =
-    serviceRequest;
+  const {id, status, followUpId, followUpOfId, needsFollowUp} = serviceRequest;
   // While a follow-up is needed, the footer offers it.
   const canOfferFollowUp =
     isOffice &&
     status === 'completed' &&
-    customerName !== '' &&
+    !isCustomerErased(serviceRequest) &&
     !followUpId &&
     !needsFollowUp;
 

@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {ServiceRequestSummary} from '../../../services/api';
 import {
   Card,
-  Note,
   Row,
   SegmentedProgress,
   ServiceTile,
-  Text,
 } from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useStackNavigation} from '../../../shared/navigation';
-import {getFirstName, joinDetails} from '../../../shared/utils/text.utils';
+import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
 import {OPEN_STATUSES, PROGRESS_STATUSES} from '../utils/status.utils';
+import {RequestCardFootnote} from './RequestCardFootnote';
 import {RequestStatusBadge} from './RequestStatusBadge';
 
 interface RequestCardProps {
@@ -25,6 +22,8 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
   const navigation = useStackNavigation();
   const getServiceName = useServiceName();
   const {id, status, service, property, unitIds} = serviceRequest;
+  const isConfirmedAndOpen =
+    status !== 'pending_payment' && OPEN_STATUSES.includes(status);
 
   return (
     <Card onPress={() => navigation.navigate('RequestDetail', {requestId: id})}>
@@ -38,7 +37,7 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
         numberOfLines={2}
         trailing={<RequestStatusBadge serviceRequest={serviceRequest} />}
       />
-      {OPEN_STATUSES.includes(status) && (
+      {isConfirmedAndOpen && (
         <SegmentedProgress
           current={PROGRESS_STATUSES.indexOf(status) + 1}
           total={PROGRESS_STATUSES.length}
@@ -48,60 +47,3 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
     </Card>
   );
 }
-
-function RequestCardFootnote({serviceRequest}: RequestCardProps) {
-  const {t} = useTranslation();
-  const {formatDate, formatDay, formatSlot} = useFormatters();
-  const {status, date, refund, cancellationReason} = serviceRequest;
-  const trailing = <PriceOrNextAction serviceRequest={serviceRequest} />;
-
-  if (refund) {
-    const text = refund.refundedAt
-      ? t('requests.card.refunded', {date: formatDate(refund.refundedAt)})
-      : t('requests.card.refundPending');
-    return <Note icon="refresh-outline" text={text} trailing={trailing} />;
-  }
-  if (cancellationReason === 'payment_timeout') {
-    const text = t('requests.timeline.expired');
-    return <Note icon="hourglass-outline" text={text} trailing={trailing} />;
-  }
-  const text = OPEN_STATUSES.includes(status)
-    ? formatSlot(serviceRequest)
-    : formatDay(date);
-  return <Note icon="time-outline" text={text} trailing={trailing} />;
-}
-
-function PriceOrNextAction({serviceRequest}: RequestCardProps) {
-  const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
-  const {status, engineerName, total, needsApproval} = serviceRequest;
-
-  if (status === 'pending_payment') {
-    return (
-      <Text variant="label" color="primary">
-        {t('payments.pay', {amount: formatMoney(total)})}
-      </Text>
-    );
-  }
-  if (needsApproval) {
-    return (
-      <Text variant="label" color="primary">
-        {t('requests.card.reviewCharge')}
-      </Text>
-    );
-  }
-  if (status === 'on_the_way' && engineerName) {
-    return (
-      <Text
-        variant="label"
-        color="primary"
-        numberOfLines={1}
-        style={styles.trackingLabel}>
-        {t('requests.card.track', {name: getFirstName(engineerName)})}
-      </Text>
-    );
-  }
-  return total > 0 && <Text variant="bodyStrong">{formatMoney(total)}</Text>;
-}
-
-const styles = StyleSheet.create({trackingLabel: {maxWidth: '45%'}});

@@ -46,14 +46,18 @@ function OpenSections(props: ServiceRequestProps) {
 }
 
 function CompletedSections(props: ServiceRequestProps) {
+  // After any other outcome, the engineer's explanation comes before the rating.
+  const isResolved = props.serviceRequest.outcome === 'resolved';
+
   return (
     <>
       <OutcomeCard {...props} />
       <CustomerCard {...props} />
       <RelatedRequestsCard {...props} />
       <ExtraChargesSection {...props} />
-      <RatingCard {...props} />
+      {isResolved && <RatingCard {...props} />}
       <WorkReportSection {...props} />
+      {!isResolved && <RatingCard {...props} />}
       <PaymentSection {...props} />
       <VisitSection {...props} />
       <ProblemCard {...props} />

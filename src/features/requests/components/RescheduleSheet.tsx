@@ -1,12 +1,9 @@
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {
-  getContractOptions,
-  type ServiceRequestSummary,
-} from '../../../services/api';
+import type {ServiceRequestSummary} from '../../../services/api';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useToast} from '../../../shared/hooks/useToast';
 import {SlotPickerSheet} from '../../slots';
+import {useContractPeriod} from '../hooks/useContractPeriod';
 import {useRescheduleRequest} from '../hooks/useServiceRequests';
 
 interface RescheduleSheetProps {
@@ -23,10 +20,7 @@ export function RescheduleSheet({
   const {t} = useTranslation();
   const {formatSlot} = useFormatters();
   const showToast = useToast();
-  const {data: contract} = useQuery({
-    ...getContractOptions({path: {id: contractId ?? ''}}),
-    enabled: contractId !== null,
-  });
+  const contractPeriod = useContractPeriod(contractId);
   const reschedule = useRescheduleRequest({
     onSuccess(rescheduled) {
       showToast(
@@ -52,8 +46,7 @@ export function RescheduleSheet({
       }
       isLoading={reschedule.isPending}
       error={reschedule.error}
-      minDate={contract?.startDate}
-      maxDate={contract?.endDate}
+      {...contractPeriod}
       excludedSlotId={slotId}
     />
   );

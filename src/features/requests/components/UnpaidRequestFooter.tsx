@@ -5,6 +5,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {SharePaymentLinkButton} from '../../payments';
 import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
+import {OfflineHint} from './OfflineHint';
 
 export function UnpaidRequestFooter({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
@@ -18,15 +19,15 @@ export function UnpaidRequestFooter({serviceRequest}: ServiceRequestProps) {
         icon={isOffice ? 'cash-outline' : 'card-outline'}
         label={t(
           isOffice ? 'requests.detail.collect' : 'payments.reviewAndPay',
-          {
-            amount: formatMoney(serviceRequest.total),
-          },
+          {amount: formatMoney(serviceRequest.total)},
         )}
+        offlineMessage={null}
         onPress={() =>
           navigation.navigate('Payment', {requestId: serviceRequest.id})
         }
       />
       <SharePaymentLinkButton serviceRequest={serviceRequest} />
+      <OfflineHint />
     </>
   );
 }

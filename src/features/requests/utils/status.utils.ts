@@ -34,3 +34,17 @@ export function getUnresolvedOutcome({
 }: ServiceRequestSummary): Exclude<Outcome, 'resolved'> | null {
   return outcome === 'resolved' ? null : outcome;
 }
+
+export function isCustomerErased({
+  customerName,
+}: ServiceRequestSummary): boolean {
+  return customerName === '';
+}
+
+/** True when the visit's date has passed and no engineer has set off. */
+export function isOverdue(
+  {status, date}: ServiceRequestSummary,
+  currentDate: string,
+): boolean {
+  return (status === 'pending' || status === 'assigned') && date < currentDate;
+}

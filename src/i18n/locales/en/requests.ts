@@ -51,6 +51,10 @@ export const requests = {
       title: '{{name}} will visit you',
       message: 'You can follow the trip on the map once it starts.',
     },
+    overdue: {
+      title: 'Sorry, your visit is overdue',
+      message: 'Call the office for a new time, or cancel at no cost.',
+    },
     in_progress: {
       title: '{{name}} is working on it',
       message: 'Parts are extra, only with your approval.',
@@ -78,11 +82,15 @@ export const requests = {
     },
     pending: {
       title: 'Needs an engineer',
-      message: 'The visit is confirmed and nobody has the job yet.',
+      message: 'The visit is confirmed, but not assigned.',
     },
     assigned: {
       title: '{{name}} has this job',
       message: 'The trip appears on the map once it starts.',
+    },
+    overdue: {
+      title: 'This visit is overdue',
+      message: 'Call the customer and agree on a new time.',
     },
     in_progress: {
       title: '{{name}} is on site',

@@ -54,22 +54,26 @@ export const requests: typeof en = {
       title: '{{name}} te visitará',
       message: 'Podrás seguir el trayecto en el mapa cuando empiece.',
     },
+    overdue: {
+      title: 'Sentimos el retraso de tu visita',
+      message: 'Llámanos para fijar otra franja o cancela sin coste.',
+    },
     in_progress: {
       title: '{{name}} está trabajando',
       message: 'Las piezas se cobran aparte, solo con tu aprobación.',
     },
     cancelled: {
       payment_timeout: {
-        title: 'Esta solicitud caducó',
+        title: 'Esta solicitud ha caducado',
         message:
-          'No se pagó a tiempo y su franja se liberó. Vuelve a reservar para elegir otra franja con los mismos datos.',
+          'No se pagó a tiempo y su franja se liberó. Vuelve a reservar para elegir otra con los mismos datos.',
       },
       customer: {
-        title: 'Cancelaste esta solicitud',
+        title: 'Has cancelado esta solicitud',
         message: 'Puedes volver a reservar cuando quieras.',
       },
       office: {
-        title: 'Cancelamos esta solicitud',
+        title: 'Hemos cancelado esta solicitud',
         message: 'Puedes volver a reservar para otro momento.',
       },
     },
@@ -82,11 +86,15 @@ export const requests: typeof en = {
     },
     pending: {
       title: 'Falta un técnico',
-      message: 'La visita está confirmada y nadie tiene el trabajo aún.',
+      message: 'La visita está confirmada y aún no está asignada.',
     },
     assigned: {
-      title: '{{name}} tiene este trabajo',
+      title: '{{name}} se encarga',
       message: 'El trayecto aparecerá en el mapa cuando empiece.',
+    },
+    overdue: {
+      title: 'Esta visita está atrasada',
+      message: 'Llama al cliente para acordar otra franja.',
     },
     in_progress: {
       title: '{{name}} está en el lugar',
@@ -94,11 +102,17 @@ export const requests: typeof en = {
     },
     cancelled: {
       payment_timeout: {
-        title: 'Esta solicitud caducó',
+        title: 'Esta solicitud ha caducado',
         message: 'No se pagó a tiempo y su franja se liberó.',
       },
-      customer: {title: 'El cliente canceló', message: 'La franja se liberó.'},
-      office: {title: 'La oficina canceló', message: 'La franja se liberó.'},
+      customer: {
+        title: 'Cancelada por el cliente',
+        message: 'La franja ha quedado libre.',
+      },
+      office: {
+        title: 'Cancelada por la oficina',
+        message: 'La franja ha quedado libre.',
+      },
     },
   },
   timeline: {
@@ -133,7 +147,8 @@ export const requests: typeof en = {
   },
   followUp: {
     needed: {
-      customer: 'Te contactaremos para una visita de seguimiento gratuita.',
+      customer:
+        'Te llamaremos para acordar una visita de seguimiento gratuita.',
       office: 'Reserva una visita de seguimiento gratuita o descártala.',
     },
     booked: 'Hay una visita de seguimiento gratuita reservada.',

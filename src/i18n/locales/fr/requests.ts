@@ -45,7 +45,7 @@ export const requests: typeof en = {
   customerHeading: {
     pending_payment: {
       title: 'Payez pour confirmer la visite',
-      message: 'Passé ce délai, le créneau est libéré.',
+      message: 'Sans paiement à temps, le créneau sera libéré.',
     },
     pending: {
       title: 'Nous cherchons votre technicien',
@@ -55,8 +55,12 @@ export const requests: typeof en = {
       title: '{{name}} viendra chez vous',
       message: 'Vous pourrez suivre son trajet sur la carte dès son départ.',
     },
+    overdue: {
+      title: 'Désolés pour ce retard',
+      message: 'Appelez-nous pour un autre créneau, ou annulez sans frais.',
+    },
     in_progress: {
-      title: '{{name}} est au travail',
+      title: '{{name}} intervient chez vous',
       message: 'Les pièces sont en supplément, uniquement avec votre accord.',
     },
     cancelled: {
@@ -89,6 +93,10 @@ export const requests: typeof en = {
       title: '{{name}} s’en charge',
       message: 'Le trajet apparaîtra sur la carte dès son départ.',
     },
+    overdue: {
+      title: 'Cette visite est en retard',
+      message: 'Appelez le client pour convenir d’un autre créneau.',
+    },
     in_progress: {
       title: '{{name}} est sur place',
       message: 'Les notes et les photos apparaîtront ici à la fin.',
@@ -114,7 +122,7 @@ export const requests: typeof en = {
     paid: 'Réservée et payée',
     assigned: 'Attribuée',
     on_the_way: 'En route',
-    in_progress: 'Travail en cours',
+    in_progress: 'En cours',
     completed: 'Terminée',
     cancelled: 'Annulée',
     expired: 'Non payée à temps',
@@ -174,7 +182,7 @@ export const requests: typeof en = {
     action: 'Déplacer',
     title: 'Choisir un autre créneau',
     confirm: 'Confirmer le créneau',
-    success: 'Nouveau créneau : {{slot}}',
+    success: 'Nouveau créneau : {{slot}}',
     tooLate:
       'Il est trop tard pour déplacer cette visite ici. Le bureau peut vous aider.',
   },

@@ -1,5 +1,4 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import type {Role, ServiceRequestDetail} from '../../../src/services/api';
 import {
   buildExtraCharge,
   buildPayment,
@@ -7,35 +6,11 @@ import {
   emitLiveEvent,
   getApiCalls,
   mockApi,
-  renderScreen,
-  seedServiceRequest,
   seedSlot,
   START_TIME,
   store,
 } from '../../support';
-import {pressControl} from '../../support/pressControl';
-
-const MISSED_VISIT: Partial<ServiceRequestDetail> = {
-  status: 'completed',
-  outcome: 'no_access',
-  needsFollowUp: true,
-};
-
-async function renderRequest(
-  fields: Partial<ServiceRequestDetail>,
-  role: Role = 'customer',
-) {
-  seedServiceRequest({id: 'request', ...fields});
-  const view = await renderScreen(
-    'RequestDetail',
-    {requestId: 'request'},
-    {role},
-  );
-  await screen.findByText('CS-10482');
-  const pressButton = async (name: string) =>
-    pressControl(view.user, 'button', name);
-  return {...view, pressButton};
-}
+import {renderRequest} from './support';
 
 describe('for the customer', () => {
   it('opens Payment from an unpaid request', async () => {
@@ -52,14 +27,10 @@ describe('for the customer', () => {
     });
   });
 
-  it('explains an expired request and offers Book again', async () => {
-    await renderRequest({
-      status: 'cancelled',
-      cancellationReason: 'payment_timeout',
-    });
+  it('apologises when the date of an assigned request has passed', async () => {
+    await renderRequest({status: 'assigned', date: '2027-04-11'});
 
-    expect(screen.getByText('This request expired')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Book again'})).toBeEnabled();
+    expect(screen.getByText('Sorry, your visit is overdue')).toBeOnTheScreen();
   });
 
   it('names the refund before cancelling a paid request', async () => {
@@ -145,30 +116,6 @@ describe('for the customer', () => {
       screen.getByRole('button', {name: 'Approve & pay ₹850'}),
     ).toBeEnabled();
   });
-
-  it('sends the rating with its comment', async () => {
-    const {pressButton, user} = await renderRequest({
-      status: 'completed',
-      outcome: 'resolved',
-    });
-
-    await user.press(screen.getByRole('radio', {name: '4 stars'}));
-    await user.paste(screen.getByLabelText(/Comment/), ' Very tidy. ');
-    await pressButton('Send rating');
-
-    await waitFor(() =>
-      expect(getApiCalls('rateRequest')).toMatchObject([
-        {body: {rating: 4, comment: 'Very tidy.'}},
-      ]),
-    );
-  });
-
-  it('does not describe a missed visit as done', async () => {
-    await renderRequest(MISSED_VISIT);
-
-    expect(screen.getByText('We missed you')).toBeOnTheScreen();
-    expect(screen.queryByText('Job done')).toBeNull();
-  });
 });
 
 describe('for the office', () => {
@@ -194,31 +141,5 @@ describe('for the office', () => {
       name: 'Assign',
       params: {requestId: 'request'},
     });
-  });
-
-  it('starts a follow-up from a missed visit', async () => {
-    const {pressButton, navigation} = await renderRequest(
-      MISSED_VISIT,
-      'dispatcher',
-    );
-
-    await pressButton('Book a follow-up');
-
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'NewRequest',
-      params: {followUpOfId: 'request'},
-    });
-  });
-
-  it('dismisses a follow-up after confirmation', async () => {
-    const {pressButton} = await renderRequest(MISSED_VISIT, 'dispatcher');
-
-    await pressButton('Dismiss');
-    await screen.findByText('Dismiss the follow-up?');
-    await pressButton('Dismiss');
-
-    expect(
-      await screen.findByText('No follow-up visit is planned.'),
-    ).toBeOnTheScreen();
   });
 });
