@@ -1,25 +1,29 @@
-import {
-  createProperty,
-  createServiceRequest,
-  pressButton,
-  test,
-} from '../support';
-import {completeSelectionStep} from '../support/booking';
+import {createServiceRequest, pressButton, test} from '../support';
+import {createCustomer, openProblemStep} from './bookingSteps';
 
 const DENIAL_QUERY = '?denyPermissions';
 
 test('captures a denied camera', async ({firm, captureScreen}) => {
-  const account = await firm.createUser('customer');
-  const roomLabels = ['Living room', 'Study'];
-  await createProperty(account, {roomLabels});
-
   await captureScreen('camera-denied', {
-    account,
+    account: await createCustomer(firm),
     path: `/${DENIAL_QUERY}`,
     async open(page) {
-      await pressButton(page, 'New request');
-      await completeSelectionStep(page, roomLabels);
+      await openProblemStep(page);
       await pressButton(page, 'Take photo');
+    },
+  });
+});
+
+test('captures a property form with location denied', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('property-location-denied', {
+    account: await firm.createUser('customer'),
+    path: `/${DENIAL_QUERY}`,
+    async open(page) {
+      await pressButton(page, 'Add property');
+      await pressButton(page, 'Use my location');
     },
   });
 });

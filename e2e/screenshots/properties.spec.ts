@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton, test} from '../support';
+import {createProperty, openTab, pressButton, test} from '../support';
 
 async function openProperty(page: Page) {
   await pressButton(page, /^Home /);
@@ -13,9 +13,12 @@ async function openUnit(page: Page) {
 test('captures Properties', async ({firm, captureScreen}) => {
   await captureScreen('properties', {
     account: await firm.signIn('customer'),
-    open: page => pressButton(page, 'Manage'),
+    async open(page) {
+      await openTab(page, 'Account');
+      await pressButton(page, /^Properties/);
+    },
     dataPath: /^\/properties$/,
-    states: ['empty'],
+    states: ['loading', 'error', 'empty'],
   });
 });
 
@@ -24,7 +27,36 @@ test('captures Property detail', async ({firm, captureScreen}) => {
     account: await firm.signIn('customer'),
     open: openProperty,
     dataPath: /^\/units$/,
-    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures a property with a site contact and no units', async ({
+  firm,
+  captureScreen,
+}) => {
+  const account = await firm.createUser('customer');
+  await createProperty(account, {
+    roomLabels: [],
+    accessNotes: 'Third floor. Park behind the building.',
+    contactName: 'Dev Nair',
+    contactPhone: '+919845067890',
+  });
+
+  await captureScreen('property-no-units', {
+    account,
+    open: openProperty,
+    dataPath: /^\/properties\/./,
+    states: ['loading', 'error', 'denied'],
+  });
+});
+
+test('captures the deletion dialog', async ({firm, captureScreen}) => {
+  await captureScreen('property-delete', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openProperty(page);
+      await pressButton(page, 'Delete property');
+    },
   });
 });
 
@@ -47,6 +79,29 @@ test('captures Unit detail', async ({firm, captureScreen}) => {
   });
 });
 
+test('captures a unit without visits', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  await createProperty(account);
+
+  await captureScreen('unit-no-history', {
+    account,
+    open: openUnit,
+    dataPath: /^\/requests$/,
+  });
+});
+
+test('captures a refused deletion', async ({firm, captureScreen}) => {
+  await captureScreen('unit-delete-refused', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openUnit(page);
+      await pressButton(page, 'Delete unit');
+      await pressButton(page.getByRole('alertdialog'), 'Delete');
+      await page.getByRole('alert').waitFor();
+    },
+  });
+});
+
 test('captures Unit edit', async ({firm, captureScreen}) => {
   await captureScreen('unit-edit', {
     account: await firm.signIn('customer'),
@@ -65,6 +120,18 @@ test('captures the errors of an empty property form', async ({
     account: await firm.createUser('customer'),
     async open(page) {
       await pressButton(page, 'Add property');
+      await pressButton(page, 'Save');
+    },
+  });
+});
+
+test('captures the errors of a unit form', async ({firm, captureScreen}) => {
+  await captureScreen('unit-new-errors', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openProperty(page);
+      await pressButton(page, 'Add unit');
+      await page.getByRole('textbox', {name: 'Capacity'}).fill('18,000');
       await pressButton(page, 'Save');
     },
   });

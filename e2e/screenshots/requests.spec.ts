@@ -1,4 +1,10 @@
-import {createServiceRequest, openTab, pressButton, test} from '../support';
+import {
+  api,
+  createServiceRequest,
+  openTab,
+  pressButton,
+  test,
+} from '../support';
 import {findDemoRequestPath} from './demoRequests';
 
 test('captures Requests', async ({firm, captureScreen}) => {
@@ -10,139 +16,155 @@ test('captures Requests', async ({firm, captureScreen}) => {
   });
 });
 
-test.describe('Request detail for the customer', () => {
-  test('captures an unpaid request', async ({firm, captureScreen}) => {
-    const account = await firm.createUser('customer');
-    const {id} = await createServiceRequest(account, {
-      status: 'pending_payment',
-    });
-    await captureScreen('request-unpaid', {account, path: `/requests/${id}`});
+test('captures an unpaid request', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account, {
+    status: 'pending_payment',
   });
+  await captureScreen('request-unpaid', {account, path: `/requests/${id}`});
+});
 
-  test('captures a pending request', async ({firm, captureScreen}) => {
-    const account = await firm.createUser('customer');
-    const {id} = await createServiceRequest(account);
-    await captureScreen('request-pending', {account, path: `/requests/${id}`});
-  });
+test('captures a pending request', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account);
+  await captureScreen('request-pending', {account, path: `/requests/${id}`});
+});
 
-  test('captures an assigned request', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-assigned', {
-      account,
-      path: await findDemoRequestPath(account, 'assigned'),
-      dataPath: /^\/requests\/[^/]+$/,
-      states: ['loading', 'error', 'denied'],
-    });
-  });
-
-  test('captures a completed request', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-done', {
-      account,
-      path: await findDemoRequestPath(account, 'completed'),
-    });
-  });
-
-  test('captures the rating form', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-rating', {
-      account,
-      path: await findDemoRequestPath(account, 'completed'),
-      open: page => page.getByRole('radio', {name: '4 stars'}).click(),
-    });
-  });
-
-  test('captures the receipt', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('receipt', {
-      account,
-      path: await findDemoRequestPath(account, 'completed'),
-      open: page => pressButton(page, 'Receipt'),
-    });
-  });
-
-  test('captures a missed visit', async ({firm, captureScreen}) => {
-    const account = await firm.createUser('customer');
-    const {id} = await createServiceRequest(account, {
-      status: 'completed',
-      outcome: 'no_access',
-    });
-    await captureScreen('request-missed', {account, path: `/requests/${id}`});
-  });
-
-  test('captures a refunded request', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-cancelled', {
-      account,
-      path: await findDemoRequestPath(
-        account,
-        'cancelled',
-        ({refund}) => refund !== null,
-      ),
-    });
-  });
-
-  test('captures an expired request', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-expired', {
-      account,
-      path: await findDemoRequestPath(
-        account,
-        'cancelled',
-        ({cancellationReason}) => cancellationReason === 'payment_timeout',
-      ),
-    });
-  });
-
-  test('captures Reschedule', async ({firm, captureScreen}) => {
-    const account = await firm.createUser('customer');
-    const {id} = await createServiceRequest(account);
-    await captureScreen('request-reschedule', {
-      account,
-      path: `/requests/${id}`,
-      open: page => pressButton(page, 'Reschedule'),
-    });
-  });
-
-  test('captures the cancellation dialog', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('customer');
-    await captureScreen('request-cancel', {
-      account,
-      path: await findDemoRequestPath(account, 'assigned'),
-      open: page => pressButton(page, 'Cancel request'),
-    });
+test('captures an assigned request', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-assigned', {
+    account,
+    path: await findDemoRequestPath(account, 'assigned'),
+    dataPath: /^\/requests\/[^/]+$/,
+    states: ['loading', 'error', 'denied'],
   });
 });
 
-test.describe('Request detail for the office', () => {
-  test('captures a pending request', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('dispatcher');
-    await captureScreen('request-office-pending', {
-      account,
-      path: await findDemoRequestPath(account, 'pending'),
-    });
+test('captures work in progress', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account, {status: 'in_progress'});
+  await captureScreen('request-in-progress', {
+    account,
+    path: `/requests/${id}`,
   });
+});
 
-  test('captures a request in progress', async ({firm, captureScreen}) => {
-    const account = await firm.signIn('dispatcher');
-    await captureScreen('request-office-in-progress', {
-      account,
-      path: await findDemoRequestPath(account, 'in_progress'),
-    });
+test('captures an overdue request', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const serviceRequest = await createServiceRequest(account);
+  // The API refuses a slot in the past.
+  const json = {
+    ...serviceRequest,
+    date: await firm.getDate(-1),
+    canReschedule: false,
+  };
+  await captureScreen('request-overdue', {
+    account,
+    async open(page) {
+      await page.route(`**/requests/${json.id}`, route =>
+        route.fulfill({json}),
+      );
+      await pressButton(page, /Pending/);
+    },
   });
+});
 
-  test('captures a request that needs a follow-up', async ({
-    firm,
-    captureScreen,
-  }) => {
-    const account = await firm.signIn('dispatcher');
-    await captureScreen('request-office-follow-up', {
+test('captures a completed request', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-done', {
+    account,
+    path: await findDemoRequestPath(account, 'completed'),
+  });
+});
+
+test('captures the rating form', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-rating', {
+    account,
+    path: await findDemoRequestPath(account, 'completed'),
+    open: page => page.getByRole('radio', {name: '4 stars'}).click(),
+  });
+});
+
+test('captures a rated request', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account, {status: 'completed'});
+  await api.rateRequest({
+    client: account.client,
+    path: {id},
+    body: {rating: 4, comment: 'On time, and left the room spotless.'},
+  });
+  await captureScreen('request-rated', {account, path: `/requests/${id}`});
+});
+
+test('captures the photo viewer', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('photo-viewer', {
+    account,
+    path: await findDemoRequestPath(account, 'completed'),
+    open: page => pressButton(page, 'Open photo 2'),
+  });
+});
+
+test('captures the receipt', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('receipt', {
+    account,
+    path: await findDemoRequestPath(account, 'completed'),
+    open: page => pressButton(page, 'Receipt'),
+  });
+});
+
+test('captures a missed visit', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account, {
+    status: 'completed',
+    outcome: 'no_access',
+  });
+  await captureScreen('request-missed', {account, path: `/requests/${id}`});
+});
+
+test('captures a refunded request', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-cancelled', {
+    account,
+    path: await findDemoRequestPath(
       account,
-      path: await findDemoRequestPath(
-        account,
-        'completed',
-        ({outcome}) => outcome === 'follow_up_required',
-      ),
-    });
+      'cancelled',
+      ({refund}) => refund !== null,
+    ),
+  });
+});
+
+test('captures an expired request', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-expired', {
+    account,
+    path: await findDemoRequestPath(
+      account,
+      'cancelled',
+      ({cancellationReason}) => cancellationReason === 'payment_timeout',
+    ),
+  });
+});
+
+test('captures Reschedule', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createServiceRequest(account);
+  await captureScreen('request-reschedule', {
+    account,
+    path: `/requests/${id}`,
+    open: page => pressButton(page, 'Reschedule'),
+    dataPath: /^\/slots$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures the cancellation dialog', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-cancel', {
+    account,
+    path: await findDemoRequestPath(account, 'assigned'),
+    open: page => pressButton(page, 'Cancel request'),
   });
 });

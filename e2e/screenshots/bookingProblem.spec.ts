@@ -1,0 +1,41 @@
+import {pressButton, test} from '../support';
+import {attachPhotos} from '../support/booking';
+import {createCustomer, openProblemStep, rejectPosts} from './bookingSteps';
+
+test('captures step 2', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-2', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await openProblemStep(page);
+      await page.getByRole('checkbox', {name: 'Leaking water'}).check();
+      await attachPhotos(page, 2);
+    },
+  });
+});
+
+test('captures a short description and a sixth photo', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('new-request-2-errors', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await openProblemStep(page);
+      await attachPhotos(page, 5);
+      await pressButton(page, 'From gallery');
+      await page.getByRole('textbox').fill('Drips');
+      await pressButton(page, 'Continue');
+    },
+  });
+});
+
+test('captures a failed upload', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-upload-failed', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await rejectPosts(page, '/media', 500, 'internal_error');
+      await openProblemStep(page);
+      await attachPhotos(page, 1);
+    },
+  });
+});
