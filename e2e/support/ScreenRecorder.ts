@@ -5,6 +5,8 @@ import type {ApiInterceptor} from './ApiInterceptor';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const MAX_IMAGE_HEIGHT = 1700;
 const SHEET_HEIGHT = 1760;
+// Parallel tests share the demo staff, whose notifications would cover the screen.
+const HIDDEN_NOTICE_CSS = '.system-notice {display: none !important}';
 
 interface CaptureOptions {
   /** Matches the paths of calls that stay unanswered. */
@@ -47,7 +49,11 @@ export class ScreenRecorder {
     const path = `${OUTPUT_DIRECTORY}/${this.name}/${variant}.png`;
     this.images.set(
       variant,
-      await this.page.screenshot({path, animations: 'disabled'}),
+      await this.page.screenshot({
+        path,
+        animations: 'disabled',
+        style: HIDDEN_NOTICE_CSS,
+      }),
     );
     if (checksAccessibility) {
       await expectAccessible(this.page, variant);

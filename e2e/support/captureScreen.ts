@@ -49,6 +49,7 @@ async function captureColorSchemes({page, recorder}: Capture): Promise<void> {
   await page.emulateMedia({colorScheme: 'dark'});
   await recorder.captureVariant('dark', {checksAccessibility: true});
   await page.emulateMedia({colorScheme: 'light'});
+  await recorder.waitUntilStable();
 }
 
 async function captureLargeText({page, recorder}: Capture): Promise<void> {
