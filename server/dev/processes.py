@@ -16,7 +16,8 @@ from pydantic import SecretStr
 from coolside.core.settings import Settings
 
 BUILD_DIRECTORY = Path(__file__).parents[2] / "build"
-POLL_INTERVAL_SECONDS = 0.2
+POLL_INTERVAL_SECONDS = 0.1
+HTTP_CLIENT = httpx.Client(trust_env=False)
 
 
 def find_free_port() -> int:
@@ -35,7 +36,7 @@ def wait_until(condition: Callable[[], bool], *, timeout_seconds: float = 60) ->
 
 def is_responding(url: str) -> bool:
     try:
-        return httpx.get(url, trust_env=False).is_success
+        return HTTP_CLIENT.get(url).is_success
     except httpx.TransportError:
         return False
 

@@ -1,21 +1,20 @@
+import gc
 import os
 from contextlib import AsyncExitStack
 
 import httpx
 import pytest
-from sqlalchemy import text
 
 from coolside.adapters import Adapters
 from coolside.app import create_app
 from coolside.auth.identity import OidcIdentityVerifier
-from coolside.core.migrations import migrate_database
 from coolside.media.store import DirectoryMediaStore
-from coolside.models.base import Base
 from coolside.models.user import Role
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.databases import drop_database, replace_database_name
 from dev.identity import TEST_PROVIDER
 from dev.logging import configure_console_logging
 from dev.settings import DevSettings
+from tests.databases import create_test_database, delete_test_rows
 from tests.factories import create_session_token, create_unit, create_user
 from tests.fakes.mail_sender import FakeMailSender
 from tests.fakes.payment_gateway import FakePaymentGateway
@@ -35,13 +34,17 @@ def pytest_configure():
     configure_console_logging()
 
 
+def pytest_collection_finish():
+    # With the defaults, the collector keeps scanning the imported modules and the collected tests.
+    gc.freeze()
+    gc.set_threshold(50_000)
+
+
 @pytest.fixture(scope="session")
 def base_settings():
     environment = DevSettings()
     database_url = replace_database_name(environment.database_url, f"coolside_test_{os.getpid()}")
-    drop_database(database_url)
-    create_database_if_missing(database_url)
-    migrate_database(database_url)
+    create_test_database(database_url)
     yield IsolatedSettings(
         database_url=database_url, redis_url=environment.redis_url, public_base_url=BASE_URL
     )
@@ -84,15 +87,8 @@ async def shared_app(base_settings):
 
 @pytest.fixture
 async def database(shared_app):
-    database = shared_app.state.database
-    statements = [
-        f"DELETE FROM {table.name}"
-        + (" WHERE kind = 'standard'" if table.name == "service_types" else "")
-        for table in reversed(Base.metadata.sorted_tables)
-    ]
-    async with database.engine.begin() as connection:
-        await connection.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))
-    return database
+    await delete_test_rows(shared_app.state.database)
+    return shared_app.state.database
 
 
 @pytest.fixture

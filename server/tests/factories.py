@@ -1,4 +1,4 @@
-"""Each factory commits its record and creates the related ones that the test does not pass."""
+"""Each `create_` factory commits its record, and the related ones that the test does not pass."""
 
 from datetime import datetime, time, timedelta
 from uuid import uuid4
@@ -33,13 +33,25 @@ async def save_record(session, record):
     return record
 
 
+async def save_records(session, records):
+    session.add_all(records)
+    await session.commit()
+
+
+async def flush_record(session, record):
+    """Insert a related record, which the factory's one commit then includes."""
+    session.add(record)
+    await session.flush()
+    return record
+
+
 async def create_session_token(session, settings, user):
     token = await issue_session_token(session, settings, user_id=user.id)
     await session.commit()
     return token
 
 
-async def create_user(session, **fields):
+def build_user(**fields):
     subject = uuid4().hex
     defaults = {
         "auth_subject": f"test:{subject}",
@@ -47,34 +59,52 @@ async def create_user(session, **fields):
         "phone": "+919845012345",
         "email": f"{subject}@example.com",
     }
-    return await save_record(session, User(**defaults | fields))
+    return User(**defaults | fields)
+
+
+async def create_user(session, **fields):
+    return await save_record(session, build_user(**fields))
+
+
+def build_property(owner, **fields):
+    defaults = {"label": "Home", "address_text": "14 Lake View Road", "lat": 12.97, "lng": 77.64}
+    return Property(owner_id=owner.id, **defaults | fields)
 
 
 async def create_property(session, *, owner=None, **fields):
-    owner = owner or await create_user(session)
-    defaults = {"label": "Home", "address_text": "14 Lake View Road", "lat": 12.97, "lng": 77.64}
-    return await save_record(session, Property(owner_id=owner.id, **defaults | fields))
+    owner = owner or await flush_record(session, build_user())
+    return await save_record(session, build_property(owner, **fields))
 
 
 async def create_unit(session, *, owner=None, site=None, **fields):
-    site = site or await create_property(session, owner=owner)
+    if site is None:
+        owner = owner or await flush_record(session, build_user())
+        site = await flush_record(session, build_property(owner))
     defaults = {"brand": "Daikin", "unit_type": UnitType.SPLIT, "room_label": "Living room"}
     return await save_record(session, Unit(property_id=site.id, **defaults | fields))
 
 
-async def create_service_type(session, **fields):
+def build_service_type(**fields):
     defaults = {"name": "AC repair", "base_price": 500, "visit_charge": 200}
-    return await save_record(session, ServiceType(**defaults | fields))
+    return ServiceType(**defaults | fields)
 
 
-async def create_slot(session, **fields):
+async def create_service_type(session, **fields):
+    return await save_record(session, build_service_type(**fields))
+
+
+def build_slot(**fields):
     defaults = {
         "date": get_firm_date(2),
         "start_time": time(9),
         "end_time": time(11),
         "capacity": 5,
     }
-    return await save_record(session, Slot(**defaults | fields))
+    return Slot(**defaults | fields)
+
+
+async def create_slot(session, **fields):
+    return await save_record(session, build_slot(**fields))
 
 
 async def create_contract(session, *, customer, units, **fields):
@@ -94,10 +124,10 @@ async def create_service_request(
     """Insert a request with a total of 700, and with no events, notifications or payments."""
     unit = unit or await create_unit(session, owner=customer)
     site = await session.get_one(Property, unit.property_id)
-    service_type = await create_service_type(session)
-    slot = slot or await create_slot(session)
+    service_type = await flush_record(session, build_service_type())
+    slot = await book_slot(session, slot, booking_count=0 if status == "cancelled" else 1)
     if engineer is None and status not in UNASSIGNED_STATUSES:
-        engineer = await create_user(session, name="Divya Nair", role=Role.ENGINEER)
+        engineer = await flush_record(session, build_user(name="Divya Nair", role=Role.ENGINEER))
     quote = calculate_price(service_type, unit_count=1, is_under_contract=False, currency="INR")
     defaults = {
         "customer_id": site.owner_id,
@@ -113,10 +143,15 @@ async def create_service_request(
     }
     service_request = ServiceRequest(**defaults | build_status_fields(status) | fields)
     service_request.set_slot(slot)
-    if status != "cancelled":
-        slot = await session.get_one(Slot, slot.id, populate_existing=True)
-        slot.booked += 1
     return await save_record(session, service_request)
+
+
+async def book_slot(session, slot, *, booking_count):
+    if slot is None:
+        return await flush_record(session, build_slot(booked=booking_count))
+    slot = await session.get_one(Slot, slot.id, populate_existing=True)
+    slot.booked += booking_count
+    return slot
 
 
 def build_status_fields(status):

@@ -29,6 +29,14 @@ def isolate_redis_keys(settings):
             client.delete(key)
 
 
+@pytest.fixture(autouse=True)
+def enable_interrupts():
+    """A shell's background job ignores SIGINT, and the processes it starts would inherit that."""
+    previous_handler = signal.signal(signal.SIGINT, signal.default_int_handler)
+    yield
+    signal.signal(signal.SIGINT, previous_handler)
+
+
 @pytest.fixture
 def log_path(tmp_path):
     return tmp_path / "worker.log"

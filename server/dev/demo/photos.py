@@ -1,3 +1,4 @@
+from functools import cache
 from io import BytesIO
 from uuid import UUID, uuid4
 
@@ -9,6 +10,7 @@ from coolside.models.media import Media
 from coolside.models.service_request import ServiceRequest
 
 
+@cache
 def draw_unit_photo(*, is_leaking: bool) -> bytes:
     image = Image.new("RGB", (900, 900), "#d9d2c5" if is_leaking else "#c5d2d6")
     canvas = ImageDraw.Draw(image)

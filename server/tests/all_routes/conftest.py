@@ -15,44 +15,42 @@ from coolside.models.payment import Payment, Refund
 from coolside.models.user import Role
 from dev.demo.photos import draw_unit_photo
 from dev.identity import issue_identity_token
+from tests.all_routes.route_table import SIGNED_IN
 from tests.factories import (
+    build_slot,
+    build_user,
     create_contract,
     create_service_request,
-    create_slot,
     create_unit,
-    create_user,
-    save_record,
+    flush_record,
+    save_records,
 )
 
 
 @pytest.fixture
-async def users(session, customer, engineer, dispatcher, manager):
-    return {
-        "customer": customer,
-        "other_customer": await create_user(session),
-        "engineer": engineer,
-        "other_engineer": await create_user(session, role=Role.ENGINEER),
-        "dispatcher": dispatcher,
-        "manager": manager,
-    }
+async def users(session):
+    users = {caller: build_user(role=Role(caller.removeprefix("other_"))) for caller in SIGNED_IN}
+    await save_records(session, users.values())
+    return users
 
 
 async def create_money_records(session, job, engineer):
     fields = {"request_id": job.id, "amount": 700, "currency": "INR", "paid_at": get_current_time()}
-    payment = await save_record(session, Payment(**fields, status="paid", is_applied=True))
+    payment = await flush_record(session, Payment(**fields, status="paid", is_applied=True))
     refund = Refund(
         payment_id=payment.id, request_id=job.id, amount=1, reason="goodwill", status="failed"
     )
     charge = ExtraCharge(request_id=job.id, lines=[], total=450, proposed_by_id=engineer.id)
     return {
         "payment": payment,
-        "refund": await save_record(session, refund),
-        "extra_charge": await save_record(session, charge),
+        "refund": await flush_record(session, refund),
+        "extra_charge": await flush_record(session, charge),
     }
 
 
 @pytest.fixture
-async def records(session, users, customer, engineer, route):
+async def records(session, users, route):
+    customer, engineer = users["customer"], users["engineer"]
     unit = await create_unit(session, owner=customer)
     job = await create_service_request(
         session, status=route.request_status, unit=unit, engineer=engineer
@@ -65,13 +63,14 @@ async def records(session, users, customer, engineer, route):
     rows = {
         **users,
         **await create_money_records(session, job, engineer),
-        "caller": await create_user(session, auth_subject=None),
+        "caller": await flush_record(session, build_user(auth_subject=None)),
         "contract": await create_contract(session, customer=customer, units=[unit]),
-        "notification": await save_record(session, notification),
+        "notification": await flush_record(session, notification),
         "request": job,
-        "slot": await create_slot(session, date=job.date + timedelta(days=1)),
+        "slot": await flush_record(session, build_slot(date=job.date + timedelta(days=1))),
         "unit": unit,
     }
+    await session.commit()
     return {name: row.id for name, row in rows.items()} | {
         "date": job.date,
         "identity_token": issue_identity_token("asha"),

@@ -4,9 +4,9 @@ from copy import deepcopy
 from functools import reduce
 from operator import getitem
 
+import psycopg
 import pytest
 from hypothesis import HealthCheck, Phase, given, settings, strategies
-from sqlalchemy import text
 
 from coolside.models.base import Base
 from dev.demo.photos import draw_unit_photo
@@ -42,9 +42,7 @@ UNUSUAL_VALUES = strategies.one_of(
 
 # A refused attempt is meant to be counted.
 TABLE_NAMES = sorted(set(Base.metadata.tables) - {"rate_limit_counters"})
-ALL_ROWS_STATEMENT = text(
-    " UNION ALL ".join(f"SELECT r::text FROM {name} r" for name in TABLE_NAMES)
-)
+ALL_ROWS_STATEMENT = " UNION ALL ".join(f"SELECT r::text FROM {name} r" for name in TABLE_NAMES)
 
 
 def list_body_locations(schema, value, location):
@@ -72,16 +70,22 @@ def list_input_locations(name, route):
     return locations
 
 
-ROUTES_WITH_INPUTS = {
-    name: route for name, route in ROUTES.items() if list_input_locations(name, route)
-}
+INPUT_LOCATIONS = {name: list_input_locations(name, route) for name, route in ROUTES.items()}
+ROUTES_WITH_INPUTS = {name: route for name, route in ROUTES.items() if INPUT_LOCATIONS[name]}
 
 
-async def check_call_is_safe(session, call):
-    rows_before = set(await session.scalars(ALL_ROWS_STATEMENT))
+@pytest.fixture(scope="module")
+def connection(base_settings):
+    """It never rolls back, so ALL_ROWS_STATEMENT stays prepared."""
+    with psycopg.connect(base_settings.database_url, autocommit=True) as connection:
+        yield connection
+
+
+async def check_call_is_safe(connection, call):
+    rows_before = set(connection.execute(ALL_ROWS_STATEMENT))
     response = await call
     assert response.status_code < 500
-    assert response.is_success or set(await session.scalars(ALL_ROWS_STATEMENT)) == rows_before
+    assert response.is_success or set(connection.execute(ALL_ROWS_STATEMENT)) == rows_before
 
 
 @pytest.fixture
@@ -93,13 +97,13 @@ async def admitted_client(create_client, users, route):
 @SEEDED_SETTINGS
 @given(data=strategies.data(), value=UNUSUAL_VALUES)
 async def test_unusual_input_causes_no_server_error_or_partial_write(
-    session, admitted_client, send_call, name, route, data, value
+    connection, admitted_client, send_call, name, route, data, value
 ):
     inputs = deepcopy({"path": route.path, "query": route.query, "body": route.body})
-    *parent_keys, key = data.draw(strategies.sampled_from(list_input_locations(name, route)))
+    *parent_keys, key = data.draw(strategies.sampled_from(INPUT_LOCATIONS[name]))
     reduce(getitem, parent_keys, inputs)[key] = value
 
-    await check_call_is_safe(session, send_call(admitted_client, **inputs))
+    await check_call_is_safe(connection, send_call(admitted_client, **inputs))
 
 
 @SEEDED_SETTINGS
@@ -109,9 +113,9 @@ async def test_unusual_input_causes_no_server_error_or_partial_write(
     is_truncated=strategies.booleans(),
 )
 async def test_damaged_image_causes_no_server_error_or_partial_write(
-    session, customer_client, offset, patch, is_truncated
+    connection, customer_client, offset, patch, is_truncated
 ):
     photo = draw_unit_photo(is_leaking=True)
     content = photo[:offset] + patch + (b"" if is_truncated else photo[offset + len(patch) :])
 
-    await check_call_is_safe(session, customer_client.post("/media", files={"file": content}))
+    await check_call_is_safe(connection, customer_client.post("/media", files={"file": content}))

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.factories import create_property, create_service_request, create_unit
+from tests.factories import (
+    build_property,
+    create_property,
+    create_service_request,
+    create_unit,
+    save_records,
+)
 from tests.helpers import get_error, get_json
 
 HOME = {"label": "Home", "addressText": "14 Lake View Road", "lat": 12.97, "lng": 77.64}
@@ -43,8 +49,7 @@ async def test_create_property_returns_422_for_invalid_fields(customer_client, f
 
 
 async def test_create_property_returns_409_with_200_properties(session, customer, customer_client):
-    for _ in range(200):
-        await create_property(session, owner=customer)
+    await save_records(session, [build_property(customer) for _ in range(200)])
 
     assert get_error(await customer_client.post("/properties", json=HOME)) == (409, "record_limit")
 

@@ -7,7 +7,7 @@ from tests.production import run_api_worker
 from tests.realtime.sockets import subscribe_to_events
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="package")
 def worker_address(base_settings, tmp_path_factory):
     """The API clients call the app in the test process, so each event crosses processes."""
     with run_api_worker(base_settings, log_directory=tmp_path_factory.mktemp("api")) as address:

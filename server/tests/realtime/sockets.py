@@ -9,6 +9,7 @@ from websockets import ConnectionClosed
 from websockets.asyncio.client import connect
 
 from coolside.core.events import ContractChangedEvent, publish_event
+from dev.processes import POLL_INTERVAL_SECONDS
 
 STARTUP_TIMEOUT_SECONDS = 60
 RECEIVE_TIMEOUT_SECONDS = 15
@@ -33,6 +34,7 @@ async def subscribe_to_events(address, token):
                 assert await receive_event(websocket) == {"type": "ready"}
                 return websocket
             assert websocket.close_code == 4000
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 async def receive_event(websocket):
