@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from itertools import cycle
-from uuid import uuid4
 
 from fastapi import FastAPI
 from sqlalchemy import select
@@ -55,7 +54,7 @@ async def move_engineers(
         engineer = await session.scalar(select(User).where(User.auth_subject == auth_subject))
         if engineer is None:
             continue
-        actor = Actor(id=engineer.id, role=engineer.role, session_id=uuid4())
+        actor = Actor(id=engineer.id, role=engineer.role)
         job = (await get_location_sharing(session, actor=actor)).job
         if job is not None:
             position = Coordinates(

@@ -9,15 +9,18 @@ from coolside.adapters import Adapters
 from coolside.app import create_app
 from coolside.auth.identity import OidcIdentityVerifier
 from coolside.media.store import DirectoryMediaStore
-from coolside.models.user import Role
+from coolside.models.user import Role, User
 from dev.databases import drop_database, replace_database_name
+from dev.demo.loader import load_demo_data
 from dev.identity import TEST_PROVIDER
 from dev.logging import configure_console_logging
 from dev.settings import DevSettings
+from dev.simulated_engineers import move_engineers
 from tests.databases import create_test_database, delete_test_rows
 from tests.factories import create_session_token, create_unit, create_user
 from tests.fakes.mail_sender import FakeMailSender
 from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.helpers import list_records
 
 BASE_URL = "http://api.test"
 
@@ -167,3 +170,16 @@ async def engineer_client(create_client, engineer):
 @pytest.fixture
 async def manager_client(create_client, manager):
     return await create_client(manager)
+
+
+@pytest.fixture
+def load_demo_firm(session, settings, create_client):
+    """Return a function that loads the demo data, and returns each role's client by role."""
+
+    async def load_firm():
+        await load_demo_data(settings)
+        await move_engineers(session, settings, remaining_fraction=1)
+        users = {user.auth_subject: user for user in await list_records(session, User)}
+        return {role: await create_client(users[f"test:{role}"]) for role in Role}
+
+    return load_firm

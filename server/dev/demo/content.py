@@ -1,56 +1,37 @@
 """The invented people, addresses and services of the demo firm."""
 
-from dataclasses import dataclass
-from datetime import time
-
 from coolside.models.property import UnitType
 from coolside.models.service_type import Illustration
 from coolside.models.user import Role
 
-
-@dataclass(frozen=True)
-class DemoService:
-    name: str
-    base_price: int
-    visit_charge: int
-    description: str
-    work_notes: str
-
-
+# The name, the base price and the visit charge.
 SERVICES = {
-    Illustration.REPAIR: DemoService(
-        name="AC repair",
-        base_price=50_000,
-        visit_charge=20_000,
-        description="Leaking water. The living room unit drips down the wall after about an hour.",
-        work_notes="Cleared the drain line and cleaned both filters. Ran 20 minutes with no leak.",
-    ),
-    Illustration.CLEAN: DemoService(
-        name="Deep clean",
-        base_price=69_900,
-        visit_charge=20_000,
-        description="There is a musty smell when it starts, and the airflow is weaker than before.",
-        work_notes="Jet-washed the coils, blower and filters. The airflow is back to normal.",
-    ),
-    Illustration.GAS: DemoService(
-        name="Gas refill",
-        base_price=240_000,
-        visit_charge=20_000,
-        description="Not cooling. It runs all day and there is ice on the outdoor pipe.",
-        work_notes="Resealed the flare joint, pressure-tested and recharged. Outlet air is 12 °C.",
-    ),
-    Illustration.INSTALL: DemoService(
-        name="Installation",
-        base_price=150_000,
-        visit_charge=20_000,
-        description="The new unit has been delivered. The outdoor unit goes on the balcony wall.",
-        work_notes="Mounted both units, ran 3 m of piping, vacuumed the line and tested cooling.",
-    ),
+    Illustration.REPAIR: ("AC repair", 50_000, 20_000),
+    Illustration.CLEAN: ("Deep clean", 69_900, 20_000),
+    Illustration.GAS: ("Gas refill", 240_000, 20_000),
+    Illustration.INSTALL: ("Installation", 150_000, 20_000),
+}
+INACTIVE_SERVICES = {Illustration.INSPECT: ("Duct inspection", 90_000, 20_000)}
+
+DESCRIPTIONS = {
+    Illustration.REPAIR: "Leaking water. The living room unit drips down the wall after an hour.",
+    Illustration.CLEAN: "There is a musty smell when it starts, and the airflow is weak.",
+    Illustration.GAS: "Not cooling. It runs all day and there is ice on the outdoor pipe.",
+    Illustration.INSTALL: "The new unit has been delivered. The outdoor unit goes on the balcony.",
+    Illustration.CONTRACT: "Routine maintenance of all three units. Nothing is wrong with them.",
+}
+WORK_NOTES = {
+    Illustration.REPAIR: "Cleared the drain line and cleaned the filters. No leak in 20 minutes.",
+    Illustration.CLEAN: "Jet-washed the coils, blower and filters. The airflow is back to normal.",
+    Illustration.GAS: "Resealed the flare joint, tested and recharged. The outlet air is at 12 °C.",
+    Illustration.INSTALL: "Mounted both units, ran 3 m of piping, vacuumed the line and tested it.",
+    Illustration.CONTRACT: "Washed the filters and coils, flushed the drains and checked the gas.",
 }
 FOLLOW_UP_NOTES = "The fan motor has failed. A replacement is on order and needs a second visit."
-
-SLOT_TIMES = [(time(9), time(11)), (time(11), time(13)), (time(14), time(16)), (time(16), time(18))]
-SLOT_CAPACITY = 5
+RATING_COMMENTS: dict[int | None, str] = {
+    4: "Good work, though it took longer than I expected.",
+    5: "Explained everything and left the room spotless.",
+}
 
 # The test login's subject, the name and the role.
 ACCOUNTS = [
@@ -61,6 +42,7 @@ ACCOUNTS = [
     ("engineer-2", "Divya Nair", Role.ENGINEER),
     ("engineer-3", "Imran Shah", Role.ENGINEER),
     ("engineer-4", "Joseph Mathew", Role.ENGINEER),
+    ("engineer-5", "Sunil Pai", Role.ENGINEER),
 ]
 
 # The name, the address and its coordinates.
@@ -78,10 +60,17 @@ CUSTOMERS = [
     ("Tara Bhat", "40 Second Stage, CV Raman Nagar", 12.9855, 77.6639),
     ("Suresh Gowda", "27 Main Road, Kodihalli", 12.9601, 77.6481),
 ]
+# Customers who book by phone and have no account.
+CALLER_NAMES = ("Anil Shetty", "George Verghese")
 
 # The room, the brand, the type and the capacity in tons.
-UNITS = [
+UnitRow = tuple[str, str, UnitType, float]
+HOME_UNITS: list[UnitRow] = [
     ("Living room", "Daikin", UnitType.SPLIT, 1.5),
     ("Main bedroom", "Voltas", UnitType.WINDOW, 1.0),
     ("Study", "LG", UnitType.CASSETTE, 2.0),
+]
+STUDIO_UNITS: list[UnitRow] = [
+    ("Front room", "Blue Star", UnitType.CASSETTE, 2.0),
+    ("Back office", "Hitachi", UnitType.SPLIT, 1.0),
 ]

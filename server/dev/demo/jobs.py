@@ -3,21 +3,14 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import pairwise
-from uuid import uuid4
+from random import Random
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract
-from coolside.models.payment import (
-    CheckoutStatus,
-    Payment,
-    PaymentStatus,
-    Refund,
-    RefundReason,
-    RefundStatus,
-)
 from coolside.models.service_request import (
+    WAITING_STATUSES,
     CancellationReason,
     Outcome,
     RequestStatus,
@@ -25,20 +18,22 @@ from coolside.models.service_request import (
     StatusEvent,
 )
 from coolside.models.service_type import Illustration
+from coolside.models.slot import Slot
 from coolside.models.user import User
-from coolside.payments.gateway import CheckoutOrder
 from coolside.service_types.pricing import calculate_price, dump_price_lines
 from dev.adapters import create_fake_gateway
-from dev.demo.content import FOLLOW_UP_NOTES, SERVICES
+from dev.demo import content
 from dev.demo.firm import DemoFirm, DemoSite
+from dev.demo.payments import refund_payment, take_payment
+
+Timeline = dict[RequestStatus, datetime]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class DemoJob:
     site: DemoSite
     service: Illustration
-    day_offset: int
-    slot_index: int
+    slot: Slot
     status: RequestStatus
     engineer: User | None = None
     unit_count: int = 1
@@ -47,6 +42,8 @@ class DemoJob:
     rating: int | None = None
     arrival_minutes: int = 20
     is_expired: bool = False
+    has_failed_refund: bool = False
+    needs_follow_up: bool = False
 
 
 class JobWriter:
@@ -55,35 +52,23 @@ class JobWriter:
         self._settings = settings
         self._firm = firm
         self._gateway = create_fake_gateway(settings)
+        self._random = Random(1)
 
-    async def write_jobs(self, jobs: list[DemoJob]) -> list[ServiceRequest]:
-        timelines = [self._build_timeline(job) for job in jobs]
-        service_requests = list(map(self._build_request, jobs, timelines))
-        self._session.add_all(service_requests)
+    async def write_jobs(self, jobs: list[DemoJob]) -> dict[DemoJob, ServiceRequest]:
+        timelines = {job: self._build_timeline(job) for job in jobs}
+        # References are numbered in the order of insertion.
+        booking_order = sorted(jobs, key=lambda job: timelines[job][RequestStatus.PENDING_PAYMENT])
+        requests_by_job = {job: self._build_request(job, timelines[job]) for job in booking_order}
+        self._session.add_all(requests_by_job.values())
         await self._session.flush()
-        for service_request, timeline in zip(service_requests, timelines, strict=True):
-            self._session.add_all(
-                StatusEvent(
-                    request_id=service_request.id,
-                    from_status=from_status,
-                    to_status=to_status,
-                    at=timeline[to_status],
-                )
-                for from_status, to_status in pairwise(timeline)
-            )
-            if service_request.total and RequestStatus.PENDING in timeline:
-                await self._write_payment(service_request, timeline[RequestStatus.PENDING])
-        return service_requests
+        for job, service_request in requests_by_job.items():
+            self._session.add_all(build_status_events(service_request, timelines[job]))
+            if service_request.total and (paid_at := timelines[job].get(RequestStatus.PENDING)):
+                await self._write_payment(job, service_request, paid_at)
+        return requests_by_job
 
-    def _build_timeline(self, job: DemoJob) -> dict[RequestStatus, datetime]:
-        """Return when the job reached each of its statuses. Every time is in the past."""
-        statuses = list(RequestStatus)[: list(RequestStatus).index(job.status) + 1]
-        if job.status is RequestStatus.CANCELLED:
-            statuses = [RequestStatus.PENDING_PAYMENT, RequestStatus.PENDING, job.status]
-        if job.is_expired:
-            statuses.remove(RequestStatus.PENDING)
-        slot = self._firm.slots[job.day_offset][job.slot_index]
-        starts_at = datetime.combine(slot.date, slot.start_time, self._settings.time_zone)
+    def _build_timeline(self, job: DemoJob) -> Timeline:
+        """Return when the job reached each of its statuses. No time is in the future."""
         minutes_after_start = {
             RequestStatus.PENDING_PAYMENT: -1372,
             RequestStatus.PENDING: -1368,
@@ -93,31 +78,32 @@ class JobWriter:
             RequestStatus.IN_PROGRESS: job.arrival_minutes,
             RequestStatus.COMPLETED: job.arrival_minutes + 47,
         }
-        last_at = starts_at + timedelta(minutes=minutes_after_start[job.status])
-        shift = max(last_at - self._settings.get_local_time() + timedelta(minutes=2), timedelta())
+        min_age_minutes = self._random.randint(10, 240) if job.status in WAITING_STATUSES else 0
+        latest_start = self._settings.get_local_time() - timedelta(
+            minutes=minutes_after_start[job.status] + min_age_minutes
+        )
+        slot_start = datetime.combine(job.slot.date, job.slot.start_time, self._settings.time_zone)
         return {
-            status: starts_at + timedelta(minutes=minutes_after_start[status]) - shift
-            for status in statuses
+            status: min(slot_start, latest_start) + timedelta(minutes=minutes_after_start[status])
+            for status in list_reached_statuses(job)
         }
 
-    def _build_request(
-        self, job: DemoJob, timeline: dict[RequestStatus, datetime]
-    ) -> ServiceRequest:
+    def _build_request(self, job: DemoJob, timeline: Timeline) -> ServiceRequest:
         service_type = self._firm.service_types[job.service]
-        texts = SERVICES[Illustration.CLEAN if job.contract else job.service]
+        units = job.site.units if job.contract else job.site.units[: job.unit_count]
         quote = calculate_price(
             service_type,
-            unit_count=job.unit_count,
+            unit_count=len(units),
             is_under_contract=job.contract is not None,
             currency=self._settings.currency,
         )
         service_request = ServiceRequest(
             customer_id=job.site.property.owner_id,
             property_id=job.site.property.id,
-            unit_ids=[unit.id for unit in job.site.units[: job.unit_count]],
+            unit_ids=[unit.id for unit in units],
             service_type_id=service_type.id,
             contract_id=job.contract.id if job.contract else None,
-            description=texts.description,
+            description=content.DESCRIPTIONS[job.service],
             status=job.status,
             engineer_id=job.engineer.id if job.engineer else None,
             price_lines=dump_price_lines(quote.price_lines),
@@ -127,72 +113,63 @@ class JobWriter:
             started_at=timeline.get(RequestStatus.IN_PROGRESS),
             completed_at=timeline.get(RequestStatus.COMPLETED),
             updated_at=timeline[job.status],
-            rating=job.rating,
         )
-        slot = self._firm.slots[job.day_offset][job.slot_index]
-        service_request.set_slot(slot)
-        if job.status is RequestStatus.CANCELLED:
-            service_request.cancellation_reason = (
-                CancellationReason.PAYMENT_TIMEOUT
-                if job.is_expired
-                else CancellationReason.CUSTOMER
-            )
-        else:
-            slot.booked += 1
-        if job.status is RequestStatus.PENDING_PAYMENT:
-            timeout = timedelta(seconds=self._settings.payment_timeout_seconds)
-            service_request.payment_expires_at = service_request.created_at + timeout
-            service_request.expiry_due_at = service_request.payment_expires_at
-        if job.status is RequestStatus.COMPLETED:
-            service_request.outcome = job.outcome
-            service_request.needs_follow_up = (
-                job.outcome is not Outcome.RESOLVED and job.day_offset > -2
-            )
-            service_request.work_notes = (
-                texts.work_notes if job.outcome is Outcome.RESOLVED else FOLLOW_UP_NOTES
-            )
+        service_request.set_slot(job.slot)
+        if job.status is not RequestStatus.CANCELLED:
+            job.slot.booked += 1
+            job.slot.capacity = max(job.slot.capacity, job.slot.booked)
+        self._set_status_fields(job, service_request)
         return service_request
 
-    async def _write_payment(self, service_request: ServiceRequest, paid_at: datetime) -> None:
-        """The fake gateway gets the checkout too, so that a demo payment can be refunded."""
-        order = CheckoutOrder(
-            payment_id=uuid4(),
-            amount=service_request.total,
-            currency=service_request.currency,
-            description=service_request.reference,
-            return_url=self._settings.public_base_url,
-            expires_at=paid_at,
-        )
-        checkout = await self._gateway.create_checkout(order)
-        self._gateway.set_checkout_status(checkout.session_id, CheckoutStatus.PAID)
-        payment = Payment(
-            id=order.payment_id,
-            request_id=service_request.id,
-            amount=order.amount,
-            currency=order.currency,
-            status=PaymentStatus.PAID,
-            is_applied=True,
-            provider_session_id=checkout.session_id,
-            provider_reference=checkout.session_id,
-            checkout_url=checkout.url,
-            created_at=paid_at,
-            paid_at=paid_at,
-        )
-        self._session.add(payment)
-        if service_request.status is RequestStatus.CANCELLED:
-            await self._write_refund(payment, service_request.updated_at)
+    def _set_status_fields(self, job: DemoJob, service_request: ServiceRequest) -> None:
+        match job.status:
+            case RequestStatus.PENDING_PAYMENT:
+                timeout = timedelta(seconds=self._settings.payment_timeout_seconds)
+                service_request.payment_expires_at = service_request.created_at + timeout
+                service_request.expiry_due_at = service_request.payment_expires_at
+            case RequestStatus.CANCELLED if job.is_expired:
+                service_request.cancellation_reason = CancellationReason.PAYMENT_TIMEOUT
+            case RequestStatus.CANCELLED:
+                service_request.cancellation_reason = CancellationReason.CUSTOMER
+            case RequestStatus.COMPLETED:
+                is_resolved = job.outcome is Outcome.RESOLVED
+                service_request.outcome = job.outcome
+                service_request.needs_follow_up = job.needs_follow_up
+                service_request.rating = job.rating
+                service_request.rating_comment = content.RATING_COMMENTS.get(job.rating)
+                service_request.work_notes = (
+                    content.WORK_NOTES[job.service] if is_resolved else content.FOLLOW_UP_NOTES
+                )
 
-    async def _write_refund(self, payment: Payment, refunded_at: datetime) -> None:
-        payment.status = PaymentStatus.REFUNDED
-        await self._session.flush()
-        self._session.add(
-            Refund(
-                payment_id=payment.id,
-                request_id=payment.request_id,
-                amount=payment.amount,
-                reason=RefundReason.CANCELLATION,
-                status=RefundStatus.SUCCEEDED,
-                created_at=refunded_at,
-                refunded_at=refunded_at,
+    async def _write_payment(
+        self, job: DemoJob, service_request: ServiceRequest, paid_at: datetime
+    ) -> None:
+        payment = await take_payment(self._gateway, service_request, paid_at)
+        self._session.add(payment)
+        if job.status is RequestStatus.CANCELLED:
+            await self._session.flush()
+            cancelled_at = service_request.updated_at
+            self._session.add(
+                refund_payment(payment, cancelled_at, has_failed=job.has_failed_refund)
             )
+
+
+def list_reached_statuses(job: DemoJob) -> list[RequestStatus]:
+    if job.is_expired:
+        return [RequestStatus.PENDING_PAYMENT, RequestStatus.CANCELLED]
+    if job.status is RequestStatus.CANCELLED:
+        return [RequestStatus.PENDING_PAYMENT, RequestStatus.PENDING, RequestStatus.CANCELLED]
+    statuses = list(RequestStatus)
+    return statuses[: statuses.index(job.status) + 1]
+
+
+def build_status_events(service_request: ServiceRequest, timeline: Timeline) -> list[StatusEvent]:
+    return [
+        StatusEvent(
+            request_id=service_request.id,
+            from_status=from_status,
+            to_status=to_status,
+            at=timeline[to_status],
         )
+        for from_status, to_status in pairwise(timeline)
+    ]

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,18 +7,25 @@ from coolside.core.database import Database
 from coolside.core.settings import Settings
 from coolside.engineer_locations.service import start_sharing
 from coolside.media.store import DirectoryMediaStore
-from coolside.models.contract import Contract
 from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
 from coolside.models.notification import Notification
-from coolside.models.payment import Payment, PaymentStatus, Refund, RefundStatus
 from coolside.models.service_request import RequestStatus, ServiceRequest
 from coolside.models.user import TimeOff, User
 from coolside.service_types.pricing import PriceLineKind, build_price_line, dump_price_lines
 from coolside.transitions.notifications import notify_of_transition
-from dev.demo.firm import DemoFirm, DemoSite, create_firm
+from dev.demo.contracts import create_contracts
+from dev.demo.firm import create_firm
 from dev.demo.jobs import JobWriter
 from dev.demo.photos import add_photos
-from dev.demo.schedule import plan_current_jobs, plan_customer_jobs, plan_past_jobs
+from dev.demo.schedule import (
+    plan_customer_jobs,
+    plan_past_jobs,
+    plan_recent_jobs,
+    plan_running_jobs,
+    plan_upcoming_jobs,
+)
+
+TIME_OFF_DAY_OFFSETS = {"engineer-3": [13], "engineer-4": [4, 5, 6]}
 
 
 async def load_demo_data(settings: Settings) -> None:
@@ -30,52 +37,27 @@ async def load_demo_data(settings: Settings) -> None:
 
 
 async def create_demo_records(session: AsyncSession, settings: Settings) -> None:
-    today = settings.get_local_date()
-    firm = await create_firm(session, today)
-    customer_contract = await create_contracts(session, firm, today)
-    session.add(TimeOff(engineer_id=firm.engineers[-1].id, date=today + timedelta(days=4)))
-    leaving_customer = await session.get_one(User, firm.sites[-1].property.owner_id)
-    leaving_customer.deletion_requested_at = settings.get_local_time() - timedelta(days=2)
+    now = settings.get_local_time()
+    firm = await create_firm(session, now)
+    contracts = await create_contracts(session, firm, now.date())
+    session.add_all(
+        TimeOff(engineer_id=firm.users_by_subject[subject].id, date=now.date() + timedelta(offset))
+        for subject, day_offsets in TIME_OFF_DAY_OFFSETS.items()
+        for offset in day_offsets
+    )
+    deletion_requester = await session.get_one(User, firm.sites[-1].property.owner_id)
+    deletion_requester.deletion_requested_at = now - timedelta(days=2)
 
-    writer = JobWriter(session, settings, firm)
-    await writer.write_jobs(plan_past_jobs(firm))
-    current_requests = await writer.write_jobs(plan_current_jobs(firm))
-    customer_requests = await writer.write_jobs(plan_customer_jobs(firm, customer_contract))
-    await fail_refund(session, current_requests[0])
-    for service_request in current_requests + customer_requests:
-        await add_details(session, settings, service_request)
-
-
-async def create_contracts(session: AsyncSession, firm: DemoFirm, today: date) -> Contract:
-    """Create contracts that are due, ending, new and expired. Return the `customer` login's."""
-
-    def build_contract(site: DemoSite, *, age_days: int, visits_used: int) -> Contract:
-        return Contract(
-            customer_id=site.property.owner_id,
-            unit_ids=[unit.id for unit in site.units],
-            start_date=today - timedelta(days=age_days),
-            end_date=today + timedelta(days=364 - age_days),
-            visits_included=4,
-            visits_used=visits_used,
-        )
-
-    contracts = [
-        build_contract(firm.home, age_days=100, visits_used=1),
-        build_contract(firm.sites[2], age_days=345, visits_used=3),
-        build_contract(firm.sites[4], age_days=20, visits_used=1),
-        build_contract(firm.sites[6], age_days=380, visits_used=4),
+    detailed_jobs = [
+        *plan_recent_jobs(firm, contracts),
+        *plan_running_jobs(firm),
+        *plan_upcoming_jobs(firm),
+        *plan_customer_jobs(firm, contracts),
     ]
-    session.add_all(contracts)
-    await session.flush()
-    return contracts[0]
-
-
-async def fail_refund(session: AsyncSession, service_request: ServiceRequest) -> None:
-    for statement in (
-        update(Refund).values(status=RefundStatus.FAILED, refunded_at=None),
-        update(Payment).values(status=PaymentStatus.PAID),
-    ):
-        await session.execute(statement.filter_by(request_id=service_request.id))
+    writer = JobWriter(session, settings, firm)
+    requests_by_job = await writer.write_jobs(plan_past_jobs(firm) + detailed_jobs)
+    for job in detailed_jobs:
+        await add_details(session, settings, requests_by_job[job])
 
 
 async def add_details(

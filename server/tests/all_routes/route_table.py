@@ -5,6 +5,11 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
+LIST_PATHS = [
+    path
+    for path, item in OPENAPI["paths"].items()
+    if any(parameter["name"] == "limit" for parameter in item.get("get", {}).get("parameters", []))
+]
 
 # `customer` owns the records, and `engineer` is assigned to the request.
 OWNER = {"customer"}

@@ -1,34 +1,21 @@
 """Properties of the paginated routes, checked on the demo firm."""
 
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import event
 
 from coolside.core.clock import get_current_time
 from coolside.core.pagination import Page
-from coolside.models.user import User
 from coolside.service_requests.schemas import ServiceRequestSummary
 from coolside.slots.schemas import SlotRead
-from dev.demo.loader import load_demo_data
-from tests.all_routes.route_table import OPENAPI, ROUTES
+from tests.all_routes.route_table import LIST_PATHS, ROUTES
 from tests.factories import create_service_request
 from tests.helpers import get_json
 
-LIST_PATHS = [
-    path
-    for path, item in OPENAPI["paths"].items()
-    if any(parameter["name"] == "limit" for parameter in item.get("get", {}).get("parameters", []))
-]
-
 
 @pytest.fixture
-async def clients_by_path(session, settings, create_client):
-    await load_demo_data(settings)
-    clients = {}
-    for path in LIST_PATHS:
-        subject = min(ROUTES[f"GET {path}"].allowed_callers)
-        user = await session.scalar(select(User).filter_by(auth_subject=f"test:{subject}"))
-        clients[path] = await create_client(user)
-    return clients
+async def clients_by_path(load_demo_firm):
+    clients = await load_demo_firm()
+    return {path: clients[min(ROUTES[f"GET {path}"].allowed_callers)] for path in LIST_PATHS}
 
 
 async def count_statements(database, clients_by_path, *, limit):
