@@ -62,6 +62,11 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def normalize_spaces(text):
+    """Replace each run of whitespace, including no-break spaces, with one space."""
+    return " ".join(text.split())
+
+
 async def list_records(session, model, **filters):
     """Read the current rows of `model`, whatever `session` has already loaded."""
     statement = select(model).filter_by(**filters).execution_options(populate_existing=True)

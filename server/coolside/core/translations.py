@@ -1,6 +1,7 @@
 """Text for users, from `coolside/locales/<locale>/<domain>.toml`, and its value formats."""
 
 import tomllib
+from dataclasses import dataclass
 from datetime import date, time
 from decimal import Decimal
 from enum import StrEnum
@@ -9,10 +10,11 @@ from pathlib import Path
 from typing import Any
 
 import babel
-from babel.dates import format_date, format_skeleton, format_time
-from babel.numbers import format_currency, get_currency_precision
+from babel.dates import format_date, format_time
+from babel.numbers import format_currency, get_currency_precision, get_currency_symbol
 
 LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
+NO_BREAK_SPACE = "\N{NO-BREAK SPACE}"
 
 
 class Locale(StrEnum):
@@ -21,15 +23,21 @@ class Locale(StrEnum):
     FR = "fr"
 
 
-# Like the app, English text puts the day before the month.
-DATE_LOCALES = {Locale.EN: "en_GB", Locale.ES: "es", Locale.FR: "fr"}
+@dataclass(frozen=True)
+class DateFormats:
+    """CLDR patterns for dates and times inside a sentence."""
+
+    day: str
+    long_date: str
+    whole_hour: str
+    hour_and_minute: str
+    time_range: str
 
 
-# The app's time formats, without and with minutes.
-TIME_PATTERNS = {
-    Locale.EN: ("h a", "h:mm a"),
-    Locale.ES: ("H:mm", "H:mm"),
-    Locale.FR: ("H 'h'", "H 'h' mm"),
+DATE_FORMATS = {
+    Locale.EN: DateFormats("EEE d MMM", "d MMMM y", "h a", "h:mm a", "{} – {}"),
+    Locale.ES: DateFormats("EEEE d 'de' MMMM", "d 'de' MMMM 'de' y", "H:mm", "H:mm", "de {} a {}"),
+    Locale.FR: DateFormats("EEEE d MMMM", "d MMMM y", "H 'h'", "H 'h' mm", "de {} à {}"),
 }
 
 
@@ -46,25 +54,35 @@ def convert_to_major_units(amount: int, currency: str) -> Decimal:
 def format_money(amount: int, currency: str, locale: Locale) -> str:
     """Like the app, print the decimals only when `amount` has some."""
     value = convert_to_major_units(amount, currency)
-    if value != value.to_integral_value():
-        return format_currency(value, currency, locale=locale)
+    has_decimals = value != value.to_integral_value()
     pattern = babel.Locale(locale).currency_formats["standard"].pattern.replace(".00", "")
-    return format_currency(value, currency, pattern, locale=locale, currency_digits=False)
+    text = format_currency(value, currency, pattern, locale=locale, currency_digits=has_decimals)
+    # Where a locale has only the ISO code, the app still prints the symbol.
+    return text.replace(currency, get_currency_symbol(currency, Locale.EN))
+
+
+def apply_date_pattern(day: date, pattern: str, locale: Locale) -> str:
+    is_ordinal = locale is Locale.FR and day.day == 1
+    return format_date(day, pattern.replace("d", "d'er'") if is_ordinal else pattern, locale=locale)
 
 
 def format_day(day: date, locale: Locale) -> str:
-    return format_skeleton("MMMEd", day, locale=DATE_LOCALES[locale])
+    return apply_date_pattern(day, DATE_FORMATS[locale].day, locale)
 
 
 def format_long_date(day: date, locale: Locale) -> str:
-    return format_date(day, "long", locale=DATE_LOCALES[locale])
+    return apply_date_pattern(day, DATE_FORMATS[locale].long_date, locale)
 
 
 def format_time_of_day(value: time, locale: Locale) -> str:
-    hour_pattern, minute_pattern = TIME_PATTERNS[locale]
-    pattern = minute_pattern if value.minute else hour_pattern
-    return format_time(value, pattern, locale=locale).lower()
+    formats = DATE_FORMATS[locale]
+    pattern = formats.hour_and_minute if value.minute else formats.whole_hour
+    return format_time(value, pattern, locale=locale).lower().replace(" ", NO_BREAK_SPACE)
 
 
 def format_time_range(start_time: time, end_time: time, locale: Locale) -> str:
-    return f"{format_time_of_day(start_time, locale)} – {format_time_of_day(end_time, locale)}"
+    start_text = format_time_of_day(start_time, locale)
+    # Like the app, print "am" or "pm" once when both ends share it.
+    if locale is Locale.EN and (start_time.hour < 12) == (end_time.hour < 12):
+        start_text = start_text.partition(NO_BREAK_SPACE)[0]
+    return DATE_FORMATS[locale].time_range.format(start_text, format_time_of_day(end_time, locale))

@@ -27,7 +27,13 @@ logger = structlog.get_logger()
 
 
 def build_message(
-    settings: Settings, *, message_id: UUID, recipient: User, title: str, body: str
+    settings: Settings,
+    *,
+    message_id: UUID,
+    recipient: User,
+    title: str,
+    body: str,
+    has_app_note: bool = False,
 ) -> EmailMessage:
     texts = load_catalog(recipient.locale, "mail")
     sender = Address(settings.firm_name, addr_spec=settings.firm_email)
@@ -45,6 +51,7 @@ def build_message(
         "greeting": recipient.name and texts["greeting"].format(name=recipient.name),
         "title": title,
         "body": body,
+        "app_note": texts["app_note"] if has_app_note else "",
         "help": texts["help"],
     }
     message.set_content(render_template("mail/notification.txt", **context))
@@ -76,6 +83,7 @@ async def send_notification_mail(
         recipient=await get_record(session, User, notification.user_id),
         title=notification.title,
         body=notification.body,
+        has_app_note=bool(notification.request_id or notification.contract_id),
     )
     retry_at = None
     try:

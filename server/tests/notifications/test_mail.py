@@ -65,6 +65,15 @@ async def test_cancellation_is_mailed_to_the_customer_and_the_engineer_but_not_t
     }
 
 
+async def test_mail_about_a_request_points_to_the_app(session, run_mail_task, dispatcher_client):
+    job = await create_service_request(session)
+    await post_status(dispatcher_client, job.id, "cancelled")
+
+    [message] = await run_mail_task()
+
+    assert "The details are in the Coolside app." in get_text(message)
+
+
 async def test_mail_comes_from_the_firm(session, run_mail_task):
     await queue_mail(session)
 
@@ -87,7 +96,7 @@ async def test_customer_without_an_address_gets_no_mail(session, run_mail_task):
             [
                 "Hello Meera Rao,",
                 "Arun is on the way",
-                "Open CS-10482 in the app to follow the trip on the map.",
+                "Open request CS-10482 to follow the trip on the map.",
                 "Questions? Reply to this message or call us.",
             ],
         ),
@@ -96,7 +105,7 @@ async def test_customer_without_an_address_gets_no_mail(session, run_mail_task):
             [
                 "Hola, Meera Rao:",
                 "Arun va en camino",
-                "Abre CS-10482 en la app para seguir el trayecto en el mapa.",
+                "Abre la solicitud CS-10482 para seguir el trayecto en el mapa.",
                 "¿Tienes dudas? Responde a este mensaje o llámanos.",
             ],
         ),
@@ -105,8 +114,8 @@ async def test_customer_without_an_address_gets_no_mail(session, run_mail_task):
             [
                 "Bonjour Meera Rao,",
                 "Arun est en route",
-                "Ouvrez CS-10482 dans l’application pour suivre le trajet sur la carte.",
-                "Une question ? Répondez à ce message ou appelez-nous.",
+                "Ouvrez la demande CS-10482 pour suivre le trajet sur la carte.",
+                "Une question\N{NO-BREAK SPACE}? Répondez à ce message ou appelez-nous.",
             ],
         ),
     ],
