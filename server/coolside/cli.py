@@ -8,6 +8,7 @@ from sqlalchemy import NullPool, String, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
 from coolside.core.database import build_driver_url, exit_on_connection_error
+from coolside.core.errors import ConflictError
 from coolside.core.migrations import migrate_database
 from coolside.core.settings import DatabaseSettings, exit_on_invalid_settings
 from coolside.models.user import Role, User
@@ -52,7 +53,10 @@ async def assign_manager_role(database_url: str, account: str) -> None:
         if len(user_ids) > 1:
             choices = ", ".join(map(str, user_ids))
             raise SystemExit(f"Several accounts match ACCOUNT. Pass one of user_ids={choices}.")
-        await change_role(session, user_id=user_ids[0], role=Role.MANAGER)
+        try:
+            await change_role(session, user_id=user_ids[0], role=Role.MANAGER)
+        except ConflictError as error:
+            raise SystemExit(f"Cannot promote ACCOUNT: {error}.") from None
 
 
 if __name__ == "__main__":

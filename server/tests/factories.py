@@ -76,12 +76,16 @@ async def create_property(session, *, owner=None, **fields):
     return await save_record(session, build_property(owner, **fields))
 
 
+def build_unit(site, **fields):
+    defaults = {"brand": "Daikin", "unit_type": UnitType.SPLIT, "room_label": "Living room"}
+    return Unit(property_id=site.id, **defaults | fields)
+
+
 async def create_unit(session, *, owner=None, site=None, **fields):
     if site is None:
         owner = owner or await flush_record(session, build_user())
         site = await flush_record(session, build_property(owner))
-    defaults = {"brand": "Daikin", "unit_type": UnitType.SPLIT, "room_label": "Living room"}
-    return await save_record(session, Unit(property_id=site.id, **defaults | fields))
+    return await save_record(session, build_unit(site, **fields))
 
 
 def build_service_type(**fields):

@@ -6,6 +6,7 @@ import pytest
 from typer.testing import CliRunner
 
 from coolside.cli import cli
+from coolside.core.clock import get_current_time
 from coolside.models.user import Role, User
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from tests.factories import create_user
@@ -77,3 +78,11 @@ async def test_promote_manager_lists_the_ids_when_accounts_share_an_email(sessio
 
     assert all(str(user.id) in result.output for user in users)
     assert await list_records(session, User, role=Role.MANAGER) == []
+
+
+async def test_promote_manager_explains_a_refusal(session, settings):
+    user = await create_user(session, deletion_requested_at=get_current_time())
+
+    result = await run_command(settings.database_url, "promote-manager", user.email)
+
+    assert result.output == f"Cannot promote ACCOUNT: user_id={user.id} has requested deletion.\n"

@@ -6,9 +6,6 @@ from alembic.config import Config
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
-
-
 def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+    config = Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+    command.upgrade(config, "head")

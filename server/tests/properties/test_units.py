@@ -3,7 +3,13 @@ from datetime import UTC, datetime
 import pytest
 
 from coolside.models.service_request import Outcome
-from tests.factories import create_property, create_service_request, create_unit
+from tests.factories import (
+    build_unit,
+    create_property,
+    create_service_request,
+    create_unit,
+    save_records,
+)
 from tests.helpers import get_error, get_json
 
 STUDY_UNIT = {
@@ -43,6 +49,13 @@ async def test_create_unit_returns_422_for_invalid_fields(
     site = await create_property(session, owner=customer)
 
     assert get_error(await post_unit(customer_client, site, **fields)) == (422, "invalid_input")
+
+
+async def test_create_unit_returns_409_with_200_units(session, customer, customer_client):
+    site = await create_property(session, owner=customer)
+    await save_records(session, [build_unit(site) for _ in range(200)])
+
+    assert get_error(await post_unit(customer_client, site)) == (409, "record_limit")
 
 
 async def test_create_unit_returns_403_at_another_customers_property(session, customer_client):
