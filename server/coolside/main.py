@@ -9,7 +9,11 @@ from fastapi import FastAPI
 from coolside.adapters import create_production_adapters
 from coolside.app import create_app
 from coolside.core.logging import configure_logging
-from coolside.core.settings import EnvironmentSettings, Settings, exit_on_invalid_settings
+from coolside.core.settings import (
+    ListenSettings,
+    Settings,
+    exit_on_invalid_settings,
+)
 
 UVICORN_OPTIONS: dict[str, Any] = {
     "access_log": False,
@@ -20,12 +24,6 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Compression doubles the memory of each socket.
     "ws_per_message_deflate": False,
 }
-
-
-class ListenSettings(EnvironmentSettings):
-    api_host: str = "127.0.0.1"
-    api_port: int = 8000
-    api_worker_count: int = 1
 
 
 def create_production_app() -> FastAPI:

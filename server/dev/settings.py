@@ -8,8 +8,7 @@ from zoneinfo import ZoneInfo
 from pydantic import Field, SecretStr
 from sqlalchemy import make_url
 
-from coolside.core.settings import Settings
-from coolside.main import ListenSettings
+from coolside.core.settings import ListenSettings, Settings
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
 
@@ -59,7 +58,7 @@ class DevSettings(Settings):
     currency: str = "INR"
     phone_region: str = "IN"
     firm_name: str = "Coolside Bengaluru"
-    firm_phone: str = "+918040001234"
+    firm_phone: str = "+91 80 4000 1234"
     firm_email: str = "care@coolside.example"
     firm_address: str = "48 Old Airport Road, Domlur, Bengaluru 560071"
     firm_lat: float = 12.9609

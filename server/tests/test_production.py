@@ -53,3 +53,10 @@ def test_production_refuses_to_start_without_a_required_variable(monkeypatch, na
 
     with pytest.raises(SystemExit, match=f"{name}: Field required"):
         create_app_from_environment()
+
+
+def test_production_refuses_to_start_with_an_address_that_cannot_send_mail(monkeypatch):
+    monkeypatch.setenv("FIRM_EMAIL", "Coolside <care@coolside.example>")
+
+    with pytest.raises(SystemExit, match="FIRM_EMAIL: String should match"):
+        create_app_from_environment()

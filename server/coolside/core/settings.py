@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date, datetime
@@ -14,6 +15,12 @@ class EnvironmentSettings(BaseSettings):
     """Reads each field from the environment variable of the same name, or from `.env`."""
 
     model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+
+
+class ListenSettings(EnvironmentSettings):
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+    api_worker_count: int = 1
 
 
 class DatabaseSettings(EnvironmentSettings):
@@ -37,7 +44,7 @@ class Settings(DatabaseSettings):
 
     firm_name: str
     firm_phone: str
-    firm_email: str
+    firm_email: Annotated[str, Field(pattern=r"^[\w.+'-]+@[\w.-]+$")]
     firm_address: str
     firm_lat: Annotated[float, Field(ge=-90, le=90)]
     firm_lng: Annotated[float, Field(ge=-180, le=180)]
@@ -60,6 +67,11 @@ class Settings(DatabaseSettings):
     @classmethod
     def remove_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    @property
+    def firm_dial_number(self) -> str:
+        """`firm_phone` without the punctuation and the optional trunk prefix that readers see."""
+        return re.sub(r"\(0\)|[^\d+]", "", self.firm_phone)
 
     def get_local_time(self) -> datetime:
         """Return the current time in the firm's time zone."""

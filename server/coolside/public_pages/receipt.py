@@ -35,7 +35,7 @@ async def render_receipt(
         check_signature(settings, path=f"/receipts/{request_id}", query=query)
         customer = await get_customer(session, request_id)
     except (ForbiddenError, NotFoundError) as error:
-        response = render_page(settings, "article", reader_locale, article_name="invalid_link")
+        response = render_page(settings, "invalid_link", reader_locale)
         response.status_code = error.status_code
         return response
 

@@ -34,6 +34,7 @@ def render_page(settings: Settings, name: str, locale: Locale, **context: object
         **context,
     )
     headers = {
+        "Cache-Control": "no-store",
         "Content-Security-Policy": (
             f"default-src 'none'; style-src 'unsafe-inline'; img-src {settings.public_base_url}/"
         ),

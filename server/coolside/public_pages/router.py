@@ -7,7 +7,7 @@ from fastapi.responses import HTMLResponse
 from coolside.core.dependencies import AppSettings, DatabaseSession
 from coolside.core.signed_urls import SignatureQuery
 from coolside.payments.dependencies import AppGateway
-from coolside.public_pages.payment_result import get_payment_result
+from coolside.public_pages.payment_result import render_payment_result
 from coolside.public_pages.receipt import render_receipt
 from coolside.public_pages.rendering import BrowserLocale, PageLocale, render_page
 
@@ -37,8 +37,9 @@ async def render_payment_return_page(
     gateway: AppGateway,
     payment_id: Annotated[UUID | None, Query(alias="paymentId")] = None,
 ) -> HTMLResponse:
-    result = await get_payment_result(session, gateway, payment_id=payment_id)
-    return render_page(settings, "payment_return", locale, result=result)
+    return await render_payment_result(
+        session, settings, gateway, payment_id=payment_id, locale=locale
+    )
 
 
 @router.get("/receipts/{id}")

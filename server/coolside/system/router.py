@@ -49,7 +49,7 @@ async def get_config(settings: AppSettings) -> FirmConfig:
         map_center=Coordinates(lat=settings.firm_lat, lng=settings.firm_lng),
         firm=Firm(
             name=settings.firm_name,
-            phone=settings.firm_phone,
+            phone=settings.firm_dial_number,
             email=settings.firm_email,
             address=settings.firm_address,
         ),

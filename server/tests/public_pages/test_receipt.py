@@ -8,11 +8,11 @@ from coolside.core.clock import get_current_time
 from coolside.core.translations import Locale
 from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus
 from tests.factories import create_service_request, create_user, save_record
-from tests.helpers import get_json, pay_request, post_status
+from tests.helpers import get_json, normalize_spaces, pay_request, post_status
 
 
 def extract_text(response):
-    return " ".join(unescape(re.sub(r"<[^>]+>", " ", response.text)).split())
+    return normalize_spaces(unescape(re.sub(r"<[^>]+>", " ", response.text)))
 
 
 @pytest.fixture
@@ -83,6 +83,12 @@ async def test_receipt_shows_user_text_literally(session, read_receipt, text):
     )
 
     assert (await read_receipt(job)).count(text) == 2
+
+
+async def test_receipt_is_not_stored_by_caches(session, get_receipt_url, anonymous_client):
+    url = await get_receipt_url(await create_service_request(session, status="completed"))
+
+    assert (await anonymous_client.get(url)).headers["Cache-Control"] == "no-store"
 
 
 async def test_unpaid_request_has_no_receipt(session, get_receipt_url):

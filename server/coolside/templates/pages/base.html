@@ -1,3 +1,4 @@
+{% from "pages/parts.html" import render_item %}
 <!doctype html>
 <html lang="{{ locale }}">
 <head>
@@ -9,18 +10,17 @@
 <body>
   <header>
     <div class="column">
-      <p>{{ settings.firm_name }}</p>
-      <h1>{{ self.title() }}</h1>
+      <p class="brand">{% include "pages/logo.svg" %}{{ settings.firm_name }}</p>
+      {% block header %}<h1>{{ self.title() }}</h1>{% endblock %}
     </div>
   </header>
   <main class="column">
     {% block content %}{% endblock %}
     <h2>{{ texts.contact }}</h2>
-    <address class="card">
-      <strong>{{ settings.firm_name }}</strong>
-      <span class="secondary">{{ settings.firm_address }}</span>
-      <a href="tel:{{ settings.firm_phone }}">{{ settings.firm_phone }}</a>
-      <a href="mailto:{{ settings.firm_email }}">{{ settings.firm_email }}</a>
+    <address class="card list">
+      <a class="item" href="tel:{{ settings.firm_dial_number }}">{{ render_item("phone", settings.firm_phone) }}</a>
+      <a class="item" href="mailto:{{ settings.firm_email }}">{{ render_item("mail", settings.firm_email) }}</a>
+      <div class="item">{{ render_item("pin", settings.firm_name, settings.firm_address) }}</div>
     </address>
   </main>
 </body>

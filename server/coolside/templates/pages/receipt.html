@@ -1,4 +1,5 @@
 {% extends "pages/base.html" %}
+{% from "pages/parts.html" import render_item %}
 {% set labels = texts.receipt %}
 
 {% macro render_row(label, value, detail="", class="") %}
@@ -16,13 +17,23 @@
 
 {% block title %}{{ labels.title }} {{ detail.reference }}{% endblock %}
 
+{% block header %}
+{{ super() }}
+{% if detail.status == "cancelled" %}
+<span class="badge danger">{{ labels.cancelled }}</span>
+{% elif amount_due %}
+<span class="badge warning">{{ labels.amount_due }} · {{ format_money(amount_due) }}</span>
+{% elif net_paid %}
+<span class="badge success">{{ labels.net_paid }} · {{ format_money(net_paid) }}</span>
+{% endif %}
+{% endblock %}
+
 {% block content %}
-<div class="card stack">
-  <strong>{{ service_name }}{% if detail.status == "cancelled" %} · {{ labels.cancelled }}{% endif %}</strong>
-  <span class="secondary">{{ format_date(detail.date) }}, {{ time_range }}</span>
-  <hr>
-  <strong dir="auto">{{ detail.customer_name }}</strong>
-  <span class="secondary">{{ detail.property.address_text }}</span>
+<div class="card list">
+  <div class="item">
+    {{ render_item("calendar", service_name, format_date(detail.date) ~ ", " ~ time_range) }}
+  </div>
+  <div class="item">{{ render_item("home", detail.customer_name, detail.property.address_text) }}</div>
 </div>
 
 <h2>{{ labels.charges }}</h2>
@@ -51,7 +62,7 @@
     format_date(refund.refunded_at) if refund.refunded_at else labels.refund_pending,
   ) }}
   {% endfor %}
-  {{ render_row(labels.net_paid, format_money(net_paid), class="total") }}
+  {% if payments %}{{ render_row(labels.net_paid, format_money(net_paid), class="total") }}{% endif %}
   {% if amount_due %}{{ render_row(labels.amount_due, format_money(amount_due), class="total") }}{% endif %}
 </dl>
 {% endif %}
@@ -64,11 +75,11 @@
   {% endfor %}
   <hr>
   <strong>{{ labels.problem }}</strong>
-  <p class="secondary multiline">{{ detail.description }}</p>
+  <p class="secondary multiline" dir="auto">{{ detail.description }}</p>
   {% if detail.outcome %}
   <hr>
   <strong>{{ labels.outcomes[detail.outcome] }}{% if detail.engineer_name %} · {{ detail.engineer_name }}{% endif %}</strong>
-  <p class="secondary multiline">{{ detail.work_notes }}</p>
+  <p class="secondary multiline" dir="auto">{{ detail.work_notes or "" }}</p>
   {% endif %}
   {% if detail.photos or detail.after_photos %}
   <div class="photos">
