@@ -1,3 +1,5 @@
+// Registers the instance that useTranslation reads; Metro defers a named import until its first use.
+import './src/i18n';
 import {ErrorBoundary} from './src/app/components/ErrorBoundary';
 import {useLinkingOptions} from './src/app/hooks/useLinkingOptions';
 import {RootNavigator} from './src/app/navigation/RootNavigator';
