@@ -4,6 +4,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {renderAsync, screen, userEvent} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import '../../src/i18n';
 import {OverlayProvider, Text} from '../../src/shared/components';
 import {FirmConfigContext} from '../../src/shared/hooks/useFirmConfig';
 

@@ -1,5 +1,7 @@
 import {AxiosError} from 'axios';
-import {getHealth} from '../../../src/services/api';
+import {configureApiClient, getHealth} from '../../../src/services/api';
+
+beforeAll(() => configureApiClient('http://api.coolside.test'));
 
 it.each([
   ['timeout', 'ETIMEDOUT'],
