@@ -6,11 +6,13 @@ import {
 } from 'react-native-safe-area-context';
 import {App} from '../../App';
 import {loadFonts} from './loadFonts';
+import {monitorFontScale} from './monitorFontScale';
 import {previewServices} from './services/previewServices';
 
 const PHONE_INSETS = {top: 47, bottom: 24, left: 0, right: 0};
 
 export async function renderApp(container: HTMLElement): Promise<void> {
+  monitorFontScale();
   await loadFonts();
   createRoot(container).render(<PreviewApp />);
 }

@@ -12,8 +12,14 @@ import {ScreenRecorder} from './ScreenRecorder';
 
 const DEFAULT_VIEWPORT = {width: 390, height: 844};
 const SMALL_VIEWPORT = {width: 360, height: 640};
-// Approximates a system font scale of 1.3, which react-native-web does not implement.
-const LARGE_TEXT_CSS = '[dir="auto"]:not([aria-hidden]) {zoom: 1.3}';
+// The largest scale that needs no maxFontSizeMultiplier, which react-native-web ignores.
+const LARGE_FONT_SCALE = 1.3;
+
+/** Runs in the page. */
+function setFontScale(fontScale: number) {
+  document.documentElement.style.setProperty('--font-scale', String(fontScale));
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+}
 
 /** Runs in the page on each load, so that no cached list or draft outlives a reload. */
 function clearCacheStorage() {
@@ -53,9 +59,9 @@ async function captureColorSchemes({page, recorder}: Capture): Promise<void> {
 }
 
 async function captureLargeText({page, recorder}: Capture): Promise<void> {
-  const style = await page.addStyleTag({content: LARGE_TEXT_CSS});
+  await page.evaluate(setFontScale, LARGE_FONT_SCALE);
   await recorder.captureFullHeight('large-text');
-  await style.evaluate((element: Element) => element.remove());
+  await page.evaluate(setFontScale, 1);
 }
 
 async function captureOffline({page, recorder}: Capture): Promise<void> {

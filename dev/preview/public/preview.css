@@ -96,3 +96,12 @@ body {
     background: #2a3642;
   }
 }
+
+/* The phone's text size setting. Icons, which are hidden from screen readers, keep their size. */
+:root {
+  --font-scale: 1;
+}
+
+[dir='auto']:not([aria-hidden]) {
+  zoom: var(--font-scale);
+}
