@@ -37,7 +37,10 @@ export class ApiInterceptor {
     await page.routeWebSocket('**/events', socket => {
       const server = socket.connectToServer();
       socket.onClose(() => {
-        this.socket = undefined;
+        // A reconnection can open the next socket before this one reports its close.
+        if (this.socket === socket) {
+          this.socket = undefined;
+        }
         server.close();
       });
       this.socket = socket;

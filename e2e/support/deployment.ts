@@ -84,6 +84,15 @@ export function startProcess(
   });
 }
 
+export function startWorker({env}: Deployment): ChildProcess {
+  return startProcess('npm run --silent dev:worker', {
+    ...env,
+    // CI runs as root.
+    PYTHONWARNINGS:
+      "ignore:You're running the worker with superuser privileges",
+  });
+}
+
 export async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.pid && child.exitCode === null && child.signalCode === null) {
     process.kill(-child.pid, 'SIGKILL');

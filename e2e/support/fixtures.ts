@@ -14,6 +14,7 @@ import {
   SHARED_DEPLOYMENT,
   startProcess,
   STARTUP_TIMEOUT_MS,
+  startWorker,
   stopProcess,
   waitForServer,
   type DeploymentOptions,
@@ -58,9 +59,7 @@ export const test = base.extend<Fixtures>({
         ...servers.map(({command, env}) => startProcess(command, env)),
       );
       await Promise.all(servers.map(({url}) => waitForServer(url)));
-      processes.push(
-        startProcess('npm run --silent dev:worker', deployment.env),
-      );
+      processes.push(startWorker(deployment));
       return new TestFirm(deployment);
     });
 
