@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID
 
+import structlog
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,8 +24,12 @@ from coolside.realtime.publishing import publish_request_change
 # A new checkout is polled without backoff for this long.
 ACTIVE_POLLING_DURATION = timedelta(minutes=30)
 LATE_PAYMENT_WINDOW = timedelta(hours=24)
+# A gateway error can hide captured money, so it is retried for much longer.
+GATEWAY_ERROR_WINDOW = timedelta(days=30)
 # Closing a checkout in these statuses may not stop the money, so it is polled instead.
 IN_PROGRESS_STATUSES = (CheckoutStatus.AUTHENTICATING, CheckoutStatus.PROCESSING)
+
+logger = structlog.get_logger()
 
 
 async def reconcile_payment(
@@ -84,7 +89,7 @@ async def record_unpaid_state(
 ) -> None:
     previous_statuses = (payment.status, payment.checkout_status)
     payment.checkout_status = state.status
-    payment.reconcile_due_at = calculate_next_reconciliation(payment, state)
+    payment.reconcile_due_at = calculate_next_reconciliation(payment, LATE_PAYMENT_WINDOW)
     if payment.status is PaymentStatus.CREATED:
         if state.status is CheckoutStatus.FAILED:
             payment.status = PaymentStatus.FAILED
@@ -94,10 +99,13 @@ async def record_unpaid_state(
         await publish_request_change(session, service_request)
 
 
-def calculate_next_reconciliation(payment: Payment, state: CheckoutState) -> datetime | None:
-    """An abandoned authentication may never end, so only PROCESSING extends the window."""
-    is_window_over = get_current_time() > payment.expires_at + LATE_PAYMENT_WINDOW
-    if is_window_over and state.status is not CheckoutStatus.PROCESSING:
+def calculate_next_reconciliation(payment: Payment, window: timedelta) -> datetime | None:
+    """Return None once `window` has passed since the checkout expired.
+
+    An abandoned authentication may never end, so only PROCESSING extends `window`.
+    """
+    is_window_over = get_current_time() > payment.expires_at + window
+    if is_window_over and payment.checkout_status is not CheckoutStatus.PROCESSING:
         return None
     return calculate_retry_time(
         min(payment.expires_at, payment.created_at + ACTIVE_POLLING_DURATION)
@@ -133,5 +141,23 @@ async def reconcile_due_payments(
         *conditions,
         id_column=Payment.id,
         due_column=Payment.reconcile_due_at,
-        process_row=partial(reconcile_payment, session, gateway),
+        process_row=partial(poll_payment, session, gateway),
     )
+
+
+async def poll_payment(session: AsyncSession, gateway: PaymentGateway, payment_id: UUID) -> None:
+    try:
+        await reconcile_payment(session, gateway, payment_id)
+    except GatewayError as error:
+        logger.warning("reconciliation_failed", payment_id=str(payment_id), cause=str(error))
+        await postpone_reconciliation(session, payment_id)
+
+
+async def postpone_reconciliation(session: AsyncSession, payment_id: UUID) -> None:
+    payment = await lock_record(session, Payment, payment_id)
+    # A concurrent reconciliation may have ended the polling.
+    if payment.reconcile_due_at is not None:
+        payment.reconcile_due_at = calculate_next_reconciliation(payment, GATEWAY_ERROR_WINDOW)
+        if payment.reconcile_due_at is None:
+            logger.error("reconciliation_abandoned", payment_id=str(payment_id))
+    await session.commit()

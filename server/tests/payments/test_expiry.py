@@ -60,6 +60,6 @@ async def test_payment_that_an_outage_hid_from_expiry_is_refunded(
     await run_tasks_after(minutes=30)
     gateway.is_available = True
 
-    await run_tasks_after(minutes=2)
+    await run_tasks_after(seconds=15)
 
     assert sum_balances(gateway, open_payment) == 0
