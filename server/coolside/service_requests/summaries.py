@@ -57,7 +57,8 @@ UNIT_PROPERTY_ID = select(Unit.property_id).where(Unit.id == UNIT_ID).scalar_sub
 
 # The condition that each field of ServiceRequestQuery adds.
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
-    "status": ServiceRequest.status.in_(bindparam("status", expanding=True)),
+    # A parameter named "status" would expand to status_1, and replace the one in NEEDS_APPROVAL.
+    "status": ServiceRequest.status.in_(bindparam("statuses", expanding=True)),
     "from_date": ServiceRequest.date >= bindparam("from_date"),
     "to_date": ServiceRequest.date <= bindparam("to_date"),
     "customer_id": ServiceRequest.customer_id == bindparam("customer_id"),
@@ -137,7 +138,7 @@ def build_list_parameters(query: ServiceRequestQuery, actor: Actor) -> dict[str,
     parameters = {name: getattr(query, name) for name in get_filter_names(query)}
     if query.idempotency_key:
         parameters["request_id"] = derive_record_id(actor.id, query.idempotency_key)
-    return parameters | {"actor_id": actor.id}
+    return parameters | {"actor_id": actor.id, "statuses": query.status}
 
 
 async def list_requests(

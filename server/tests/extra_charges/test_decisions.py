@@ -77,10 +77,15 @@ async def test_engineer_cannot_withdraw_a_charge_that_someone_else_proposed(
     assert get_error(response) == (403, "forbidden")
 
 
-async def test_listed_request_needs_approval_until_the_decision(customer_client, charge_id):
-    [undecided_request] = (await get_json(customer_client, "/requests"))["items"]
+@pytest.mark.parametrize("filters", [{}, {"status": ["assigned", "in_progress"]}])
+async def test_request_with_a_proposed_charge_needs_approval(customer_client, charge_id, filters):
+    [item] = (await get_json(customer_client, "/requests", **filters))["items"]
 
+    assert item["needsApproval"] is True
+
+
+async def test_request_needs_no_approval_after_the_decision(customer_client, charge_id):
     await post_decision(customer_client, charge_id, "approved")
 
-    [decided_request] = (await get_json(customer_client, "/requests"))["items"]
-    assert (undecided_request["needsApproval"], decided_request["needsApproval"]) == (True, False)
+    [item] = (await get_json(customer_client, "/requests"))["items"]
+    assert item["needsApproval"] is False
