@@ -15,10 +15,7 @@ from coolside.contracts.visits import (
 from coolside.core.clock import get_current_time
 from coolside.core.database import count_rows, get_record, lock_record
 from coolside.core.errors import ConflictError, InvalidInputError
-from coolside.core.idempotency import (
-    derive_record_id,
-    is_repeated_create,
-)
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.core.settings import Settings
 from coolside.models.contract import Contract
 from coolside.models.property import Unit

@@ -5,10 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor
 from coolside.auth.customers import lock_customer
 from coolside.core.database import lock_record
-from coolside.core.idempotency import (
-    derive_record_id,
-    is_repeated_create,
-)
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.customers.link_codes import revoke_link_code
 from coolside.customers.queries import get_customer
 from coolside.customers.schemas import CustomerCreate, CustomerRead, CustomerUpdate

@@ -9,7 +9,7 @@ from coolside.auth.actor import Actor, lock_request
 from coolside.core.errors import ConflictError, NotFoundError
 from coolside.core.pagination import PageQuery
 from coolside.core.settings import Settings
-from coolside.dispatch.board import EARLIEST_FIRST, IS_ENGINEER_OFF, IS_UNASSIGNED, select_jobs
+from coolside.dispatch.board import IS_ENGINEER_OFF, IS_UNASSIGNED, select_jobs
 from coolside.dispatch.ranking import distribute_visits
 from coolside.dispatch.schedules import build_visit, load_schedules
 from coolside.dispatch.schemas import (
@@ -25,8 +25,9 @@ from coolside.models.service_request import RequestStatus, ServiceRequest
 from coolside.service_requests.assignment import (
     NotAnEngineerError,
     assign_request,
-    reassign_request,
+    change_engineer,
 )
+from coolside.service_requests.summaries import OPEN_JOB_ORDER
 
 
 async def propose_assignments(
@@ -36,7 +37,7 @@ async def propose_assignments(
     statement = select_jobs(settings.get_local_time()).where(
         ServiceRequest.date == day, IS_UNASSIGNED | IS_ENGINEER_OFF
     )
-    page = await EARLIEST_FIRST.fetch_page(
+    page = await OPEN_JOB_ORDER.fetch_page(
         session, statement, DispatchJob, PageQuery(limit=MAX_ASSIGNMENT_COUNT)
     )
     schedules = await load_schedules(session, settings, day=day)
@@ -88,7 +89,7 @@ async def apply_assignment(
     if job.engineer_id is None:
         await assign_request(session, job, engineer_id=engineer_id, actor=actor)
     else:
-        await reassign_request(session, request_id=job.id, engineer_id=engineer_id, actor=actor)
+        await change_engineer(session, job, engineer_id=engineer_id, actor=actor)
 
 
 def check_job_unchanged(job: ServiceRequest, assignment: Assignment) -> None:

@@ -25,7 +25,7 @@ from coolside.models.service_request import (
 from coolside.models.user import Role, TimeOff
 from coolside.service_requests.assignment import REASSIGNABLE_STATUSES
 from coolside.service_requests.schemas import RequestOrder
-from coolside.service_requests.summaries import REQUEST_ORDERS, select_summaries
+from coolside.service_requests.summaries import OPEN_JOB_ORDER, REQUEST_ORDERS, select_summaries
 
 MAX_COUNT = 999
 QUEUE_PREVIEW_SIZE = 2
@@ -38,9 +38,6 @@ COUNTER_STATUSES = {
     "active": UNDERWAY_STATUSES,
     "done": (RequestStatus.COMPLETED,),
 }
-
-EARLIEST_FIRST = REQUEST_ORDERS[RequestOrder.SCHEDULE]
-LATEST_FIRST = REQUEST_ORDERS[RequestOrder.LATEST]
 
 IS_UNASSIGNED = ServiceRequest.status == RequestStatus.PENDING
 IS_ENGINEER_OFF = ServiceRequest.status.in_(REASSIGNABLE_STATUSES) & exists().where(
@@ -88,7 +85,7 @@ def choose_order(query: DispatchJobQuery) -> Keyset:
     """A list that reaches back through the firm's whole history starts at its latest job."""
     has_closed_jobs = not query.status or not set(query.status) <= set(OPEN_STATUSES)
     is_history = has_closed_jobs and not query.date and not query.queue
-    return LATEST_FIRST if is_history else EARLIEST_FIRST
+    return REQUEST_ORDERS[RequestOrder.LATEST] if is_history else OPEN_JOB_ORDER
 
 
 def select_capped_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:

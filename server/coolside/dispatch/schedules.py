@@ -3,7 +3,7 @@
 from datetime import date, time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, true
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.core.database import get_record
@@ -14,22 +14,20 @@ from coolside.models.property import Property
 from coolside.models.service_request import RequestStatus, ServiceRequest
 from coolside.models.slot import Slot
 from coolside.models.user import TimeOff, User
+from coolside.service_requests.summaries import IS_REQUESTED_PROPERTY
 from coolside.users.queries import ENGINEER_STATEMENT
 from coolside.users.schemas import EngineerRead
 
 ENGINEERS_BY_NAME = ENGINEER_STATEMENT.order_by(User.search_name, User.id)
 
-VISIT_STATEMENT = (
-    select(
-        ServiceRequest.engineer_id,
-        ServiceRequest.start_time,
-        ServiceRequest.end_time,
-        Property.lat,
-        Property.lng,
-    )
-    .join_from(ServiceRequest, Property)
-    .where(ServiceRequest.status != RequestStatus.CANCELLED)
-)
+# With a join, the planner hashes every property to find those of one day's jobs.
+VISIT_STATEMENT = select(
+    ServiceRequest.engineer_id,
+    ServiceRequest.start_time,
+    ServiceRequest.end_time,
+    select(Property.lat).where(IS_REQUESTED_PROPERTY).label("lat"),
+    select(Property.lng).where(IS_REQUESTED_PROPERTY).label("lng"),
+).where(ServiceRequest.status != RequestStatus.CANCELLED)
 
 
 def build_absence_condition(day: date) -> ColumnElement[bool]:
@@ -49,11 +47,10 @@ async def load_schedules(
     session: AsyncSession, settings: Settings, *, day: date, engineer_id: UUID | None = None
 ) -> list[EngineerSchedule]:
     """Return the schedule of each engineer who works on `day`, or only that of `engineer_id`."""
-    engineers = await session.execute(
-        ENGINEERS_BY_NAME.where(
-            ~build_absence_condition(day), User.id == engineer_id if engineer_id else true()
-        )
-    )
+    statement = ENGINEERS_BY_NAME.where(~build_absence_condition(day))
+    if engineer_id is not None:
+        statement = statement.where(User.id == engineer_id)
+    engineers = await session.execute(statement)
     office_point = convert_to_point(settings.firm_lat, settings.firm_lng)
     schedules = {row.id: EngineerSchedule(row.id, row.name, office_point) for row in engineers}
     jobs = await session.execute(

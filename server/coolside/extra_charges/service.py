@@ -5,10 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from coolside.auth.actor import Actor, lock_request
 from coolside.core.database import count_rows, get_record
 from coolside.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from coolside.core.idempotency import (
-    derive_record_id,
-    is_repeated_create,
-)
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.core.schemas import MAX_AMOUNT
 from coolside.extra_charges.schemas import ExtraChargeCreate
 from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus

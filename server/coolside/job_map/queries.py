@@ -10,8 +10,8 @@ from coolside.models.service_request import (
     RequestStatus,
     ServiceRequest,
 )
-from coolside.service_requests.schemas import RequestOrder, ServiceRequestSummary
-from coolside.service_requests.summaries import REQUEST_ORDERS, select_summaries
+from coolside.service_requests.schemas import ServiceRequestSummary
+from coolside.service_requests.summaries import OPEN_JOB_ORDER, select_summaries
 
 
 async def list_map_jobs(
@@ -25,6 +25,4 @@ async def list_map_jobs(
             and_(ServiceRequest.status == RequestStatus.COMPLETED, ServiceRequest.date == today),
         )
     )
-    return await REQUEST_ORDERS[RequestOrder.SCHEDULE].fetch_page(
-        session, statement, ServiceRequestSummary, query
-    )
+    return await OPEN_JOB_ORDER.fetch_page(session, statement, ServiceRequestSummary, query)

@@ -8,10 +8,7 @@ from coolside.auth.actor import Actor
 from coolside.core.clock import get_current_time
 from coolside.core.database import get_record, lock_record
 from coolside.core.errors import ConflictError
-from coolside.core.idempotency import (
-    derive_record_id,
-    is_repeated_create,
-)
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.models.payment import Payment, Refund, RefundReason, RefundStatus
 from coolside.models.service_request import RequestStatus, ServiceRequest
 from coolside.payments.gateway import PaymentGateway

@@ -1,28 +1,30 @@
-"""What the figures and the exports both count, as SQL over one completed request."""
+"""What the figures and the exports both count, as SQL over completed requests."""
 
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, false, func, select, true, union_all
 from sqlalchemy.orm import aliased
 
 from coolside.models.payment import Payment, Refund
 from coolside.models.service_request import Outcome, ServiceRequest
 
-# A late or duplicate payment is returned in full, so neither it nor its refund is counted.
-PAID_AMOUNT = (
-    select(func.coalesce(func.sum(Payment.amount), 0))
-    .where(Payment.request_id == ServiceRequest.id, Payment.is_applied)
-    .scalar_subquery()
-)
-# A pending or failed refund is still owed, so it is counted.
-REFUNDED_AMOUNT = (
-    select(func.coalesce(func.sum(Refund.amount), 0))
+# A late or duplicate payment is returned in full, so neither it nor its refund is an entry.
+# A pending or failed refund is still owed, so it is one. A refund's `amount` is negative.
+REVENUE_ENTRIES = union_all(
+    select(Payment.request_id, Payment.amount, false().label("is_refund")).where(
+        Payment.is_applied
+    ),
+    select(Refund.request_id, -Refund.amount, true())
     .join_from(Refund, Payment)
-    .where(Refund.request_id == ServiceRequest.id, Payment.is_applied)
-    .scalar_subquery()
+    .where(Payment.is_applied),
+).subquery("revenue_entries")
+
+REVENUE_STATEMENT = select(func.coalesce(func.sum(REVENUE_ENTRIES.c.amount), 0)).where(
+    REVENUE_ENTRIES.c.request_id == ServiceRequest.id
 )
-REVENUE = PAID_AMOUNT - REFUNDED_AMOUNT
+PAID_AMOUNT = REVENUE_STATEMENT.where(~REVENUE_ENTRIES.c.is_refund).scalar_subquery()
+REFUNDED_AMOUNT = -REVENUE_STATEMENT.where(REVENUE_ENTRIES.c.is_refund).scalar_subquery()
 
 FollowUp = aliased(ServiceRequest, name="follow_up")
 FOLLOWED_UP_IDS = select(FollowUp.follow_up_of_id).where(

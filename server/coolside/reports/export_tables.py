@@ -14,7 +14,7 @@ from coolside.models.payment import Payment, Refund
 from coolside.models.property import Property
 from coolside.models.service_request import ServiceRequest
 from coolside.models.service_type import ServiceType
-from coolside.models.user import Role
+from coolside.models.user import User
 from coolside.reports.definitions import (
     IS_ON_TIME,
     PAID_AMOUNT,
@@ -22,14 +22,13 @@ from coolside.reports.definitions import (
     build_period_condition,
 )
 from coolside.reports.schemas import ExportKind
-from coolside.service_requests.summaries import IS_REQUESTED_SERVICE, Customer, select_summaries
+from coolside.service_requests.summaries import IS_REQUESTED_SERVICE
 from coolside.users.queries import select_user_name
 
 
-def select_jobs(day: date) -> Executable:
+def select_completed_jobs(day: date) -> Executable:
     return (
-        select_summaries(Role.MANAGER)
-        .with_only_columns(
+        select(
             ServiceRequest.reference,
             ServiceRequest.completed_at,
             ServiceRequest.date,
@@ -41,7 +40,7 @@ def select_jobs(day: date) -> Executable:
             ServiceRequest.description,
             ServiceRequest.work_notes,
             Property.address_text,
-            Customer.name.label("customer_name"),
+            User.name.label("customer_name"),
             ServiceType.kind.label("service_kind"),
             ServiceType.name.label("service_name"),
             func.cardinality(ServiceRequest.unit_ids).label("unit_count"),
@@ -50,6 +49,8 @@ def select_jobs(day: date) -> Executable:
             PAID_AMOUNT.label("paid_amount"),
             REFUNDED_AMOUNT.label("refunded_amount"),
         )
+        .join_from(ServiceRequest, Property)
+        .join(User, User.id == ServiceRequest.customer_id)
         .join(ServiceType, IS_REQUESTED_SERVICE)
         .where(build_period_condition(ServiceRequest.completed_at, day, day))
         .order_by(ServiceRequest.completed_at, ServiceRequest.number)
@@ -100,14 +101,14 @@ def select_transactions(
             select_user_name(staff_id).label("staff_name"),
             reason.label("reason"),
             ServiceRequest.reference,
-            Customer.name.label("customer_name"),
+            User.name.label("customer_name"),
             Payment.extra_charge_id,
             Payment.method,
             Payment.currency,
             Payment.provider_reference,
         )
         .join_from(Payment, ServiceRequest)
-        .join(Customer, Customer.id == ServiceRequest.customer_id)
+        .join(User, User.id == ServiceRequest.customer_id)
         .where(build_period_condition(timestamp, day, day))
     )
 
@@ -158,6 +159,6 @@ class ExportTable:
 
 
 EXPORT_TABLES = {
-    ExportKind.JOBS: ExportTable(select_jobs, build_job_cells),
+    ExportKind.JOBS: ExportTable(select_completed_jobs, build_job_cells),
     ExportKind.PAYMENTS: ExportTable(select_payments_and_refunds, build_transaction_cells),
 }

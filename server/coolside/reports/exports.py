@@ -49,8 +49,8 @@ async def download_export(database: Database, settings: Settings, *, token: str)
     export = verify_token(settings, token)
     async with database.open_session() as session:
         user = await get_record(session, User, export.user_id)
-    if user.role is not Role.MANAGER:
-        raise ForbiddenError(f"user_id={user.id} now has role={user.role}")
+    if user.role is not Role.MANAGER or user.deletion_requested_at is not None:
+        raise ForbiddenError(f"user_id={user.id} is no longer an active manager")
     file_name = f"{export.kind}_{export.from_date}_{export.to_date}.csv"
     return CsvResponse(
         generate_csv(database, settings, export, user.locale),

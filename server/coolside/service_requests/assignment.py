@@ -55,6 +55,7 @@ async def assign_request(
     engineer_id: UUID | None,
     actor: Actor,
 ) -> None:
+    """The caller holds the request's lock and commits."""
     if engineer_id is None:
         raise InvalidInputError("status=assigned requires engineer_id")
     await check_engineer_available(session, service_request, engineer_id)
@@ -66,8 +67,18 @@ async def reassign_request(
     session: AsyncSession, *, request_id: UUID, engineer_id: UUID, actor: Actor
 ) -> None:
     service_request = await lock_request(session, request_id=request_id, actor=actor)
+    await change_engineer(session, service_request, engineer_id=engineer_id, actor=actor)
+    await session.commit()
+
+
+async def change_engineer(
+    session: AsyncSession, service_request: ServiceRequest, *, engineer_id: UUID, actor: Actor
+) -> None:
+    """The caller holds the request's lock and commits."""
     if service_request.status not in REASSIGNABLE_STATUSES:
-        raise NotReassignableError(f"request_id={request_id} has status={service_request.status}")
+        raise NotReassignableError(
+            f"request_id={service_request.id} has status={service_request.status}"
+        )
     previous_engineer_id = service_request.engineer_id
     if engineer_id == previous_engineer_id:
         return
@@ -82,4 +93,3 @@ async def reassign_request(
     await publish_request_change(
         session, service_request, previous_engineer_id=previous_engineer_id
     )
-    await session.commit()

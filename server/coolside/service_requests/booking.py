@@ -11,10 +11,7 @@ from coolside.contracts.visits import check_visit_date
 from coolside.core.clock import get_current_time
 from coolside.core.database import count_rows
 from coolside.core.errors import ConflictError, ForbiddenError
-from coolside.core.idempotency import (
-    derive_record_id,
-    is_repeated_create,
-)
+from coolside.core.idempotency import derive_record_id, is_repeated_create
 from coolside.core.settings import Settings
 from coolside.media.service import attach_photos
 from coolside.models.extra_charge import ExtraCharge, ExtraChargeStatus

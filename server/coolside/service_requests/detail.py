@@ -28,7 +28,7 @@ from coolside.models.service_request import (
     ServiceRequest,
     StatusEvent,
 )
-from coolside.models.user import Role
+from coolside.models.user import Role, User
 from coolside.payments.queries import EXTRA_CHARGE_COLUMNS, PAYMENT_COLUMNS
 from coolside.payments.schemas import RefundRead
 from coolside.properties.queries import UNIT_COLUMNS
@@ -43,7 +43,6 @@ from coolside.service_requests.schemas import (
 from coolside.service_requests.summaries import (
     FILTER_CONDITIONS,
     REQUEST_ORDERS,
-    Customer,
     build_list_parameters,
     get_filter_names,
     select_engineer_name,
@@ -89,9 +88,7 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
             EXTRA_CHARGE_COLUMNS, ExtraCharge.request_id == request_id, ExtraCharge.created_at
         ),
         "payments": select_children(
-            PAYMENT_COLUMNS,
-            Payment.request_id == request_id,
-            Payment.created_at,
+            PAYMENT_COLUMNS, Payment.request_id == request_id, Payment.created_at
         ),
         "refunds": select_children(
             get_schema_columns(Refund, RefundRead),
@@ -99,9 +96,7 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
             Refund.created_at,
         ),
         "status_events": select_children(
-            STATUS_EVENT_COLUMNS,
-            StatusEvent.request_id == request_id,
-            StatusEvent.id,
+            STATUS_EVENT_COLUMNS, StatusEvent.request_id == request_id, StatusEvent.id
         ),
         "schedule_events": select_children(
             schedule_event_columns, ScheduleEvent.request_id == request_id, ScheduleEvent.id
@@ -111,13 +106,17 @@ def build_child_statements(role: Role) -> dict[str, AnySelect]:
 
 @cache
 def select_details(role: Role) -> AnySelect:
-    summaries = select_summaries(role)
+    summaries = (
+        select_summaries(role)
+        .join_from(ServiceRequest, Property)
+        .join(User, User.id == ServiceRequest.customer_id)
+    )
     own_columns = get_schema_columns(ServiceRequest, ServiceRequestDetail)
     return summaries.add_columns(
         *(column for name, column in own_columns.items() if name not in summaries.selected_columns),
         *(statement.label(name) for name, statement in build_child_statements(role).items()),
-        Customer.phone.label("customer_phone"),
-        Customer.auth_subject.is_not(None).label("has_customer_account"),
+        User.phone.label("customer_phone"),
+        User.auth_subject.is_not(None).label("has_customer_account"),
         Property.access_notes,
         Property.contact_name,
         Property.contact_phone,
@@ -170,10 +169,16 @@ def build_detail(row: AnyRow, settings: Settings, actor: Actor) -> ServiceReques
         "can_reassign": actor.is_office and row.status in REASSIGNABLE_STATUSES,
     }
     if actor.role is Role.ENGINEER:
-        # A receipt link outlives a reassignment, so an engineer gets it only on completion.
-        hidden_fields = ["receipt_url"] if row.status in OPEN_STATUSES else CONTACT_FIELDS
-        fields |= dict.fromkeys(hidden_fields)
+        fields |= dict.fromkeys(list_fields_hidden_from_engineer(row.status))
     return ServiceRequestDetail.model_validate(fields)
+
+
+def list_fields_hidden_from_engineer(status: RequestStatus) -> list[str]:
+    field_names = [] if status in OPEN_STATUSES else list(CONTACT_FIELDS)
+    if status is not RequestStatus.COMPLETED:
+        # A receipt link outlives a reassignment, so an engineer gets it only on completion.
+        field_names.append("receipt_url")
+    return field_names
 
 
 def build_receipt_url(settings: Settings, request_id: UUID) -> str:

@@ -6,6 +6,7 @@ from typing import Any
 from fastapi import Response
 from sqlalchemy import (
     ColumnElement,
+    DateTime,
     SQLColumnExpression,
     Uuid,
     any_,
@@ -15,9 +16,9 @@ from sqlalchemy import (
     func,
     select,
     true,
+    type_coerce,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from coolside.auth.actor import Actor
 from coolside.core.idempotency import derive_record_id
@@ -28,7 +29,7 @@ from coolside.models.payment import Refund
 from coolside.models.property import Property, Unit
 from coolside.models.service_request import ServiceRequest
 from coolside.models.service_type import ServiceType
-from coolside.models.user import Role, User
+from coolside.models.user import Role
 from coolside.service_requests.schemas import (
     PropertySummary,
     RefundSummary,
@@ -39,15 +40,19 @@ from coolside.service_requests.schemas import (
 )
 from coolside.users.queries import select_first_name, select_user_name
 
-Customer = aliased(User, name="customer")
-
 SCHEDULE_COLUMNS = (ServiceRequest.date, ServiceRequest.start_time, ServiceRequest.number)
 REQUEST_ORDERS = {
     RequestOrder.NEWEST: Keyset(ServiceRequest.number, is_descending=True),
     RequestOrder.SCHEDULE: Keyset(*SCHEDULE_COLUMNS),
     RequestOrder.LATEST: Keyset(*SCHEDULE_COLUMNS, is_descending=True),
 }
+# The schedule order for the firm's open jobs. No index matches its expression, so the planner finds
+# them by status, instead of reading the date index from the firm's first job onward.
+OPEN_JOB_ORDER = Keyset(
+    type_coerce(ServiceRequest.date + ServiceRequest.start_time, DateTime), ServiceRequest.number
+)
 
+IS_REQUESTED_PROPERTY = Property.id == ServiceRequest.property_id
 IS_REQUESTED_SERVICE = ServiceType.id == func.coalesce(
     ServiceRequest.quoted_service_type_id, ServiceRequest.service_type_id
 )
@@ -101,25 +106,23 @@ def select_engineer_name(engineer_id: SQLColumnExpression[Any], role: Role) -> C
 
 @cache
 def select_summaries(role: Role) -> AnySelect:
-    """Select the fields of ServiceRequestSummary, for the requests that `role` may see."""
+    """Select the fields of ServiceRequestSummary, for the requests that `role` may see.
+
+    Related rows come from subqueries, which run only for the rows of a page. Joins would run before
+    the sort, and can read every property and customer.
+    """
     service = build_json_object(**get_schema_columns(ServiceType, RequestedService))
     site = build_json_object(**get_schema_columns(Property, PropertySummary))
     refund = case((ServiceRequest.cancellation_reason.is_not(None), LEADING_REFUND))
-    return (
-        select(
-            *get_schema_columns(ServiceRequest, ServiceRequestSummary).values(),
-            Customer.name.label("customer_name"),
-            select_engineer_name(ServiceRequest.engineer_id, role).label("engineer_name"),
-            # As a join, its low row estimate makes the planner sort every match before the limit.
-            select(service).where(IS_REQUESTED_SERVICE).label("service"),
-            site.label("property"),
-            refund.label("refund"),
-            NEEDS_APPROVAL.label("needs_approval"),
-        )
-        .join_from(ServiceRequest, Property)
-        .join(Customer, Customer.id == ServiceRequest.customer_id)
-        .where(build_visibility_condition(role))
-    )
+    return select(
+        *get_schema_columns(ServiceRequest, ServiceRequestSummary).values(),
+        select_user_name(ServiceRequest.customer_id).label("customer_name"),
+        select_engineer_name(ServiceRequest.engineer_id, role).label("engineer_name"),
+        select(service).where(IS_REQUESTED_SERVICE).label("service"),
+        select(site).where(IS_REQUESTED_PROPERTY).correlate(ServiceRequest).label("property"),
+        refund.label("refund"),
+        NEEDS_APPROVAL.label("needs_approval"),
+    ).where(build_visibility_condition(role))
 
 
 @cache

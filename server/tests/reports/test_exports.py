@@ -148,10 +148,9 @@ async def test_link_expires_after_five_minutes(manager_client, anonymous_client,
 async def test_altered_link_is_refused(manager_client, anonymous_client):
     url = await create_link(manager_client, "jobs")
 
-    assert get_error(await anonymous_client.get(url.replace("token=", "token=A"))) == (
-        403,
-        "forbidden",
-    )
+    response = await anonymous_client.get(url.replace("token=", "token=A"))
+
+    assert get_error(response) == (403, "forbidden")
 
 
 async def test_link_is_refused_once_its_manager_loses_the_role(
@@ -159,6 +158,16 @@ async def test_link_is_refused_once_its_manager_loses_the_role(
 ):
     url = await create_link(manager_client, "jobs")
     manager.role = Role.DISPATCHER
+    await session.commit()
+
+    assert get_error(await anonymous_client.get(url)) == (403, "forbidden")
+
+
+async def test_link_is_refused_once_its_manager_requests_deletion(
+    session, manager, manager_client, anonymous_client
+):
+    url = await create_link(manager_client, "jobs")
+    manager.deletion_requested_at = get_current_time()
     await session.commit()
 
     assert get_error(await anonymous_client.get(url)) == (403, "forbidden")

@@ -8,10 +8,21 @@ from tests.helpers import get_error, get_json
 from tests.reports.factories import create_payment, create_refund, create_visit
 
 WEEK = {"fromDate": "2027-04-12", "toDate": "2027-04-18"}
+YEAR = {"fromDate": "2027-01-01", "toDate": "2027-12-31"}
 
 
 async def get_totals(client):
     return (await get_json(client, "/reports", **WEEK))["totals"]
+
+
+@pytest.fixture(params=[WEEK, YEAR], ids=["week", "year"])
+def get_revenue(request, manager_client):
+    """A short period and a long one sum their revenue with different statements."""
+
+    async def get_period_revenue():
+        return (await get_json(manager_client, "/reports", **request.param))["totals"]["revenue"]
+
+    return get_period_revenue
 
 
 @pytest.fixture
@@ -79,7 +90,7 @@ async def test_year_has_a_point_for_each_local_month(session, manager_client):
     await create_payment(session, await create_visit(session, completed="2027-04-30 23:59"), 700)
     await create_payment(session, await create_visit(session, completed="2027-05-01 00:00"), 1200)
 
-    report = await get_json(manager_client, "/reports", fromDate="2027-01-01", toDate="2027-12-31")
+    report = await get_json(manager_client, "/reports", **YEAR)
 
     assert [point["revenue"] for point in report["revenueSeries"]] == [0, 0, 0, 700, 1200] + [0] * 7
 
@@ -96,36 +107,44 @@ async def test_period_without_visits_has_no_rates(manager_client):
     }
 
 
-async def test_revenue_includes_a_paid_extra_charge(session, engineer, manager_client):
+async def test_revenue_includes_a_paid_extra_charge(session, engineer, get_revenue):
     visit = await create_visit(session)
     charge = ExtraCharge(request_id=visit.id, lines=[], total=600, proposed_by_id=engineer.id)
     await save_record(session, charge)
     await create_payment(session, visit, 700)
     await create_payment(session, visit, 600, extra_charge_id=charge.id)
 
-    assert (await get_totals(manager_client))["revenue"] == 1300
+    assert await get_revenue() == 1300
 
 
-async def test_revenue_is_net_of_later_and_pending_refunds(session, manager_client):
+async def test_revenue_is_net_of_later_and_pending_refunds(session, get_revenue):
     payment = await create_payment(session, await create_visit(session), 700)
     await create_refund(session, payment, 200, refunded="2027-06-01 12:00")
     await create_refund(session, payment, 50, refunded=None)
 
-    assert (await get_totals(manager_client))["revenue"] == 450
+    assert await get_revenue() == 450
 
 
-async def test_revenue_ignores_a_returned_duplicate_payment(session, manager_client):
+async def test_revenue_ignores_a_returned_duplicate_payment(session, get_revenue):
     visit = await create_visit(session)
     await create_payment(session, visit, 700)
     await create_refund(session, await create_payment(session, visit, 700, is_applied=False), 700)
 
-    assert (await get_totals(manager_client))["revenue"] == 700
+    assert await get_revenue() == 700
 
 
-async def test_revenue_ignores_a_paid_request_that_is_not_completed(session, manager_client):
+async def test_revenue_ignores_a_paid_request_that_is_not_completed(session, get_revenue):
     await create_payment(session, await create_service_request(session, status="assigned"), 700)
 
-    assert (await get_totals(manager_client))["revenue"] == 0
+    assert await get_revenue() == 0
+
+
+async def test_engineer_with_only_free_visits_has_no_revenue(session, manager_client):
+    await create_visit(session, total=0)
+
+    [figures] = (await get_json(manager_client, "/reports", **YEAR))["engineers"]
+
+    assert (figures["doneJobCount"], figures["revenue"]) == (1, 0)
 
 
 async def test_resolved_job_that_needed_a_follow_up_lowers_first_visit_resolution(
