@@ -42,11 +42,13 @@ def hyperswitch(respx_mock):
     return provider
 
 
-@pytest.fixture
-def hyperswitch_gateway(monkeypatch):
-    monkeypatch.setenv("PAYMENT_GATEWAY", "coolside.payments.hyperswitch:create_gateway")
-    monkeypatch.setenv("HYPERSWITCH_BASE_URL", BASE_URL)
-    monkeypatch.setenv("HYPERSWITCH_API_KEY", API_KEY)
-    monkeypatch.setenv("HYPERSWITCH_WEBHOOK_KEY", WEBHOOK_KEY)
-    monkeypatch.setenv("HYPERSWITCH_PROFILE_ID", "pro_1")
-    return GatewaySettings().payment_gateway()
+@pytest.fixture(scope="session")
+def hyperswitch_gateway():
+    """The adapter keeps no state and is slow to load its certificates, so tests share one."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("PAYMENT_GATEWAY", "coolside.payments.hyperswitch:create_gateway")
+        monkeypatch.setenv("HYPERSWITCH_BASE_URL", BASE_URL)
+        monkeypatch.setenv("HYPERSWITCH_API_KEY", API_KEY)
+        monkeypatch.setenv("HYPERSWITCH_WEBHOOK_KEY", WEBHOOK_KEY)
+        monkeypatch.setenv("HYPERSWITCH_PROFILE_ID", "pro_1")
+        return GatewaySettings().payment_gateway()

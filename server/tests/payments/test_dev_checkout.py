@@ -7,10 +7,10 @@ from dev.router import router
 from tests.payments.helpers import list_statuses
 
 
-@pytest.fixture
-def app(database, settings, adapters):
-    dev_app = create_app(settings, adapters)
-    dev_app.state.database = database
+@pytest.fixture(scope="module")
+def shared_app(shared_app, base_settings):
+    dev_app = create_app(base_settings, adapters=None)
+    dev_app.state.database = shared_app.state.database
     dev_app.include_router(router)
     return dev_app
 

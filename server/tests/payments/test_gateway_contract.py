@@ -1,7 +1,7 @@
 """What every PaymentGateway must do.
 
 To check another adapter, add the names of two fixtures to GATEWAY_FIXTURES: the adapter, and a
-stand-in for its provider that has the test controls of FakePaymentGateway.
+fake of its provider that has the test controls of FakePaymentGateway.
 """
 
 import asyncio

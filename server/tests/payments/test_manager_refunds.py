@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from coolside.models.payment import RefundStatus
-from tests.helpers import get_error, post_status
+from coolside.models.service_request import RequestStatus
+from tests.helpers import get_error
 from tests.payments.helpers import list_statuses, sum_balances
 
 
@@ -17,11 +18,10 @@ async def post_refund(client, payment, amount, idempotency_key=None):
 
 
 @pytest.fixture
-async def job_payment(engineer, engineer_client, manager_client, service_request, paid_payment):
+async def job_payment(session, service_request, paid_payment):
     """The payment of 700 for a completed job."""
-    await post_status(manager_client, service_request.id, "assigned", engineerId=str(engineer.id))
-    for status in ("on_the_way", "in_progress", "completed"):
-        await post_status(engineer_client, service_request.id, status, workNotes="Fixed the leak.")
+    service_request.status = RequestStatus.COMPLETED
+    await session.commit()
     return paid_payment
 
 

@@ -2,10 +2,10 @@
 
 import asyncio
 from datetime import time
-from itertools import pairwise
 from types import SimpleNamespace
 
 import hypothesis
+import pytest
 from hypothesis.stateful import (
     Bundle,
     RuleBasedStateMachine,
@@ -16,14 +16,19 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 from hypothesis.strategies import integers, sampled_from
-from sqlalchemy import text
 
 from coolside.core.clock import get_current_time
-from coolside.models.service_request import ServiceRequest, StatusEvent
-from coolside.models.slot import Slot
 from tests.factories import create_slot
-from tests.helpers import build_booking_body, list_records, post_booking, post_status, post_webhook
-from tests.payments import helpers
+from tests.helpers import (
+    build_booking_body,
+    open_checkout,
+    pay_request,
+    post_booking,
+    post_status,
+    post_webhook,
+)
+from tests.payments import helpers, invariants
+from tests.payments.saved_state import save_state
 
 SEED = 20270412
 MACHINE_SETTINGS = hypothesis.settings(
@@ -53,22 +58,17 @@ class PaymentMachine(RuleBasedStateMachine):
     def __init__(self, firm):
         super().__init__()
         self.firm = firm
-        self.opened_payments = {}
+        self.opened_payments = {payment["id"]: payment for payment in firm.initial_payments}
         self.set_gateway_fault(None)
-        self.booking_bodies = self.run_coroutine(firm.reset_bookings())
+        self.run_coroutine(firm.restore_initial_state())
 
     @initialize(target=amounts_due)
-    def book_unpaid_paid_and_started_requests(self):
-        unpaid, paid, started = (self.book_request(slot_index) for slot_index in (0, 0, 1))
-        self.attempt_payment(paid, "paid", webhook_count=1, fault=None)
-        self.record_cash(started)
-        charge = self.start_job_and_propose_charge(started)
-        self.attempt_payment(charge, "open", webhook_count=0, fault=None)
-        return multiple(unpaid, paid, charge)
+    def add_initial_amounts_due(self):
+        return multiple(*self.firm.initial_amounts_due)
 
     @rule(target=amounts_due, slot_index=SLOT_INDEXES)
     def book_request(self, slot_index):
-        body = self.booking_bodies[slot_index]
+        body = self.firm.booking_bodies[slot_index]
         response = self.call_api(post_booking(self.firm.customer_client, body))
         return (response.json()["id"], None) if response.is_success else multiple()
 
@@ -113,7 +113,7 @@ class PaymentMachine(RuleBasedStateMachine):
 
     @rule(amount_due=amounts_due, slot_index=SLOT_INDEXES)
     def reschedule_request(self, amount_due, slot_index):
-        body = {"slotId": self.booking_bodies[slot_index]["slotId"]}
+        body = {"slotId": self.firm.booking_bodies[slot_index]["slotId"]}
         self.call_api(self.firm.customer_client.put(f"/requests/{amount_due[0]}/slot", json=body))
 
     @rule(target=amounts_due, amount_due=amounts_due)
@@ -124,10 +124,7 @@ class PaymentMachine(RuleBasedStateMachine):
         )
         if response.is_error:
             return multiple()
-        for status in ("on_the_way", "in_progress"):
-            self.call_api(post_status(firm.engineer_client, request_id, status))
-        response = self.call_api(helpers.post_charge(firm.engineer_client, request_id))
-        return request_id, response.json()["id"]
+        return request_id, self.run_coroutine(propose_charge_on_site(firm, request_id))
 
     @rule(minutes=sampled_from([1, 31]), fault=GATEWAY_FAULTS)
     def run_tasks_after(self, minutes, fault):
@@ -136,19 +133,11 @@ class PaymentMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_booked_counts(self):
-        requests = self.list_records(ServiceRequest)
-        held_slot_ids = [item.slot_id for item in requests if item.status != "cancelled"]
-        for slot in self.list_records(Slot):
-            assert slot.booked == held_slot_ids.count(slot.id)
+        self.run_coroutine(invariants.check_booked_counts(self.firm.session))
 
     @invariant()
     def check_one_event_per_transition(self):
-        all_events = sorted(self.list_records(StatusEvent), key=lambda event: event.id)
-        for service_request in self.list_records(ServiceRequest):
-            events = [event for event in all_events if event.request_id == service_request.id]
-            statuses = ["pending_payment", *(event.to_status for event in events)]
-            assert [(item.from_status, item.to_status) for item in events] == [*pairwise(statuses)]
-            assert statuses[-1] == service_request.status
+        self.run_coroutine(invariants.check_one_event_per_transition(self.firm.session))
 
     def teardown(self):
         """Count the money once the tasks settle, and again after every checkout is paid late."""
@@ -160,19 +149,10 @@ class PaymentMachine(RuleBasedStateMachine):
     def check_settled_balances(self):
         # The longest backoff is an hour, which also expires every unpaid request.
         self.run_tasks_after(minutes=61, fault=None)
-        for service_request in self.list_records(ServiceRequest):
-            client = self.firm.manager_client
-            detail = self.run_coroutine(helpers.get_detail(client, service_request.id))
-            paid_charge_count = sum(charge["isPaid"] for charge in detail["extraCharges"])
-            is_cancelled = detail["status"] == "cancelled"
-            expected_balance = 0 if is_cancelled else 700 + 600 * paid_charge_count
-            assert self.sum_provider_balances(detail["id"]) + sum_cash(detail) == expected_balance
-
-    def sum_provider_balances(self, request_id):
-        payments = (
-            item for item in self.opened_payments.values() if item["requestId"] == request_id
+        payments = self.opened_payments.values()
+        self.run_coroutine(
+            invariants.check_balances(self.firm.session, self.firm.gateway, payments)
         )
-        return helpers.sum_balances(self.firm.gateway, *payments)
 
     def report_checkout_status(self, payment, status, webhook_count):
         helpers.set_checkout_status(self.firm.gateway, payment, status)
@@ -190,22 +170,36 @@ class PaymentMachine(RuleBasedStateMachine):
             assert response.json()["code"] == "gateway_unavailable"
         return response
 
-    def list_records(self, model):
-        return self.run_coroutine(list_records(self.firm.session, model))
-
     def run_coroutine(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.firm.loop).result()
 
 
-def sum_cash(detail):
-    """Return the cash taken, less the refunds that a manager is asked to hand back."""
-    payments = [payment for payment in detail["payments"] if payment["method"] == "cash"]
-    payment_ids = [payment["id"] for payment in payments]
-    refunds = [refund for refund in detail["refunds"] if refund["paymentId"] in payment_ids]
-    return sum(item["amount"] for item in payments) - sum(item["amount"] for item in refunds)
+async def propose_charge_on_site(firm, request_id):
+    """Start an assigned job, and return the id of a charge of 600 on it."""
+    for status in ("on_the_way", "in_progress"):
+        (await post_status(firm.engineer_client, request_id, status)).raise_for_status()
+    response = await helpers.post_charge(firm.engineer_client, request_id)
+    return response.raise_for_status().json()["id"]
 
 
-async def test_money_and_slots_add_up_after_any_sequence(
+async def book_initial_requests(firm):
+    """Book an unpaid, a paid and a started request. Return their amounts due and their payments."""
+    client = firm.customer_client
+    unpaid_id, paid_id, started_id = [
+        (await post_booking(client, firm.booking_bodies[slot_index])).json()["id"]
+        for slot_index in (0, 0, 1)
+    ]
+    paid_payment = await pay_request(client, firm.gateway, paid_id)
+    await helpers.post_manual_payment(firm.manager_client, started_id)
+    await post_status(firm.manager_client, started_id, "assigned", engineerId=firm.engineer_id)
+    charge_id = await propose_charge_on_site(firm, started_id)
+    open_payment = await open_checkout(client, started_id, extraChargeId=charge_id)
+    amounts_due = [(unpaid_id, None), (paid_id, None), (started_id, charge_id)]
+    return amounts_due, [paid_payment, open_payment]
+
+
+@pytest.fixture
+async def firm(
     session,
     gateway,
     customer,
@@ -214,18 +208,9 @@ async def test_money_and_slots_add_up_after_any_sequence(
     engineer_client,
     manager_client,
     run_tasks_after,
-    time_machine,
 ):
-    start_time = get_current_time()
-
-    async def reset_bookings():
-        """Return a booking body for each of two empty slots."""
-        time_machine.move_to(start_time)
-        await session.execute(text("TRUNCATE slots CASCADE"))
-        slots = [await create_slot(session, start_time=time(hour), capacity=3) for hour in (8, 9)]
-        return [await build_booking_body(session, customer=customer, slot=slot) for slot in slots]
-
-    firm = SimpleNamespace(
+    slots = [await create_slot(session, start_time=time(hour), capacity=3) for hour in (8, 9)]
+    return SimpleNamespace(
         loop=asyncio.get_running_loop(),
         session=session,
         gateway=gateway,
@@ -234,8 +219,22 @@ async def test_money_and_slots_add_up_after_any_sequence(
         engineer_client=engineer_client,
         manager_client=manager_client,
         run_tasks_after=run_tasks_after,
-        reset_bookings=reset_bookings,
+        booking_bodies=[
+            await build_booking_body(session, customer=customer, slot=slot) for slot in slots
+        ],
     )
+
+
+async def test_invariants_hold_after_any_sequence_of_steps(firm, database, tmp_path, time_machine):
+    firm.initial_amounts_due, firm.initial_payments = await book_initial_requests(firm)
+    restore_state = await save_state(database, tmp_path)
+    start_time = get_current_time()
+
+    async def restore_initial_state():
+        time_machine.move_to(start_time)
+        await restore_state()
+
+    firm.restore_initial_state = restore_initial_state
 
     # Hypothesis is synchronous, so it runs in a thread and submits each step to this loop.
     create_machine = hypothesis.seed(SEED)(lambda: PaymentMachine(firm))
