@@ -14,7 +14,7 @@ from tests.factories import (
     create_user,
     get_firm_date,
 )
-from tests.helpers import get_error, get_json, post_booking, post_status
+from tests.helpers import build_booking_body, get_error, get_json, post_booking, post_status
 
 
 async def test_contract_visit_is_free_and_pending(customer_client, add_contract, build_visit_body):
@@ -23,6 +23,18 @@ async def test_contract_visit_is_free_and_pending(customer_client, add_contract,
     visit = (await post_booking(customer_client, body)).json()
 
     assert (visit["total"], visit["status"]) == (0, "pending")
+
+
+async def test_standard_service_under_a_contract_has_no_visit_charge(
+    session, unit, customer_client, add_contract
+):
+    body = await build_booking_body(
+        session, units=[unit], contractId=str((await add_contract()).id)
+    )
+
+    quote = (await customer_client.post("/quotes", json=body)).json()
+
+    assert [line["amount"] for line in quote["priceLines"]] == [500, 0]
 
 
 async def test_office_schedules_a_visit_for_the_customer(

@@ -168,23 +168,43 @@ async def test_customer_cannot_book_a_zero_priced_built_in_service(
     assert get_error(await post_booking(customer_client, body)) == (403, "forbidden")
 
 
+@pytest.mark.parametrize(
+    "kind", [ServiceKind.CONTRACT_VISIT, ServiceKind.FOLLOW_UP, ServiceKind.PAY_ON_SITE]
+)
+async def test_built_in_service_booked_as_a_standard_one_returns_422(
+    session, dispatcher_client, kind
+):
+    service_type = await get_built_in_service_type(session, kind)
+    body = await build_booking_body(session, service_type=service_type)
+
+    assert get_error(await post_booking(dispatcher_client, body)) == (422, "invalid_input")
+
+
 async def test_customer_cannot_choose_to_pay_on_site(session, customer, customer_client):
     body = await build_booking_body(session, customer=customer, isPaidOnSite=True)
 
     assert get_error(await post_booking(customer_client, body)) == (403, "forbidden")
 
 
-async def test_pay_on_site_attaches_the_quote_as_an_approved_charge(session, dispatcher_client):
+async def test_pay_on_site_is_pending_with_a_zero_total(session, dispatcher_client):
     body = await build_booking_body(session, isPaidOnSite=True)
 
     detail = (await post_booking(dispatcher_client, body)).json()
 
-    [charge] = detail["extraCharges"]
-    assert (detail["status"], detail["total"], detail["service"]["name"]) == (
-        "pending",
-        0,
-        "AC repair",
-    )
+    assert (detail["status"], detail["total"]) == ("pending", 0)
+
+
+async def test_pay_on_site_names_the_quoted_service(session, dispatcher_client):
+    body = await build_booking_body(session, isPaidOnSite=True)
+
+    assert (await post_booking(dispatcher_client, body)).json()["service"]["name"] == "AC repair"
+
+
+async def test_pay_on_site_attaches_the_quote_as_an_approved_charge(session, dispatcher_client):
+    body = await build_booking_body(session, isPaidOnSite=True)
+
+    [charge] = (await post_booking(dispatcher_client, body)).json()["extraCharges"]
+
     assert (charge["status"], charge["total"], charge["isPaid"]) == ("approved", 700, False)
 
 

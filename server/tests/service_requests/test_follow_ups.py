@@ -23,12 +23,13 @@ async def missed_visit(session, unit):
 
 @pytest.fixture
 def book_follow_up(session, dispatcher_client, unit):
-    async def post_follow_up(original):
+    async def post_follow_up(original, **fields):
         body = await build_booking_body(
             session,
             units=[unit],
             service_type=await get_built_in_service_type(session, ServiceKind.FOLLOW_UP),
             followUpOfId=str(original.id),
+            **fields,
         )
         return await post_booking(dispatcher_client, body)
 
@@ -88,6 +89,16 @@ async def test_follow_up_at_another_property_returns_409(session, book_follow_up
     other_job = await create_service_request(session, status="completed", customer=customer)
 
     assert get_error(await book_follow_up(other_job)) == (409, "follow_up_not_allowed")
+
+
+async def test_follow_up_with_a_contract_returns_422(
+    session, customer, unit, book_follow_up, missed_visit
+):
+    contract = await create_contract(session, customer=customer, units=[unit])
+
+    response = await book_follow_up(missed_visit, contractId=str(contract.id))
+
+    assert get_error(response) == (422, "invalid_input")
 
 
 async def test_original_needs_a_follow_up_again_when_its_follow_up_is_cancelled(

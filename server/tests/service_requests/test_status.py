@@ -48,6 +48,17 @@ async def test_each_transition_notifies_the_customer(session, customer, complete
     assert await list_notification_kinds(session, customer) == expected_kinds
 
 
+async def test_paid_request_notifies_the_office(
+    session, gateway, customer, dispatcher, manager, customer_client
+):
+    job = await create_service_request(session, customer=customer, status="pending_payment")
+
+    await pay_request(customer_client, gateway, job.id)
+
+    assert await list_notification_kinds(session, dispatcher) == ["job_created"]
+    assert await list_notification_kinds(session, manager) == ["job_created"]
+
+
 @pytest.mark.parametrize(
     ("from_status", "to_status"),
     [
@@ -116,6 +127,14 @@ async def test_assign_returns_422_when_user_is_not_an_engineer(
     assert get_error(response) == (422, "not_an_engineer")
 
 
+async def test_assign_returns_422_without_an_engineer_id(session, dispatcher_client):
+    job = await create_service_request(session)
+
+    response = await post_status(dispatcher_client, job.id, "assigned")
+
+    assert get_error(response) == (422, "invalid_input")
+
+
 async def test_assign_returns_409_when_engineer_has_time_off(session, engineer, dispatcher_client):
     job = await create_service_request(session)
     await save_record(session, TimeOff(engineer_id=engineer.id, date=job.date))
@@ -139,10 +158,8 @@ async def test_cancel_refunds_the_payment(session, gateway, customer, customer_c
 
     detail = (await post_status(customer_client, job.id, "cancelled")).json()
 
-    assert (detail["refund"]["status"], detail["payments"][0]["status"]) == (
-        "succeeded",
-        "refunded",
-    )
+    assert detail["refund"]["status"] == "succeeded"
+    assert [item["status"] for item in detail["payments"]] == ["refunded"]
     assert gateway.get_balance(payment["providerSessionId"]) == 0
 
 
