@@ -1,4 +1,4 @@
-"""Injects faults into a throwaway deployment under load, and checks that it recovers unaided."""
+"""Injects faults into a temporary deployment under load, and checks that it recovers unaided."""
 
 import asyncio
 import time
@@ -24,20 +24,20 @@ async def inject_faults(cluster: Cluster, load: BookingLoad) -> None:
         (6, cluster.crash_and_restart_postgres),
     ]
     async with asyncio.TaskGroup() as tasks:
-        tasks.create_task(load.run())
+        tasks.create_task(load.run_customers())
         for delay_seconds, run_step in steps:
             await asyncio.sleep(delay_seconds)
             booking_count = len(load.acknowledged_request_ids)
             print(f"{run_step.__name__}: booking_count={booking_count}", flush=True)
             await asyncio.to_thread(run_step)
         await asyncio.sleep(10)
-        load.stop_signal.set()
+        load.stop_event.set()
 
 
 def run_recovery_test() -> None:
     with ExitStack() as stack:
         cluster = Cluster(stack)
-        cluster.start()
+        cluster.start_servers()
         load = BookingLoad(cluster.settings)
         asyncio.run(inject_faults(cluster, load))
 

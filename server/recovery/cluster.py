@@ -1,4 +1,4 @@
-"""A throwaway deployment: PostgreSQL, Redis, SMTP, two API workers, two Celery workers and beat."""
+"""A temporary deployment: PostgreSQL, Redis, SMTP, two API workers, two Celery workers and beat."""
 
 import os
 import shutil
@@ -46,7 +46,7 @@ class Cluster:
         )
         self._smtp_server = stack.enter_context(create_smtp_server(self.settings))
 
-    def start(self) -> None:
+    def start_servers(self) -> None:
         self._start_postgres()
         migrate_database(self.settings.database_url)
         self.start_redis()

@@ -2,7 +2,7 @@ from collections import Counter
 
 import psycopg
 
-from recovery.load import TOTAL, BookingLoad
+from recovery.load import BOOKING_TOTAL, BookingLoad
 from recovery.outages import TimingOutGateway
 
 # Each query counts the rows that break an invariant once the background work has finished.
@@ -42,7 +42,7 @@ def count_violations(load: BookingLoad) -> dict[str, int]:
     counts["duplicated bookings"] = len(statuses.keys() - load.acknowledged_request_ids)
     counts["doubled refunds"] = sum(count > 1 for count in refund_counts.values())
     counts["requests with a wrong balance"] = sum(
-        balances[request_id] != (0 if status == "cancelled" else TOTAL)
+        balances[request_id] != (0 if status == "cancelled" else BOOKING_TOTAL)
         for request_id, status in statuses.items()
     )
     return {name: count for name, count in counts.items() if count}
