@@ -16,6 +16,11 @@ export const radius = {
   full: 999,
 } as const;
 
-export const sizes = {touchTarget: 44, tile: 44, button: 52} as const;
+export const sizes = {
+  touchTarget: 44,
+  tile: 44,
+  button: 52,
+  tabBar: 55,
+} as const;
 
 export const opacity = {pressed: 0.65, disabled: 0.45} as const;

@@ -33,7 +33,13 @@ export const typography = {
   label: {fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   captionStrong: {fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18},
-  badge: {fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16},
+  // Equal digit widths keep a countdown from changing its size each second.
+  badge: {
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    fontVariant: ['tabular-nums'],
+  },
   tabLabel: {fontFamily: fonts.medium, fontSize: 11, lineHeight: 14},
 } as const satisfies Record<string, TextStyle>;
 

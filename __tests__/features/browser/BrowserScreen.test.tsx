@@ -34,6 +34,12 @@ it('opens a phone link outside the web view', async () => {
   ]);
 });
 
+it('loads an inline frame in the web view', async () => {
+  await renderScreen('Browser', RECEIPT);
+
+  expect(fireEvent(getWebView(), 'navigate', 'about:srcdoc')).toBe(true);
+});
+
 it('shares the URL when canShare is set', async () => {
   const {user, services} = await renderScreen('Browser', {
     ...RECEIPT,

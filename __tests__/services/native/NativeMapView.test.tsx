@@ -54,8 +54,6 @@ function renderReadyMap(height = 300) {
   fireEvent(getMap(), 'mapReady');
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('camera', () => {
   it('moves when the fitted coordinates change', () => {
     renderReadyMap();

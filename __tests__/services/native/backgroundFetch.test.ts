@@ -18,8 +18,6 @@ async function startWithTask(task) {
   return {emitFetch, emitTimeout};
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 it('finishes a fetch event only after the task has completed', async () => {
   const {emitFetch} = await startWithTask(async () => {});
 

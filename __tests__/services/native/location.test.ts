@@ -39,7 +39,6 @@ const emitPosition = position => watchPosition.mock.lastCall[0](position);
 const emitError = error => watchPosition.mock.lastCall[1](error);
 
 beforeEach(() => {
-  jest.clearAllMocks();
   service = createLocationService();
 });
 

@@ -59,7 +59,6 @@ function emitEvent(subscribe, type, notification) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   Platform.OS = 'android';
 });
 

@@ -15,7 +15,6 @@ const pickFromGallery = () =>
   photoService.pickPhotos({source: 'gallery', limit: 3});
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.mocked(launchCamera).mockResolvedValue({didCancel: true});
   jest.mocked(launchImageLibrary).mockResolvedValue({
     assets: [

@@ -44,8 +44,6 @@ async function registerService({
   };
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 it('displays a message that the socket announces', async () => {
   const {fetchUnread, socket, shownIds} = await registerService();
   fetchUnread.mockResolvedValue(buildMessages('n1'));

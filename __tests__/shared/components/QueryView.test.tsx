@@ -46,6 +46,14 @@ describe('QueryView', () => {
     },
   );
 
+  it('returns to the previous screen on Go back when access is denied', async () => {
+    await renderQueryView({error: buildHttpError(403)});
+
+    await pressControl('Go back');
+
+    expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+  });
+
   it('shows the offline state when the first fetch is paused', async () => {
     await renderQueryView({isPaused: true}, {isOffline: true});
 

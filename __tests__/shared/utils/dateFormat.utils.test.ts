@@ -31,11 +31,19 @@ describe('formatDay', () => {
   );
 });
 
+describe('formatDate', () => {
+  it('joins a long date with "de" when the language is Spanish', () => {
+    const {formatDate} = createDateFormatters('es', CURRENT_DATE);
+
+    expect(formatDate('2027-05-18', 'full')).toBe('martes, 18 de mayo de 2027');
+  });
+});
+
 describe('formatTimestamp', () => {
   it.each([
-    ['2027-04-12T08:05:00+05:30', 'Today, 8:05 am'],
-    ['2027-04-06T18:12:00+05:30', 'Tue, 6:12 pm'],
-    ['2027-04-05T18:12:00+05:30', '5 Apr, 6:12 pm'],
+    ['2027-04-12T08:05:00+05:30', 'Today, 8:05\u00a0am'],
+    ['2027-04-06T18:12:00+05:30', 'Tue, 6:12\u00a0pm'],
+    ['2027-04-05T18:12:00+05:30', '5 Apr, 6:12\u00a0pm'],
   ])('formats %s as "%s"', (timestamp, expectedText) => {
     expect(formatTimestamp(timestamp)).toBe(expectedText);
   });
@@ -44,7 +52,7 @@ describe('formatTimestamp', () => {
     'keeps the wall-clock time when the offset is %s',
     offset => {
       expect(formatTimestamp(`2027-04-12T00:30:00${offset}`)).toBe(
-        'Today, 12:30 am',
+        'Today, 12:30\u00a0am',
       );
     },
   );
@@ -68,13 +76,15 @@ describe('formatSlot', () => {
   it('starts with Today when the slot is on the current date', () => {
     expect(
       formatSlot({date: CURRENT_DATE, startTime: '09:00', endTime: '11:00'}),
-    ).toBe('Today, 9 – 11 am');
+    ).toBe('Today, 9 – 11\u00a0am');
   });
 });
 
 describe('formatDeviceTime', () => {
   it('prints the time when the instant is today', () => {
-    expect(formatDeviceTime(new Date().setHours(9, 12), 'en')).toBe('9:12 am');
+    expect(formatDeviceTime(new Date().setHours(9, 12), 'en')).toBe(
+      '9:12\u00a0am',
+    );
   });
 
   it('prints the date when the instant is on an earlier day', () => {

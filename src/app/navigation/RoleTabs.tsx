@@ -7,11 +7,9 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCurrentUser} from '../../features/auth';
 import {Icon} from '../../shared/components';
-import {typography, useTheme} from '../../theme';
+import {sizes, typography, useTheme} from '../../theme';
 import type {TabName, TabParamList} from './navigation.types';
 import {TAB_ICONS, TABS_BY_ROLE} from './tabs';
-
-const TAB_BAR_HEIGHT = 55;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -43,7 +41,7 @@ export function RoleTabs() {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+        tabBarStyle: {height: sizes.tabBar + insets.bottom},
       }}>
       {TABS_BY_ROLE[role].map(({name, component}) => (
         <Tabs.Screen

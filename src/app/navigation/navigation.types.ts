@@ -6,7 +6,7 @@ export type TabName =
 
 export type TabParamList = Record<TabName, undefined>;
 
-export type RootStackParamList = FeatureParamList & {
+type RootStackParamList = FeatureParamList & {
   SignIn: undefined;
   ProfileSetup: undefined;
   DeletionPending: undefined;

@@ -25,9 +25,13 @@ export function NativeMapMarker({
   const isDraggable = onDragEnd !== undefined;
   const isAnimated = !useReducedMotion() && !isDraggable;
   // A new coordinate prop moves the marker at once, so it follows after the animation.
-  const [settled, setSettled] = useState({latitude: lat, longitude: lng});
+  const [startCoordinate, setStartCoordinate] = useState({
+    latitude: lat,
+    longitude: lng,
+  });
   const isMoving =
-    isAnimated && (settled.latitude !== lat || settled.longitude !== lng);
+    isAnimated &&
+    (startCoordinate.latitude !== lat || startCoordinate.longitude !== lng);
 
   useEffect(() => {
     if (!isMoving) {
@@ -35,7 +39,10 @@ export function NativeMapMarker({
     }
     const target = {latitude: lat, longitude: lng};
     markerRef.current?.animateMarkerToCoordinate(target, MOVE_ANIMATION_MS);
-    const timer = setTimeout(() => setSettled(target), MOVE_ANIMATION_MS);
+    const timer = setTimeout(
+      () => setStartCoordinate(target),
+      MOVE_ANIMATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [isMoving, lat, lng]);
 
@@ -49,7 +56,9 @@ export function NativeMapMarker({
   return (
     <Marker
       ref={markerRef}
-      coordinate={isAnimated ? settled : {latitude: lat, longitude: lng}}
+      coordinate={
+        isAnimated ? startCoordinate : {latitude: lat, longitude: lng}
+      }
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       draggable={isDraggable}

@@ -23,9 +23,7 @@ export function NativeWebView({
       originWhitelist={ALL_ORIGINS}
       // Android would load a 3-D Secure popup into a detached, invisible web view.
       setSupportMultipleWindows={false}
-      onShouldStartLoadWithRequest={request =>
-        isInlineDocument(request.url) || shouldLoadUrl(request.url)
-      }
+      onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
       onLoad={() => onLoad()}
       onError={event => {
         // Suppresses the library's own untranslated error page.
@@ -47,9 +45,4 @@ function useKeyboardInset(): number {
   const keyboardHeight = useKeyboardState(state => state.height);
   const {bottom} = useSafeAreaInsets();
   return Platform.OS === 'android' ? Math.max(0, keyboardHeight - bottom) : 0;
-}
-
-// iOS also reports the inline frames that a checkout page creates for its card fields.
-function isInlineDocument(url: string): boolean {
-  return /^(about|blob|data):/.test(url);
 }

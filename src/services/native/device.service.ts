@@ -6,7 +6,6 @@ import type {HapticService, LanguageService, SplashService} from '../platform';
 const HAPTIC_TYPES = {
   selection: 'selection',
   success: 'notificationSuccess',
-  error: 'notificationError',
 } as const;
 
 export const hapticService: HapticService = {

@@ -30,7 +30,7 @@ export interface LanguageService {
   getLanguageTags(): string[];
 }
 
-export type HapticFeedback = 'selection' | 'success' | 'error';
+export type HapticFeedback = 'selection' | 'success';
 
 export interface HapticService {
   trigger(feedback: HapticFeedback): void;

@@ -4,7 +4,7 @@ import {subscribeToRealtime} from '../realtime';
 
 export const serverPushSource: PushSource = {
   async fetchUnread() {
-    const {data} = await listNotifications({throwOnError: true});
+    const {data} = await listNotifications();
     return data.items.filter(notification => !notification.read);
   },
 

@@ -23,8 +23,8 @@ const TAGS_BY_EVENT_TYPE: Record<RealtimeEvent['type'], readonly ApiTag[]> = {
   location_changed: [],
   notification_created: ['notifications'],
   contract_changed: ['contracts', 'customers'],
-  // A new role or a linked customer record changes what every route returns.
   deletion_queue_changed: ['account-deletion', 'customers', 'users'],
+  // A new role or a linked customer record changes what every route returns.
   account_changed: API_TAGS,
   resync: API_TAGS,
 };

@@ -4,7 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import packageJson from '../../../package.json';
+import {APP_VERSION} from '../../config/app';
 import {CACHE_MAX_AGE_MS, hasAnyTag, isClientError} from '../api';
 import type {KeyValueStorage} from '../platform';
 
@@ -77,7 +77,7 @@ export function createPersistOptions(
       serialize: serializeClient,
     }),
     // Responses cached by another release can lack fields that this one reads.
-    buster: packageJson.version,
+    buster: APP_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {shouldDehydrateQuery},
   };

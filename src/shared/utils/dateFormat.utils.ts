@@ -29,6 +29,13 @@ const DATE_PATTERNS = {
   full: 'EEEE d MMMM yyyy',
 };
 
+const SPANISH_DATE_PATTERNS = {
+  ...DATE_PATTERNS,
+  weekdayDayMonthLong: "EEE, d 'de' MMMM",
+  monthYear: "MMMM 'de' yyyy",
+  full: "EEEE, d 'de' MMMM 'de' yyyy",
+};
+
 const RELATIVE_DAY_KEYS: Partial<
   Record<number, 'yesterday' | 'today' | 'tomorrow'>
 > = {[-1]: 'yesterday', 0: 'today', 1: 'tomorrow'};
@@ -51,6 +58,7 @@ function isSameYear(firstDate: string, secondDate: string): boolean {
 export function createDateFormatters(language: Language, currentDate: string) {
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
+  const patterns = language === 'es' ? SPANISH_DATE_PATTERNS : DATE_PATTERNS;
 
   function addYearIfNeeded(date: string, style: DateStyle): DateStyle {
     return isSameYear(date, currentDate) ? style : 'dayMonthYear';
@@ -60,7 +68,8 @@ export function createDateFormatters(language: Language, currentDate: string) {
     date: string,
     style = addYearIfNeeded(date, 'dayMonth'),
   ): string {
-    return format(parseDate(date), DATE_PATTERNS[style], {locale});
+    const text = format(parseDate(date), patterns[style], {locale});
+    return style === 'weekdayInitial' ? text.toUpperCase() : text;
   }
 
   function formatDay(

@@ -1,3 +1,5 @@
+import {NO_BREAK_SPACE} from './text.utils';
+
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_MILE = 1609.344;
 const MILE_REGIONS = ['GB', 'US'];
@@ -24,11 +26,11 @@ export function formatDistance(
 ): string {
   const oneDecimal = {minimumFractionDigits: 1, maximumFractionDigits: 1};
   if (MILE_REGIONS.includes(region)) {
-    return `${formatNumber(distanceMeters / METERS_PER_MILE, locale, oneDecimal)} mi`;
+    return `${formatNumber(distanceMeters / METERS_PER_MILE, locale, oneDecimal)}${NO_BREAK_SPACE}mi`;
   }
   const roundedMeters = Math.round(distanceMeters / 10) * 10;
   if (roundedMeters < METERS_PER_KILOMETER) {
-    return `${roundedMeters} m`;
+    return `${roundedMeters}${NO_BREAK_SPACE}m`;
   }
-  return `${formatNumber(distanceMeters / METERS_PER_KILOMETER, locale, oneDecimal)} km`;
+  return `${formatNumber(distanceMeters / METERS_PER_KILOMETER, locale, oneDecimal)}${NO_BREAK_SPACE}km`;
 }

@@ -1,3 +1,6 @@
+/** Keeps a number and its unit on one line. */
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Counts code points after trimming, as the server does. */
 export function countCodePoints(text: string): number {
   return Array.from(text.trim()).length;

@@ -1,4 +1,5 @@
 import type {Language} from '../../i18n';
+import {NO_BREAK_SPACE} from './text.utils';
 
 interface ClockText {
   digits: string;
@@ -15,7 +16,9 @@ const CLOCK_FORMATS: Record<
   }),
   es: (hour, minute) => ({digits: `${hour}:${minute}`}),
   fr: (hour, minute) => ({
-    digits: minute === '00' ? `${hour} h` : `${hour} h ${minute}`,
+    digits: (minute === '00' ? [hour, 'h'] : [hour, 'h', minute]).join(
+      NO_BREAK_SPACE,
+    ),
   }),
 };
 
@@ -30,7 +33,7 @@ export function formatTime(
   language: Language,
 ): string {
   const {digits, period} = getClockText(timeOrTimestamp, language);
-  return period ? `${digits} ${period}` : digits;
+  return period ? digits + NO_BREAK_SPACE + period : digits;
 }
 
 /** A period shared by both ends is printed once: `9 – 11 am`. */

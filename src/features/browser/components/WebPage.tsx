@@ -8,6 +8,7 @@ import {createStyleHook, spacing} from '../../../theme';
 
 type PageStatus = 'loading' | 'loaded' | 'failed';
 
+// iOS also reports the inline frames that a checkout page creates for its card fields.
 const WEB_URL_PATTERN = /^(https?|about|blob|data):/i;
 
 interface WebPageProps {

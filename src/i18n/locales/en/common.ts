@@ -10,6 +10,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   openSettings: 'Open Settings',
   remove: 'Remove',
   retry: 'Retry',
@@ -27,8 +28,8 @@ export const common = {
   decrease: 'Decrease {{label}}',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
-  unitCount_one: '{{count}} unit',
-  unitCount_other: '{{count}} units',
+  unitCount_one: '{{count}}\u00a0unit',
+  unitCount_other: '{{count}}\u00a0units',
   status: {
     pending_payment: 'Awaiting payment',
     pending: 'Pending',

@@ -5,7 +5,6 @@ import {dispatchErrorCodes} from './errorCodes/dispatch';
 import {extraChargesErrorCodes} from './errorCodes/extraCharges';
 import {paymentsErrorCodes} from './errorCodes/payments';
 import {propertiesErrorCodes} from './errorCodes/properties';
-import {reportsErrorCodes} from './errorCodes/reports';
 import {requestsErrorCodes} from './errorCodes/requests';
 import {slotsErrorCodes} from './errorCodes/slots';
 
@@ -20,7 +19,6 @@ export const errors = {
     ...extraChargesErrorCodes,
     ...paymentsErrorCodes,
     ...propertiesErrorCodes,
-    ...reportsErrorCodes,
     ...requestsErrorCodes,
     ...slotsErrorCodes,
     conflict: 'This has just changed. Check the latest details and try again.',

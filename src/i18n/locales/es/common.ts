@@ -12,6 +12,7 @@ export const common: typeof en = {
   delete: 'Eliminar',
   done: 'Listo',
   edit: 'Editar',
+  goBack: 'Volver',
   openSettings: 'Abrir Ajustes',
   remove: 'Quitar',
   retry: 'Reintentar',
@@ -29,8 +30,8 @@ export const common: typeof en = {
   decrease: 'Reducir {{label}}',
   stars_one: '{{count}} estrella',
   stars_other: '{{count}} estrellas',
-  unitCount_one: '{{count}} equipo',
-  unitCount_other: '{{count}} equipos',
+  unitCount_one: '{{count}}\u00a0equipo',
+  unitCount_other: '{{count}}\u00a0equipos',
   status: {
     pending_payment: 'Por pagar',
     pending: 'Pendiente',
@@ -47,7 +48,7 @@ export const common: typeof en = {
     cancelled: 'Se detuvo aquí',
   },
   deletedAccount: 'Cuenta eliminada',
-  loadFailed: 'No pudimos cargar esto',
+  loadFailed: 'No se pudo cargar',
   offline: {
     label: 'Sin conexión',
     lastUpdated: 'última actualización: {{time}}',

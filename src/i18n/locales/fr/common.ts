@@ -12,6 +12,7 @@ export const common: typeof en = {
   delete: 'Supprimer',
   done: 'Terminé',
   edit: 'Modifier',
+  goBack: 'Revenir en arrière',
   openSettings: 'Ouvrir les réglages',
   remove: 'Retirer',
   retry: 'Réessayer',
@@ -29,8 +30,8 @@ export const common: typeof en = {
   decrease: 'Diminuer {{label}}',
   stars_one: '{{count}} étoile',
   stars_other: '{{count}} étoiles',
-  unitCount_one: '{{count}} appareil',
-  unitCount_other: '{{count}} appareils',
+  unitCount_one: '{{count}}\u00a0appareil',
+  unitCount_other: '{{count}}\u00a0appareils',
   status: {
     pending_payment: 'À payer',
     pending: 'En attente',

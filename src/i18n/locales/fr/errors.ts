@@ -6,7 +6,6 @@ import {dispatchErrorCodes} from './errorCodes/dispatch';
 import {extraChargesErrorCodes} from './errorCodes/extraCharges';
 import {paymentsErrorCodes} from './errorCodes/payments';
 import {propertiesErrorCodes} from './errorCodes/properties';
-import {reportsErrorCodes} from './errorCodes/reports';
 import {requestsErrorCodes} from './errorCodes/requests';
 import {slotsErrorCodes} from './errorCodes/slots';
 
@@ -21,7 +20,6 @@ export const errors: typeof en = {
     ...extraChargesErrorCodes,
     ...paymentsErrorCodes,
     ...propertiesErrorCodes,
-    ...reportsErrorCodes,
     ...requestsErrorCodes,
     ...slotsErrorCodes,
     conflict:

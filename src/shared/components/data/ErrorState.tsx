@@ -1,3 +1,5 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorStatus} from '../../../services/api';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
@@ -12,26 +14,24 @@ interface ErrorStateProps {
 
 export function ErrorState({error, onRetry, isCompact}: ErrorStateProps) {
   const {t} = useTranslation();
+  // Undefined on the launch screen and in a sheet, which render outside the navigator.
+  const navigation = useContext(NavigationContext);
   const {isOffline} = useOfflineStatus();
   const getErrorMessage = useErrorMessage();
   const status = getErrorStatus(error);
 
-  if (status === 403) {
+  if (status === 403 || status === 404) {
+    const reason = status === 403 ? 'accessDenied' : 'notFound';
     return (
       <EmptyState
-        illustration="accessDenied"
-        title={t('common.accessDenied.title')}
-        message={t('common.accessDenied.message')}
-        isCompact={isCompact}
-      />
-    );
-  }
-  if (status === 404) {
-    return (
-      <EmptyState
-        illustration="search"
-        title={t('common.notFound.title')}
-        message={t('common.notFound.message')}
+        illustration={status === 403 ? 'accessDenied' : 'search'}
+        title={t(`common.${reason}.title`)}
+        message={t(`common.${reason}.message`)}
+        action={
+          !isCompact && navigation?.canGoBack()
+            ? {label: t('common.goBack'), onPress: navigation.goBack}
+            : undefined
+        }
         isCompact={isCompact}
       />
     );

@@ -1,12 +1,14 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {spacing, useTheme} from '../../../theme';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../theme';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {BottomInsetContext} from '../layout/BottomInsetContext';
 import {ContentSkeleton} from '../ui/ContentSkeleton';
 import {ListCardItem} from '../ui/ListCardItem';
 import {SectionHeader} from '../ui/SectionHeader';
+import {Spinner} from '../ui/Spinner';
 import {EmptyState} from './EmptyState';
 import {ErrorNotice} from './ErrorNotice';
 import {buildListEntries, type ListEntry} from './listEntries.utils';
@@ -55,8 +57,7 @@ export function QueryList<Item>({
   isFiltered = false,
   onRefresh = query.refetch,
 }: QueryListProps<Item>) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
+  const bottomInset = useContext(BottomInsetContext);
   const refreshControl = useRefreshControl(onRefresh);
   const items = getVisibleData(query)?.pages.flatMap(page => page.items) ?? [];
 
@@ -99,7 +100,12 @@ export function QueryList<Item>({
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      // The rows scroll under the home bar, and the last one stops above it.
+      style={{marginBottom: -bottomInset}}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom: spacing.xs + bottomInset},
+      ]}
       ListHeaderComponent={
         header ? <View style={styles.block}>{header}</View> : null
       }
@@ -107,26 +113,14 @@ export function QueryList<Item>({
         <QueryView
           query={query}
           skeleton={<ContentSkeleton layout={layout} count={4} />}>
-          {() =>
-            isFiltered ? (
-              <EmptyState
-                illustration="search"
-                title={t('common.noResults.title')}
-                message={t('common.noResults.message')}
-              />
-            ) : (
-              empty
-            )
-          }
+          {() => (isFiltered ? <NoResultsState /> : empty)}
         </QueryView>
       }
       ListFooterComponent={
         query.isFetchingNextPage ? (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.primary}
-            style={styles.block}
-          />
+          <View style={styles.block}>
+            <Spinner />
+          </View>
         ) : (
           <ErrorNotice
             error={query.isFetchNextPageError ? query.error : null}
@@ -138,7 +132,19 @@ export function QueryList<Item>({
   );
 }
 
+function NoResultsState() {
+  const {t} = useTranslation();
+
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('common.noResults.title')}
+      message={t('common.noResults.message')}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.xs},
+  content: {flexGrow: 1, padding: spacing.lg},
   block: {gap: spacing.md, paddingBottom: spacing.md},
 });

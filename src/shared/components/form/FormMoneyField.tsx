@@ -10,6 +10,12 @@ export function FormMoneyField<Values extends FieldValues, Output>(
   const {currencySymbol} = useFormatters();
 
   return (
-    <FormTextField inputMode="decimal" prefix={currencySymbol} {...props} />
+    <FormTextField
+      inputMode="decimal"
+      // The iOS keypad has no return key; this adds a Done button above it.
+      returnKeyType="done"
+      prefix={currencySymbol}
+      {...props}
+    />
   );
 }

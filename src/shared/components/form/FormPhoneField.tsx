@@ -9,6 +9,7 @@ export function FormPhoneField<Values extends FieldValues, Output>(
     <FormTextField
       inputMode="tel"
       autoComplete="tel"
+      returnKeyType="done"
       autoCorrect={false}
       {...props}
     />

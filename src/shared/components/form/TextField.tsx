@@ -2,11 +2,14 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {typography} from '../../../theme';
+import {useFontScale} from '../../hooks/useFontScale';
 import {countCodePoints} from '../../utils/text.utils';
 import {Text} from '../ui/Text';
 import {Field, type FieldLabelProps} from './Field';
 import {Input, type InputProps} from './Input';
 import {InputFrame} from './InputFrame';
+
+const MULTILINE_MIN_HEIGHT = 104;
 
 const NEXT_FIELD_PROPS: InputProps = {
   submitBehavior: 'submit',
@@ -37,6 +40,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const minHeight = MULTILINE_MIN_HEIGHT * useFontScale();
   const counter = characterLimit
     ? {length: countCodePoints(inputProps.value), maxLength: characterLimit}
     : undefined;
@@ -61,7 +65,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[inputProps.multiline && styles.multiline, style]}
+          style={[
+            inputProps.multiline && [styles.multiline, {minHeight}],
+            style,
+          ]}
           {...(inputProps.returnKeyType === 'next' && NEXT_FIELD_PROPS)}
           {...inputProps}
         />
@@ -73,7 +80,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 104,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },

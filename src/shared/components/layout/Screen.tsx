@@ -10,6 +10,7 @@ import {createStyleHook, spacing} from '../../../theme';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {OfflineBanner} from '../data/OfflineBanner';
 import {CompactTextScope} from '../ui/CompactTextScope';
+import {BottomInsetContext} from './BottomInsetContext';
 import {FocusedStatusBar} from './FocusedStatusBar';
 
 // Space below the caret for the rest of the field and its error message.
@@ -77,7 +78,9 @@ export function Screen({
       ) : (
         <View
           style={[styles.body, {paddingBottom: contentInset}, contentStyle]}>
-          {children}
+          <BottomInsetContext value={contentInset}>
+            {children}
+          </BottomInsetContext>
         </View>
       )}
       {footer ? (

@@ -1,7 +1,10 @@
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Svg, {Circle, Path} from 'react-native-svg';
+import {usePlatformServices} from '../../../services/platform';
 import {spacing, useTheme} from '../../../theme';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {FadeInView} from '../ui/FadeInView';
 import {Text} from '../ui/Text';
 import {HeaderContainer} from './HeaderContainer';
@@ -16,6 +19,12 @@ interface SuccessHeroProps {
 export function SuccessHero({title, subtitle}: SuccessHeroProps) {
   const {colors} = useTheme();
   const markSize = useSafeAreaFrame().height * MARK_TO_SCREEN_HEIGHT_RATIO;
+  const {haptics} = usePlatformServices();
+  useAnnouncement(title);
+
+  useEffect(() => {
+    haptics.trigger('success');
+  }, [haptics]);
 
   return (
     <HeaderContainer

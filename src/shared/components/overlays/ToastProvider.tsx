@@ -1,26 +1,8 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyleHook, radius, spacing} from '../../../theme';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {ToastContext, type ToastVariant} from '../../hooks/useToast';
-import {FadeInView} from '../ui/FadeInView';
-import {Icon} from '../ui/Icon';
-import {Text} from '../ui/Text';
+import {Toast, type ToastProps} from './Toast';
 
-const VARIANTS = {
-  success: {icon: 'checkmark-circle', color: 'accentGreen', durationMs: 3500},
-  info: {icon: 'information-circle', color: 'headerAccent', durationMs: 5000},
-  error: {icon: 'alert-circle', color: 'accentAmber', durationMs: 6000},
-} as const;
-
-// Clears a tab bar plus a footer with one button.
-const BOTTOM_OFFSET = 144;
-
-interface ToastProps {
-  message: string;
-  variant: ToastVariant;
-}
+const DURATIONS_MS = {success: 3500, info: 5000, error: 6000};
 
 interface ToastProviderProps {
   children: ReactNode;
@@ -38,10 +20,7 @@ export function ToastProvider({children}: ToastProviderProps) {
     if (!toast) {
       return;
     }
-    const timer = setTimeout(
-      () => setToast(null),
-      VARIANTS[toast.variant].durationMs,
-    );
+    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.variant]);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -52,46 +31,3 @@ export function ToastProvider({children}: ToastProviderProps) {
     </ToastContext>
   );
 }
-
-function Toast({message, variant}: ToastProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const {icon, color} = VARIANTS[variant];
-  useAnnouncement(message);
-
-  return (
-    <View style={[styles.container, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-      <FadeInView role="status" initialScale={0.95} style={styles.toast}>
-        <Icon name={icon} color={color} />
-        <Text variant="label" color="onHeader" style={styles.message}>
-          {message}
-        </Text>
-      </FadeInView>
-    </View>
-  );
-}
-
-const useStyles = createStyleHook(({colors}) =>
-  StyleSheet.create({
-    container: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
-      alignItems: 'center',
-      pointerEvents: 'none',
-    },
-    toast: {
-      maxWidth: '100%',
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
-      borderWidth: 1,
-      borderColor: colors.headerTile,
-      borderRadius: radius.card,
-      backgroundColor: colors.header,
-    },
-    message: {flexShrink: 1},
-  }),
-);

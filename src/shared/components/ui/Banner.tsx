@@ -29,7 +29,11 @@ export function Banner({title, detail, tone, icon, action}: BannerProps) {
         </Text>
         {detail ? ` · ${detail}` : null}
       </Text>
-      {action && <TextLink {...action} color="text" />}
+      {action && (
+        <View style={styles.action}>
+          <TextLink {...action} color="text" />
+        </View>
+      )}
     </View>
   );
 }
@@ -43,4 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1},
+  action: {maxWidth: '32%'},
 });

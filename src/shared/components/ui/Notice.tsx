@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, spacing, useTheme, type Tone} from '../../../theme';
-import {useHasLargeText} from '../../hooks/useFontScale';
+import {radius, spacing, typography, useTheme, type Tone} from '../../../theme';
+import {useFontScale, useHasLargeText} from '../../hooks/useFontScale';
 import type {Action} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -26,10 +26,13 @@ export function Notice({
 }: NoticeProps) {
   const {foreground, background} = useTheme().tones[tone];
   const hasLargeText = useHasLargeText();
+  const lineHeight = typography.label.lineHeight * useFontScale();
 
   return (
     <View style={[styles.notice, {backgroundColor: background}]}>
-      <Icon name={icon} tone={tone} />
+      <View style={[styles.icon, {height: lineHeight}]}>
+        <Icon name={icon} tone={tone} />
+      </View>
       <WrappingRow
         style={styles.body}
         trailing={
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
+  icon: {justifyContent: 'center'},
   body: {flex: 1},
   text: {gap: 2},
   inlineAction: {maxWidth: '40%'},

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {usePlatformServices} from '../../../services/platform';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -19,6 +20,12 @@ export function StarRating({
   size = onChange ? 34 : 16,
 }: StarRatingProps) {
   const {t} = useTranslation();
+  const {haptics} = usePlatformServices();
+
+  function handleSelect(rating: number) {
+    haptics.trigger('selection');
+    onChange?.(rating);
+  }
 
   function renderStar(rating: number) {
     return (
@@ -50,7 +57,7 @@ export function StarRating({
           role="radio"
           aria-checked={rating === value}
           aria-label={t('common.stars', {count: rating})}
-          onPress={() => onChange(rating)}
+          onPress={() => handleSelect(rating)}
           style={styles.touchTarget}>
           {renderStar(rating)}
         </Touchable>

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
 });

@@ -9,7 +9,7 @@ export const paymentsErrorCodes: typeof en = {
   not_refundable:
     'Seul le paiement d’une intervention terminée peut être remboursé ici.',
   payment_in_progress:
-    'Un paiement est déjà en cours de traitement : inutile de payer à nouveau.',
+    'Un paiement est déjà en cours de traitement : inutile de payer à nouveau.',
   refund_in_progress:
     'Ce remboursement est encore en cours. Vérifiez à nouveau plus tard.',
   refund_too_large:

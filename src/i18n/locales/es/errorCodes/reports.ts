@@ -1,3 +1,0 @@
-import type {reportsErrorCodes as en} from '../../en/errorCodes/reports';
-
-export const reportsErrorCodes: typeof en = {};

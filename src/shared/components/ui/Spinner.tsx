@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useTheme} from '../../../theme';
+
+export function Spinner() {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary}
+    />
+  );
+}
