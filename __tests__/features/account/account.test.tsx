@@ -44,6 +44,16 @@ describe('Account', () => {
     expect(await screen.findByText('Modifier le profil')).toBeVisible();
   });
 
+  it('dials the firm’s number from its row', async () => {
+    const {user, services} = await renderAccount();
+
+    await user.press(await findButton('Call Coolside Bengaluru'));
+
+    expect(services.links.openedLinks).toEqual([
+      {type: 'dialer', phoneNumber: '+918040001234'},
+    ]);
+  });
+
   it('signs out after confirmation', async () => {
     const {user} = await renderAccount();
 

@@ -133,7 +133,7 @@ describe('Payment', () => {
     );
 
     const text =
-      'Coolside Bengaluru: pay ₹700 by 8:30 am to confirm booking CS-10482: https://pay.test/1';
+      'Coolside Bengaluru: pay ₹700 by 8:30\u00a0am to confirm booking CS-10482: https://pay.test/1';
     await waitFor(() =>
       expect(services.links.openedLinks).toEqual([{type: 'share', text}]),
     );
@@ -187,6 +187,22 @@ describe('Payment', () => {
     expect(getApiCalls('recordManualPayment')[0].body).toEqual({
       method: 'transfer',
     });
+  });
+});
+
+describe('Booking confirmation', () => {
+  it('triggers the success haptic once', async () => {
+    const {services} = await renderPayment({status: 'pending'});
+
+    await screen.findByText('You are booked');
+
+    expect(services.haptics.triggeredFeedback).toEqual(['success']);
+  });
+
+  it('marks the first step as finished when an engineer is assigned', async () => {
+    await renderPayment({status: 'assigned'});
+
+    expect(await screen.findAllByLabelText('Finished step')).toHaveLength(1);
   });
 });
 

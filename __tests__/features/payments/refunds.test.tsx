@@ -85,6 +85,19 @@ describe('RefundPayment', () => {
     expect(getApiCalls('createRefund')[0].body).toEqual({amount: 15_050});
   });
 
+  it('offers no refund when the payment is refunded in full', async () => {
+    const {id} = seedRefundedJob({amount: 70_000});
+
+    await renderScreen(
+      'RefundPayment',
+      {requestId: id, paymentId: 'payment'},
+      {role: 'manager'},
+    );
+
+    expect(await screen.findByText(/refunded in full/)).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'Issue refund'})).toBeNull();
+  });
+
   it('refuses more than is left to refund', async () => {
     await submitRefund('501');
 

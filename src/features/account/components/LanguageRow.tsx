@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {LANGUAGE_NAMES, LANGUAGES, type Language} from '../../../i18n';
-import {OptionSheet, Row, Text} from '../../../shared/components';
+import {OptionSheet, Row, Spinner, Text} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
@@ -26,7 +26,11 @@ export function LanguageRow() {
         icon="language-outline"
         title={t('account.language')}
         trailing={
-          <Text color="secondaryText">{LANGUAGE_NAMES[user.locale]}</Text>
+          update.isPending ? (
+            <Spinner />
+          ) : (
+            <Text color="secondaryText">{LANGUAGE_NAMES[user.locale]}</Text>
+          )
         }
         isDisabled={isOffline || update.isPending}
         onPress={sheet.open}

@@ -1,50 +1,53 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListCard, Row, Screen, TitleHeader} from '../../../shared/components';
-import {useCurrentUser, useOpenPublicPage} from '../../auth';
+import {APP_VERSION} from '../../../config/app';
+import {
+  ListCard,
+  Row,
+  Screen,
+  Text,
+  TitleHeader,
+} from '../../../shared/components';
+import {useCurrentUser} from '../../auth';
 import {LanguageRow} from '../components/LanguageRow';
 import {ProfileCard} from '../components/ProfileCard';
 import {RequestDeletionButton} from '../components/RequestDeletionButton';
 import {SignOutRow} from '../components/SignOutRow';
+import {SupportCard} from '../components/SupportCard';
 
 export function AccountScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {role} = useCurrentUser();
-  const openPublicPage = useOpenPublicPage();
+  const isCustomer = useCurrentUser().role === 'customer';
 
   return (
     <Screen header={<TitleHeader title={t('navigation.tabs.Account')} />}>
       <ProfileCard />
-      {role === 'customer' && (
-        <ListCard>
+      <ListCard>
+        {isCustomer && (
           <Row
             icon="home-outline"
             title={t('properties.title')}
             onPress={() => navigation.navigate('Properties')}
           />
+        )}
+        {isCustomer && (
           <Row
             icon="link-outline"
             title={t('customers.link.title')}
             onPress={() => navigation.navigate('LinkAccount')}
           />
-        </ListCard>
-      )}
-      <ListCard>
+        )}
         <LanguageRow />
-        <Row
-          icon="help-circle-outline"
-          title={t('auth.publicPages.help')}
-          onPress={() => openPublicPage('help')}
-        />
-        <Row
-          icon="lock-closed-outline"
-          title={t('auth.publicPages.privacy')}
-          onPress={() => openPublicPage('privacy')}
-        />
+      </ListCard>
+      <SupportCard />
+      <ListCard>
         <SignOutRow />
       </ListCard>
       <RequestDeletionButton />
+      <Text variant="caption" align="center">
+        {t('account.version', {version: APP_VERSION})}
+      </Text>
     </Screen>
   );
 }

@@ -38,19 +38,18 @@ export function ProfileEditScreen() {
           onPress={handleSave}
         />
       }>
-      <ProfileForm control={control} onSubmit={handleSave} />
+      <ProfileForm
+        control={control}
+        caption={user.email}
+        onSubmit={handleSave}
+      />
       {user.role === 'customer' && (
         <Note
           icon="lock-closed-outline"
           text={t('auth.profileSetup.privacyNote')}
         />
       )}
-      {user.email && (
-        <Note
-          icon="mail-outline"
-          text={t('account.emailNote', {email: user.email})}
-        />
-      )}
+      {user.email && <Note icon="mail-outline" text={t('account.emailNote')} />}
     </Screen>
   );
 }

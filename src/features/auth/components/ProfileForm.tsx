@@ -1,18 +1,36 @@
-import type {Control} from 'react-hook-form';
+import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormPhoneField, FormTextField} from '../../../shared/components';
+import {StyleSheet, View} from 'react-native';
+import {
+  Avatar,
+  FormPhoneField,
+  FormTextField,
+  Text,
+} from '../../../shared/components';
+import {spacing} from '../../../theme';
 import type {ProfileValues} from '../hooks/useProfileForm';
 
 interface ProfileFormProps {
   control: Control<ProfileValues>;
+  /** Displayed below the avatar. */
+  caption: string | null;
   onSubmit: () => void;
 }
 
-export function ProfileForm({control, onSubmit}: ProfileFormProps) {
+export function ProfileForm({control, caption, onSubmit}: ProfileFormProps) {
   const {t} = useTranslation();
+  const name = useWatch({control, name: 'name'});
 
   return (
     <>
+      <View style={styles.summary}>
+        <Avatar name={name.trim()} size="large" />
+        {caption ? (
+          <Text color="secondaryText" align="center" style={styles.caption}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
       <FormTextField
         control={control}
         name="name"
@@ -26,9 +44,13 @@ export function ProfileForm({control, onSubmit}: ProfileFormProps) {
         control={control}
         name="phone"
         label={t('auth.profile.phone')}
-        returnKeyType="done"
         onSubmitEditing={onSubmit}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm},
+  caption: {alignSelf: 'stretch'},
+});

@@ -18,7 +18,6 @@ export function SignInIntroSection() {
         role="heading"
         variant="hero"
         color="onHeader"
-        maxFontSizeMultiplier={1.3}
         style={styles.headline}>
         {t('auth.signIn.headline')}
       </Text>

@@ -5,10 +5,8 @@ import {
   Note,
   Screen,
   SubmitButton,
-  Text,
   TitleHeader,
 } from '../../../shared/components';
-import {spacing} from '../../../theme';
 import {ProfileForm} from '../components/ProfileForm';
 import {SignOutButton} from '../components/SignOutButton';
 import {useCurrentUser} from '../hooks/useCurrentUser';
@@ -40,10 +38,12 @@ export function ProfileSetupScreen() {
           isLoading={updateProfile.isPending}
           onPress={handleSubmit}
         />
-      }
-      contentStyle={styles.content}>
-      <Text color="secondaryText">{t('auth.profileSetup.message')}</Text>
-      <ProfileForm control={form.control} onSubmit={handleSubmit} />
+      }>
+      <ProfileForm
+        control={form.control}
+        caption={t('auth.profileSetup.message')}
+        onSubmit={handleSubmit}
+      />
       <Note
         icon="lock-closed-outline"
         text={t('auth.profileSetup.privacyNote')}
@@ -56,6 +56,5 @@ export function ProfileSetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.lg, paddingTop: spacing.xxl},
   signOut: {marginTop: 'auto'},
 });

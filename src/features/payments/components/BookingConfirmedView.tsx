@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {ServiceRequestDetail} from '../../../services/api';
+import type {RequestStatus, ServiceRequestDetail} from '../../../services/api';
 import {
   Card,
   IconTile,
@@ -21,6 +21,24 @@ import {ViewRequestButton} from './ViewRequestButton';
 
 const STEP_NAMES = ['assign', 'travel', 'report'] as const;
 
+// The screen can stay open while the request advances.
+const STEP_INDEXES: Partial<Record<RequestStatus, number>> = {
+  assigned: 1,
+  on_the_way: 1,
+  in_progress: 2,
+  completed: 3,
+};
+
+function getStepState(
+  index: number,
+  currentIndex: number,
+): TimelineStep['state'] {
+  if (index === currentIndex) {
+    return 'current';
+  }
+  return index < currentIndex ? 'done' : 'upcoming';
+}
+
 interface BookingConfirmedViewProps {
   serviceRequest: ServiceRequestDetail;
 }
@@ -33,9 +51,9 @@ export function BookingConfirmedView({
   const {formatMoney, formatSlot} = useFormatters();
   const serviceTitle = useServiceTitle(serviceRequest);
   const audience = useCurrentUser().role === 'customer' ? 'customer' : 'staff';
-  const steps = STEP_NAMES.map<TimelineStep>((name, index) => ({
+  const steps = STEP_NAMES.map((name, index) => ({
     title: t(`payments.booked.${audience}.${name}`),
-    state: index === 0 ? 'current' : 'upcoming',
+    state: getStepState(index, STEP_INDEXES[serviceRequest.status] ?? 0),
   }));
 
   function describePayment(): string {

@@ -1,9 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {
-  BackHeader,
-  ContentSkeleton,
-  QueryScreen,
-} from '../../../shared/components';
+import {BackHeader, QueryScreen} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {BookingConfirmedView} from '../components/BookingConfirmedView';
 import {ChargePaidView} from '../components/ChargePaidView';
@@ -24,8 +20,7 @@ export function PaymentScreen({route}: ScreenProps<'Payment'>) {
   return (
     <QueryScreen
       query={query}
-      header={<BackHeader title={t('payments.title')} />}
-      skeleton={<ContentSkeleton layout="detail" />}>
+      header={<BackHeader title={t('payments.title')} />}>
       {serviceRequest => (
         <AmountDueView
           serviceRequest={serviceRequest}

@@ -18,7 +18,6 @@ export function RefundsScreen() {
       header={<BackHeader title={t('payments.refunds.title')} />}>
       <QueryList
         query={query}
-        layout="cards"
         getKey={refund => refund.id}
         // The list recycles its cells; the key resets a card's mutation state.
         renderItem={refund => (

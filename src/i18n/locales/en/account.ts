@@ -2,7 +2,9 @@ export const account = {
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',
   customerSince: 'Customer since {{date}}',
-  emailNote: 'Your email, {{email}}, comes from the account you sign in with.',
+  emailNote: 'Your email comes from the account you sign in with.',
+  callFirm: 'Call {{firmName}}',
+  version: 'Coolside {{version}}',
   language: 'Language',
   signOut: {
     title: 'Sign out?',

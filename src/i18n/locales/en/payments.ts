@@ -77,7 +77,7 @@ export const payments = {
       title: 'Booking confirmed',
       assign: 'You assign an engineer',
       travel: 'You follow them on the map',
-      report: 'They send their notes and photos',
+      report: 'You get their notes and photos',
     },
   },
   chargePaid: {
@@ -107,6 +107,8 @@ export const payments = {
     action: 'Refund',
     actionLabel: 'Refund the payment of {{amount}}',
     title: 'Refund a payment',
+    refunded: 'Already refunded',
+    fullyRefunded: 'This payment has been refunded in full.',
     refundable: 'Left to refund',
     amount: 'Amount to refund',
     amountHint: 'Enter less for a partial refund.',

@@ -4,13 +4,14 @@ export const account: typeof en = {
   editProfile: 'Editar perfil',
   profileSaved: 'Perfil guardado',
   customerSince: 'Cliente desde {{date}}',
-  emailNote:
-    'Tu correo, {{email}}, es el de la cuenta con la que inicias sesión.',
+  emailNote: 'Tu correo es el de la cuenta con la que inicias sesión.',
+  callFirm: 'Llamar a {{firmName}}',
+  version: 'Coolside {{version}}',
   language: 'Idioma',
   signOut: {
     title: '¿Cerrar sesión?',
     message:
-      'Este teléfono dejará de mostrar tus avisos y se borrarán los borradores sin enviar.',
+      'Este teléfono dejará de mostrar tus avisos y se eliminarán los borradores sin enviar.',
   },
   deletion: {
     action: 'Solicitar eliminación de datos',
@@ -28,7 +29,7 @@ export const account: typeof en = {
     emptyMessage:
       'Aquí aparecen las solicitudes de la app. Si alguien lo pide por teléfono o correo, añádela desde su ficha de cliente.',
     unnamed: 'Cuenta sin nombre',
-    requestedOn: 'Solicitado el {{date}}',
+    requestedOn: 'Solicitada el {{date}}',
     cancelledVisits_one: 'Se cancelará y reembolsará {{count}} visita.',
     cancelledVisits_other: 'Se cancelarán y reembolsarán {{count}} visitas.',
     cancelledContracts_one: 'Terminará {{count}} contrato.',

@@ -80,7 +80,7 @@ export const payments: typeof en = {
       title: 'Reserva confirmada',
       assign: 'Asignas un técnico',
       travel: 'Sigues su trayecto en el mapa',
-      report: 'Envía sus notas y fotos',
+      report: 'Recibes sus notas y fotos',
     },
   },
   chargePaid: {
@@ -110,6 +110,8 @@ export const payments: typeof en = {
     action: 'Reembolsar',
     actionLabel: 'Reembolsar el pago de {{amount}}',
     title: 'Reembolsar un pago',
+    refunded: 'Ya reembolsado',
+    fullyRefunded: 'Este pago se ha reembolsado por completo.',
     refundable: 'Queda por reembolsar',
     amount: 'Importe a reembolsar',
     amountHint: 'Escribe menos para un reembolso parcial.',

@@ -4,11 +4,12 @@ export const account: typeof en = {
   editProfile: 'Modifier le profil',
   profileSaved: 'Profil enregistré',
   customerSince: 'Client depuis {{date}}',
-  emailNote:
-    'Votre e-mail, {{email}}, provient du compte utilisé pour vous connecter.',
+  emailNote: 'Votre e-mail provient du compte utilisé pour vous connecter.',
+  callFirm: 'Appeler {{firmName}}',
+  version: 'Coolside {{version}}',
   language: 'Langue',
   signOut: {
-    title: 'Vous déconnecter ?',
+    title: 'Se déconnecter ?',
     message:
       'Ce téléphone n’affichera plus vos notifications et vos brouillons non envoyés seront supprimés.',
   },

@@ -31,7 +31,7 @@ export const auth: typeof en = {
     message:
       'Dites-nous qui demander et comment votre technicien peut vous joindre le jour de la visite.',
     privacyNote:
-      'Les techniciens ne voient votre numéro que tant que votre intervention est ouverte.',
+      'Les techniciens ne voient votre numéro que le temps de l’intervention.',
   },
   deletionPending: {
     title: 'Votre compte est en attente de suppression',

@@ -49,7 +49,7 @@ export const payments: typeof en = {
   cancelled: {
     title: 'Rien à payer',
     message:
-      'Ce montant a été annulé. Si un paiement nous parvient malgré tout, nous le remboursons intégralement.',
+      'Ce montant n’est plus dû. Si un paiement nous parvient malgré tout, nous le remboursons intégralement.',
   },
   share: {
     action: 'Partager le lien de paiement',
@@ -80,7 +80,7 @@ export const payments: typeof en = {
       title: 'Réservation confirmée',
       assign: 'Vous l’attribuez à un technicien',
       travel: 'Vous suivez son trajet sur la carte',
-      report: 'Il envoie ses notes et ses photos',
+      report: 'Vous recevez ses notes et ses photos',
     },
   },
   chargePaid: {
@@ -110,6 +110,8 @@ export const payments: typeof en = {
     action: 'Rembourser',
     actionLabel: 'Rembourser le paiement de {{amount}}',
     title: 'Remboursement',
+    refunded: 'Déjà remboursé',
+    fullyRefunded: 'Ce paiement a été intégralement remboursé.',
     refundable: 'Reste à rembourser',
     amount: 'Montant à rembourser',
     amountHint: 'Saisissez moins pour un remboursement partiel.',
