@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {createStyleHook, radius, spacing} from '../../../theme';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useBackHandler} from '../../hooks/useBackHandler';
 import type {ConfirmOptions} from '../../hooks/useConfirm';
 import {Button} from '../ui/Button';
@@ -24,6 +25,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  useAnnouncement(title);
   useBackHandler(true, () => onAnswer(false));
 
   return (
