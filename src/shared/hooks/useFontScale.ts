@@ -2,6 +2,8 @@ import {createContext, useContext} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {maxFontScales} from '../../theme';
 
+const LARGE_FONT_SCALE_THRESHOLD = 1.25;
+
 export const MaxFontScaleContext = createContext<number>(maxFontScales.content);
 
 /** The system's text size setting, between 1 and the limit of the enclosing part of the screen. */
@@ -14,5 +16,5 @@ export function useFontScale(): number {
 
 /** True when text is too large to share a line with a badge, a value or a link. */
 export function useHasLargeText(): boolean {
-  return useFontScale() > maxFontScales.compact;
+  return useFontScale() > LARGE_FONT_SCALE_THRESHOLD;
 }

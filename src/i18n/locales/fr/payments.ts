@@ -6,7 +6,7 @@ export const payments: typeof en = {
   amountToPay: 'Montant à payer',
   amountToCollect: 'À encaisser auprès de {{name}}',
   amountPaid: '{{amount}} payés',
-  countdown: 'Créneau réservé pendant {{time}}',
+  countdown: 'Créneau réservé : {{time}}',
   approved: 'Accepté',
   visitCharge: 'Frais de déplacement',
   price: 'Prix',

@@ -179,7 +179,7 @@ const useStyles = createStyleHook(({colors}) =>
       paddingRight: spacing.xs,
       backgroundColor: colors.background,
     },
-    title: {flex: 1},
+    title: {flex: 1, paddingVertical: spacing.sm},
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
