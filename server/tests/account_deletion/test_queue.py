@@ -2,7 +2,7 @@ import pytest
 
 from coolside.models.extra_charge import ExtraCharge
 from coolside.models.user import Role
-from tests.account_deletion.helpers import erase_account
+from tests.account_deletion.helpers import erase_account, post_erasure
 from tests.factories import create_contract, create_service_request, create_user, save_record
 from tests.helpers import get_booked_count, get_error, get_json, pay_request
 
@@ -88,7 +88,7 @@ async def test_processing_is_refused_and_changes_nothing_while_a_request_blocks_
     await create_service_request(session, customer=customer, status=status)
     upcoming = await create_service_request(session, customer=customer, status="pending")
 
-    response = await erase_account(manager_client, customer)
+    response = await post_erasure(manager_client, customer)
 
     assert get_error(response) == (409, "deletion_blocked")
     assert await get_booked_count(session, upcoming.slot_id) == 1
