@@ -1,7 +1,4 @@
-import type {
-  LinkService,
-  PermissionService,
-} from '../../../src/services/platform';
+import type {LinkService} from '../../../src/services/platform';
 import {showSystemNotice} from './systemNotice';
 
 export const linkService: LinkService = {
@@ -12,10 +9,6 @@ export const linkService: LinkService = {
     showLinkNotice('A phone would show directions to', `${lat}, ${lng}`),
   openUrl: url => showLinkNotice('A phone would open', url),
   shareText: text => showLinkNotice('A phone would share', text),
-};
-
-export const permissionService: PermissionService = {
-  openSettings: () => showLinkNotice('A phone would open', 'Settings'),
 };
 
 /** Pressing the notice opens the web address in `body`, such as a shared payment link, in a new tab. */

@@ -2,7 +2,7 @@ import type {
   Coordinates,
   LocationService,
 } from '../../../src/services/platform';
-import {isPermissionDenied} from './permissions';
+import {isPermissionDenied} from './permissions.service';
 
 const DEMO_CITY_CENTER: Coordinates = {lat: 12.9716, lng: 77.6212};
 /** Each trip starts about 2.5 km south-west of its destination. */

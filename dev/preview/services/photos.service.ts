@@ -3,7 +3,7 @@ import {
   PHOTO_MAX_EDGE_PX,
 } from '../../../src/config/photos';
 import type {LocalPhoto, PhotoService} from '../../../src/services/platform';
-import {isPermissionDenied} from './permissions';
+import {isPermissionDenied} from './permissions.service';
 
 export const photoService: PhotoService = {
   async pickPhotos({source}) {

@@ -6,7 +6,7 @@ import {
   type PushPermission,
   type PushService,
 } from '../../../src/services/platform';
-import {isPermissionDenied} from './permissions';
+import {isPermissionDenied} from './permissions.service';
 import {removeSystemNotice, showSystemNotice} from './systemNotice';
 
 export function createPushService(storage: KeyValueStorage): PushService {

@@ -1,4 +1,0 @@
-/** True when the preview was opened with `?denyPermissions`, to show the screens for a refusal. */
-export const isPermissionDenied = new URLSearchParams(
-  window.location.search,
-).has('denyPermissions');
