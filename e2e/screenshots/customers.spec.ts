@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {api, openTab, pressButton, test} from '../support';
+import {api, openTab, pressButton, test, type Account} from '../support';
+import {hidePhoneNotices} from '../support/checkout';
 
 async function searchCustomers(page: Page, search: string) {
   await pressButton(page, 'Search');
@@ -9,6 +10,15 @@ async function searchCustomers(page: Page, search: string) {
 async function openCustomer(page: Page, name: string) {
   await searchCustomers(page, name);
   await page.getByRole('button', {name}).first().click();
+}
+
+async function createCaller({client}: Account, name: string, phone: string) {
+  return (await api.createCustomer({client, body: {name, phone}})).data;
+}
+
+async function openLinkCodeForm(page: Page) {
+  await openTab(page, 'Account');
+  await pressButton(page, 'Link phone bookings');
 }
 
 test('captures Customers', async ({firm, captureScreen}) => {
@@ -43,14 +53,63 @@ test('captures the customer page', async ({firm, captureScreen}) => {
 
 test("captures a caller's page", async ({firm, captureScreen}) => {
   const account = await firm.signIn('dispatcher');
-  await api.createCustomer({
-    client: account.client,
-    body: {name: 'Gopal Verma', phone: '+919886012121'},
-  });
+  await createCaller(account, 'Gopal Verma', '+919886012121');
 
   await captureScreen('customer-detail-caller', {
     account,
     open: page => openCustomer(page, 'Gopal Verma'),
+  });
+});
+
+test('captures a link code', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('dispatcher');
+  await createCaller(account, 'Uma Prasad', '+919886012122');
+
+  await captureScreen('customer-link-code', {
+    account,
+    async open(page) {
+      await openCustomer(page, 'Uma Prasad');
+      await pressButton(page, 'Text a link code');
+      await hidePhoneNotices(page);
+    },
+  });
+});
+
+test("captures the manager's deletion dialog", async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('customer-deletion-dialog', {
+    account: await firm.signIn('manager'),
+    open: page => openCustomer(page, 'Meera Rao'),
+    getTrigger: page =>
+      page.getByRole('button', {name: 'Request data deletion'}),
+  });
+});
+
+test('captures a customer who awaits deletion', async ({
+  firm,
+  captureScreen,
+}) => {
+  const account = await firm.signIn('manager');
+  const {id} = await createCaller(account, 'Zoya Mirza', '+919886012123');
+  await api.queueDeletion({client: account.client, path: {userId: id}});
+
+  await captureScreen('customer-deletion-requested', {
+    account,
+    open: page => openCustomer(page, 'Zoya Mirza'),
+  });
+});
+
+test('captures the errors of New customer', async ({firm, captureScreen}) => {
+  await captureScreen('customer-new-errors', {
+    account: await firm.signIn('dispatcher'),
+    async open(page) {
+      await pressButton(page, 'Search');
+      await pressButton(page, 'New customer');
+      await page.getByRole('textbox', {name: 'Phone number'}).fill('98450');
+    },
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
   });
 });
 
@@ -82,9 +141,17 @@ test('captures Edit customer', async ({firm, captureScreen}) => {
 test('captures the link code form', async ({firm, captureScreen}) => {
   await captureScreen('link-account', {
     account: await firm.signIn('customer'),
+    open: openLinkCodeForm,
+  });
+});
+
+test('captures an incomplete link code', async ({firm, captureScreen}) => {
+  await captureScreen('link-account-errors', {
+    account: await firm.signIn('customer'),
     async open(page) {
-      await openTab(page, 'Account');
-      await pressButton(page, 'Link phone bookings');
+      await openLinkCodeForm(page);
+      await page.getByRole('textbox', {name: 'Link code'}).fill('7KQM-2X');
     },
+    getTrigger: page => page.getByRole('button', {name: 'Link my bookings'}),
   });
 });

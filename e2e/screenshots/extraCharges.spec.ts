@@ -36,6 +36,19 @@ async function proposeCharge(firm: TestFirm) {
   return {customer, engineer, charge, path: `/requests/${id}`};
 }
 
+test('captures Unpaid charges', async ({firm, captureScreen}) => {
+  await proposeCharge(firm);
+  await captureScreen('unpaid-charges', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openTab(page, 'Manage');
+      await pressButton(page, /^Unpaid charges/);
+    },
+    dataPath: /^\/extra-charges$/,
+    states: ['loading', 'error', 'empty'],
+  });
+});
+
 test('captures the form for extra work', async ({firm, captureScreen}) => {
   const {engineer, path} = await proposeCharge(firm);
   await captureScreen('extra-charge-form', {
@@ -48,6 +61,43 @@ test('captures the form for extra work', async ({firm, captureScreen}) => {
       await page.getByLabel('Why it is needed').fill(NOTE);
     },
   });
+});
+
+test('captures the errors of the form', async ({firm, captureScreen}) => {
+  const {engineer, path} = await proposeCharge(firm);
+  await captureScreen('extra-charge-form-errors', {
+    account: engineer,
+    path,
+    async open(page) {
+      await pressButton(page, 'Add parts or labour');
+      await pressButton(page, 'Add another item');
+    },
+    getTrigger: page => page.getByRole('button', {name: 'Send for approval'}),
+  });
+});
+
+test('captures the Withdraw dialog', async ({firm, captureScreen}) => {
+  const {engineer, path} = await proposeCharge(firm);
+  await captureScreen('extra-charge-withdraw', {
+    account: engineer,
+    path,
+    getTrigger: page => page.getByRole('button', {name: 'Withdraw'}),
+  });
+});
+
+test('captures the Decline dialog', async ({firm, captureScreen}) => {
+  const {customer, path} = await proposeCharge(firm);
+  await captureScreen('extra-charge-decline', {
+    account: customer,
+    path,
+    getTrigger: page => page.getByRole('button', {name: 'Decline'}),
+  });
+});
+
+test("captures the engineer's paid charge", async ({firm, captureScreen}) => {
+  const {customer, engineer, charge, path} = await proposeCharge(firm);
+  await payRequest(customer, charge.requestId, charge.id);
+  await captureScreen('extra-charge-settled', {account: engineer, path});
 });
 
 test("captures the engineer's unpaid charge", async ({firm, captureScreen}) => {
@@ -92,18 +142,5 @@ test('captures a paid extra charge', async ({firm, captureScreen}) => {
       ).toBeVisible();
       await hidePhoneNotices(page);
     },
-  });
-});
-
-test('captures Unpaid charges', async ({firm, captureScreen}) => {
-  await proposeCharge(firm);
-  await captureScreen('unpaid-charges', {
-    account: await firm.signIn('manager'),
-    async open(page) {
-      await openTab(page, 'Manage');
-      await pressButton(page, /^Unpaid charges/);
-    },
-    dataPath: /^\/extra-charges$/,
-    states: ['loading', 'error', 'empty'],
   });
 });

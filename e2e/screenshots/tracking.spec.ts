@@ -39,6 +39,31 @@ test('captures the Map with a job selected', async ({firm, captureScreen}) => {
   });
 });
 
+for (const filterName of ['Unassigned', 'Engineers']) {
+  test(`captures the Map with ${filterName}`, async ({firm, captureScreen}) => {
+    await captureScreen(`map-filter-${filterName.toLowerCase()}`, {
+      account: await firm.signIn('dispatcher'),
+      async open(page) {
+        await openTab(page, 'Map');
+        await page.getByRole('radio', {name: filterName, exact: true}).click();
+      },
+      dataPath: /^\/map\/jobs$/,
+      states: ['empty'],
+    });
+  });
+}
+
+test('captures the Map with a shared pin', async ({firm, captureScreen}) => {
+  for (const name of ['Asha Iyer', 'Rohan Mehta']) {
+    const customer = await firm.createUser('customer', {name});
+    await createServiceRequest(customer, {status: 'assigned', dayOffset: 0});
+  }
+  await captureScreen('map-shared-pin', {
+    account: await firm.signIn('dispatcher'),
+    open: page => selectPin(page, /Job 1 of/),
+  });
+});
+
 test("captures the customer's live map", async ({firm, captureScreen}) => {
   await captureScreen('request-on-the-way', {
     account: await firm.signIn('customer'),

@@ -60,7 +60,8 @@ export const customers: typeof en = {
   },
   linkCode: {
     title: 'Aún no usa la app',
-    explanation: 'Un código de vinculación pasa esta ficha a su propia cuenta.',
+    explanation:
+      'Un código de vinculación pasa esta ficha a la cuenta del cliente.',
     send: 'Enviar un código por SMS',
     sendAgain: 'Reenviar el código',
     code: 'Código {{code}}',

@@ -62,7 +62,7 @@ export const customers: typeof en = {
   linkCode: {
     title: 'Pas encore sur l’application',
     explanation:
-      'Un code de liaison transfère cette fiche vers son propre compte.',
+      'Un code de liaison transfère cette fiche vers le compte du client.',
     send: 'Envoyer un code par SMS',
     sendAgain: 'Renvoyer le code',
     code: 'Code {{code}}',
