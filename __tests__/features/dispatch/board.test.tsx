@@ -42,9 +42,7 @@ it('shows the whole address when it ends with a state and a country', async () =
   await renderBoard();
 
   expect(
-    await screen.findByText(
-      'Meera Rao · 500 Oak Street, Austin, TX 78701, USA',
-    ),
+    await screen.findByText('500 Oak Street, Austin, TX 78701, USA'),
   ).toBeVisible();
 });
 
@@ -92,6 +90,16 @@ it('marks a job when it is late and its engineer is off', async () => {
 
   const row = await screen.findByRole('button', {name: /Arun is off/});
   expect(within(row).getByText('Late')).toBeVisible();
+});
+
+it('opens Assign when the pressed job has an engineer who is off', async () => {
+  const {id} = seedServiceRequest({status: 'assigned'});
+  mockQueue('engineer_off', {id, status: 'assigned', isEngineerOff: true});
+  const {user, navigation} = await renderBoard();
+
+  await user.press(await screen.findByText('Reassign'));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Assign');
 });
 
 it('shows a new booking when its live event arrives', async () => {

@@ -19,7 +19,7 @@ export function BoardEmptyState({filter, isCompact}: BoardEmptyStateProps) {
   return (
     <EmptyState
       isCompact={isCompact}
-      illustration="jobs"
+      illustration={reason === 'allAssigned' ? 'jobs' : 'search'}
       title={t(`dispatch.board.${reason}.title`)}
       message={t(`dispatch.board.${reason}.message`)}
       action={filter.date ? allDatesAction : undefined}

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {BoardSummary} from '../../../services/api';
 import {
   HeaderCounters,
@@ -8,7 +7,6 @@ import {
   TitleHeader,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {spacing} from '../../../theme';
 import {NotificationBell} from '../../notifications';
 import type {BoardFilter} from '../hooks/useBoardFilter';
 import {formatCount} from '../utils/count.utils';
@@ -18,15 +16,11 @@ const COUNTER_GROUPS = ['unassigned', 'assigned', 'active', 'done'] as const;
 interface BoardHeaderProps {
   filter: BoardFilter;
   summary: BoardSummary | undefined;
-  onOpenFilter: () => void;
 }
 
-export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
+export function BoardHeader({filter, summary}: BoardHeaderProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  // An enlarged title does not fit beside four buttons.
-  const hasLargeText = useWindowDimensions().fontScale > 1;
-  const actions = <BoardActions onOpenFilter={onOpenFilter} />;
 
   return (
     <TitleHeader
@@ -37,8 +31,7 @@ export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
           ? formatDate(filter.date, 'weekdayDayMonthLong')
           : t('dispatch.filter.allDates')
       }
-      accessory={!hasLargeText && actions}>
-      {hasLargeText && actions}
+      accessory={<BoardActions />}>
       <HeaderCounters
         counters={COUNTER_GROUPS.map(group => ({
           label: t(`dispatch.statusGroups.${group}`),
@@ -52,12 +45,12 @@ export function BoardHeader({filter, summary, onOpenFilter}: BoardHeaderProps) {
   );
 }
 
-function BoardActions({onOpenFilter}: Pick<BoardHeaderProps, 'onOpenFilter'>) {
+function BoardActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
-    <View style={styles.actions}>
+    <>
       <IconButton
         variant="header"
         icon="search"
@@ -66,21 +59,11 @@ function BoardActions({onOpenFilter}: Pick<BoardHeaderProps, 'onOpenFilter'>) {
       />
       <IconButton
         variant="header"
-        icon="options-outline"
-        label={t('dispatch.filter.title')}
-        onPress={onOpenFilter}
-      />
-      <IconButton
-        variant="header"
         icon="add"
         label={t('dispatch.board.phoneBooking')}
         onPress={() => navigation.navigate('Customers', {purpose: 'booking'})}
       />
       <NotificationBell />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: spacing.sm},
-});

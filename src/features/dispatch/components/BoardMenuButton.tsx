@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListCard, Row, Sheet} from '../../../shared/components';
+import {
+  IconButton,
+  IconTile,
+  ListCard,
+  Row,
+  Sheet,
+} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 
 const MENU_ITEMS = [
-  {route: 'TimeOff', icon: 'calendar-outline'},
-  {route: 'UnpaidCharges', icon: 'cash-outline'},
-  {route: 'Customers', icon: 'person-outline'},
+  {route: 'TimeOff', icon: 'calendar-outline', tone: 'purple'},
+  {route: 'UnpaidCharges', icon: 'cash-outline', tone: 'success'},
+  {route: 'Customers', icon: 'person-outline', tone: 'info'},
 ] as const;
 
 export function BoardMenuButton() {
@@ -18,17 +24,17 @@ export function BoardMenuButton() {
   return (
     <>
       <IconButton
-        variant="tinted"
         icon="menu"
+        color="primary"
         label={title}
         onPress={sheet.open}
       />
       <Sheet title={title} isOpen={sheet.isOpen} onClose={sheet.close}>
         <ListCard>
-          {MENU_ITEMS.map(({route, icon}) => (
+          {MENU_ITEMS.map(({route, icon, tone}) => (
             <Row
               key={route}
-              icon={icon}
+              leading={<IconTile icon={icon} tone={tone} />}
               title={t(`dispatch.menu.${route}.title`)}
               subtitle={t(`dispatch.menu.${route}.description`)}
               onPress={() => {

@@ -2,13 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DispatchJob} from '../../../services/api';
-import {Icon, Text, Touchable} from '../../../shared/components';
+import {Icon, Text, Touchable, WrappingRow} from '../../../shared/components';
+import {
+  useFontScale,
+  useHasLargeText,
+} from '../../../shared/hooks/useFontScale';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
 import {formatAddressLine} from '../../jobs';
 import {useServiceTitle} from '../../serviceTypes';
 import {JobBadges} from './JobBadges';
+
+// Fits "11:30 am", so that the titles of a list align.
+const TIME_COLUMN_WIDTH = 58;
 
 interface DispatchJobRowProps {
   job: DispatchJob;
@@ -16,46 +22,37 @@ interface DispatchJobRowProps {
   hasDate?: boolean;
 }
 
-export function DispatchJobRow({job, hasDate = false}: DispatchJobRowProps) {
+export function DispatchJobRow({job, hasDate}: DispatchJobRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDate, formatTime} = useFormatters();
+  const hasLargeText = useHasLargeText();
   const title = useServiceTitle(job);
-  const isUnassigned = job.status === 'pending';
-
-  function handlePress() {
-    const routeName = isUnassigned ? 'Assign' : 'RequestDetail';
-    navigation.navigate(routeName, {requestId: job.id});
-  }
+  const isEngineerNeeded = job.status === 'pending' || job.isEngineerOff;
+  const routeName = isEngineerNeeded ? 'Assign' : 'RequestDetail';
+  const indicator = isEngineerNeeded ? (
+    <Text variant="label" color="primary">
+      {t(job.isEngineerOff ? 'dispatch.job.reassign' : 'dispatch.job.assign')}
+    </Text>
+  ) : (
+    <Icon name="chevron-forward" size={18} />
+  );
 
   return (
-    <Touchable onPress={handlePress} style={styles.row}>
-      <View style={styles.time}>
-        {hasDate && (
-          <Text variant="label">{formatDate(job.date, 'dayMonth')}</Text>
-        )}
-        <Text variant={hasDate ? 'caption' : 'label'}>
-          {formatTime(job.startTime)}
+    <Touchable
+      onPress={() => navigation.navigate(routeName, {requestId: job.id})}
+      style={[styles.touchTarget, !hasLargeText && styles.columns]}>
+      <StartTime job={job} hasDate={hasDate} />
+      <View style={!hasLargeText && styles.details}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
         </Text>
-      </View>
-      <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-            {title}
+        <WrappingRow trailing={indicator}>
+          <Text variant="caption" color="text" numberOfLines={1}>
+            {job.customerName || t('common.deletedAccount')}
           </Text>
-          {isUnassigned ? (
-            <Text variant="label" color="primary">
-              {t('dispatch.job.assign')}
-            </Text>
-          ) : (
-            <Icon name="chevron-forward" size={18} />
-          )}
-        </View>
-        <Text variant="caption" numberOfLines={2}>
-          {joinDetails(
-            job.customerName || t('common.deletedAccount'),
-            formatAddressLine(job.property.addressText),
-          )}
+        </WrappingRow>
+        <Text variant="caption" numberOfLines={1}>
+          {formatAddressLine(job.property.addressText)}
         </Text>
         <JobBadges job={job} />
       </View>
@@ -63,17 +60,30 @@ export function DispatchJobRow({job, hasDate = false}: DispatchJobRowProps) {
   );
 }
 
+function StartTime({job, hasDate}: DispatchJobRowProps) {
+  const {formatDate, formatTime} = useFormatters();
+  const minWidth = TIME_COLUMN_WIDTH * useFontScale();
+
+  return (
+    <View style={[styles.time, {minWidth}]}>
+      {hasDate && (
+        <Text variant="label">{formatDate(job.date, 'dayMonth')}</Text>
+      )}
+      <Text variant={hasDate ? 'caption' : 'label'}>
+        {formatTime(job.startTime)}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  // The touch target extends over the card's vertical padding.
-  row: {
-    flexDirection: 'row',
+  // Extends over the card's vertical padding.
+  touchTarget: {
     gap: spacing.xs,
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
   },
-  // Fits "11:30 am", so that the titles of a list align.
-  time: {minWidth: 58, paddingTop: 1},
+  columns: {flexDirection: 'row'},
+  time: {paddingTop: 1},
   details: {flex: 1},
-  titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
 });

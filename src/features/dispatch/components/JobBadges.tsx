@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DispatchJob} from '../../../services/api';
-import {Badge} from '../../../shared/components';
+import {Badge, StatusBadge} from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
-import {RequestStatusBadge} from '../../requests';
 
 interface JobBadgesProps {
   job: DispatchJob;
@@ -35,7 +34,9 @@ export function JobBadges({job}: JobBadgesProps) {
         />
       ) : (
         <>
-          {hasStatusBadge && <RequestStatusBadge serviceRequest={job} />}
+          {hasStatusBadge && (
+            <StatusBadge status={job.status} outcome={job.outcome} />
+          )}
           {name !== '' && <Badge icon="person" label={name} />}
         </>
       )}

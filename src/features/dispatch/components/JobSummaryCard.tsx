@@ -10,8 +10,6 @@ import {
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useStackNavigation} from '../../../shared/navigation';
-import {joinDetails} from '../../../shared/utils/text.utils';
-import {formatAddressLine} from '../../jobs';
 import {RescheduleSheet} from '../../requests';
 import {useServiceTitle} from '../../serviceTypes';
 
@@ -32,11 +30,7 @@ export function JobSummaryCard({job}: JobSummaryCardProps) {
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
           title={title}
-          subtitle={joinDetails(
-            job.customerName,
-            formatAddressLine(job.property.addressText),
-          )}
-          numberOfLines={2}
+          subtitle={`${job.customerName}\n${job.property.addressText}`}
           onPress={() =>
             navigation.navigate(
               'RequestDetail',

@@ -1,9 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ServiceRequestDetail} from '../../../services/api';
 import {
   BackHeader,
-  Notice,
+  EmptyState,
   QueryScreen,
   Screen,
 } from '../../../shared/components';
@@ -41,6 +42,7 @@ export function AssignScreen({route}: ScreenProps<'Assign'>) {
 
 function AssignView({job, header}: AssignViewProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const assignment = useAssignEngineer(job);
 
   if (job.canReassign || job.allowedTransitions.includes('assigned')) {
@@ -49,9 +51,12 @@ function AssignView({job, header}: AssignViewProps) {
   return (
     <Screen header={header}>
       <JobSummaryCard job={job} />
-      <Notice
+      <EmptyState
+        isCompact
+        illustration="jobs"
         title={t(`common.status.${job.status}`)}
         message={t('dispatch.assign.notAssignable')}
+        action={{label: t('common.done'), onPress: navigation.goBack}}
       />
     </Screen>
   );

@@ -1,15 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {ErrorNotice, QueryList, Screen} from '../../../shared/components';
-import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {spacing} from '../../../theme';
 import {renderAutoAssignHeader} from '../components/AutoAssignHeader';
 import {BoardEmptyState} from '../components/BoardEmptyState';
-import {BoardFilterSheet} from '../components/BoardFilterSheet';
 import {BoardHeader} from '../components/BoardHeader';
-import {BoardMenuButton} from '../components/BoardMenuButton';
-import {DayPillBar} from '../components/DayPillBar';
+import {BoardToolbar} from '../components/BoardToolbar';
 import {DispatchJobRow} from '../components/DispatchJobRow';
 import {FollowUpsCard} from '../components/FollowUpsCard';
 import {QueueSection} from '../components/QueueSection';
@@ -20,7 +15,6 @@ export function DispatchBoardScreen() {
   const {t} = useTranslation();
   const {formatDay} = useFormatters();
   const filter = useBoardFilter();
-  const filterSheet = useDisclosure();
   const summaryQuery = useBoardSummary(filter.date);
   const jobsQuery = useDispatchJobs({
     date: filter.date,
@@ -56,15 +50,12 @@ export function DispatchBoardScreen() {
         <BoardHeader
           filter={filter}
           summary={summaryQuery.isPlaceholderData ? undefined : summary}
-          onOpenFilter={filterSheet.open}
         />
       }>
-      <View style={styles.toolbar}>
-        <BoardMenuButton />
-        <View style={styles.days}>
-          <DayPillBar filter={filter} />
-        </View>
-      </View>
+      <BoardToolbar
+        filter={filter}
+        unassignedDates={summary?.unassignedDates}
+      />
       <QueryList
         // A new filter starts at the top of its list.
         key={`${filter.statusGroup}:${filter.date}`}
@@ -84,22 +75,6 @@ export function DispatchBoardScreen() {
           Promise.all([jobsQuery.refetch(), summaryQuery.refetch()])
         }
       />
-      <BoardFilterSheet
-        filter={filter}
-        unassignedDates={summary?.unassignedDates}
-        isOpen={filterSheet.isOpen}
-        onClose={filterSheet.close}
-      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.md,
-    paddingLeft: spacing.lg,
-  },
-  days: {flex: 1, paddingHorizontal: spacing.lg},
-});

@@ -57,6 +57,7 @@ export const dispatch = {
   },
   job: {
     assign: 'Assign',
+    reassign: 'Reassign',
     late: 'Late',
     engineerOff: '{{name}} is off',
   },

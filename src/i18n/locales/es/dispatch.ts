@@ -23,7 +23,7 @@ export const dispatch: typeof en = {
     active: 'Activos',
     onTheWay: 'En camino',
     inProgress: 'En curso',
-    done: 'Terminados',
+    done: 'Hechos',
     cancelled: 'Cancelados',
   },
   filter: {
@@ -50,7 +50,7 @@ export const dispatch: typeof en = {
   queues: {
     overdue: 'Atrasados',
     engineer_off: 'Por reasignar',
-    follow_up: 'Pendientes de seguimiento',
+    follow_up: 'Seguimientos',
   },
   list: {
     engineerJobs: 'Trabajos abiertos de {{name}}',
@@ -59,6 +59,7 @@ export const dispatch: typeof en = {
   },
   job: {
     assign: 'Asignar',
+    reassign: 'Reasignar',
     late: 'Con retraso',
     engineerOff: '{{name}} está ausente',
   },

@@ -60,6 +60,7 @@ export const dispatch: typeof en = {
   },
   job: {
     assign: 'Attribuer',
+    reassign: 'Réattribuer',
     late: 'En retard',
     engineerOff: 'Absence : {{name}}',
   },
@@ -83,7 +84,7 @@ export const dispatch: typeof en = {
   },
   fit: {
     best: 'Idéal',
-    busy: 'Créneau pris',
+    busy: 'Occupé',
     jobs_one: '{{count}} intervention · à {{distance}}',
     jobs_other: '{{count}} interventions · à {{distance}}',
     noJobs: 'Libre · à {{distance}} du bureau',
