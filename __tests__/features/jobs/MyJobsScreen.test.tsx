@@ -66,6 +66,15 @@ it('offers Start when the engineer is on the way to an overdue job', async () =>
   expect(await screen.findByRole('button', {name: 'Start'})).toBeEnabled();
 });
 
+it("does not say that the day is over during a trip to tomorrow's job", async () => {
+  seedJob({date: '2027-04-13', status: 'on_the_way'});
+
+  await renderMyJobs();
+
+  await screen.findByText('Up next');
+  expect(screen.queryByText('You have no jobs left today.')).toBeNull();
+});
+
 it('shows a newly assigned job without a refresh', async () => {
   await renderMyJobs();
   await screen.findByText('No jobs right now');

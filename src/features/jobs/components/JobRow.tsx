@@ -1,8 +1,7 @@
 import type {ServiceRequestSummary} from '../../../services/api';
-import {Row, ServiceTile} from '../../../shared/components';
+import {Row, ServiceTile, StatusBadge} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {RequestStatusBadge} from '../../requests';
 import {useServiceName} from '../../serviceTypes';
 import {formatAddressLine} from '../utils/address.utils';
 
@@ -16,20 +15,22 @@ interface JobRowProps {
 export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
   const {formatSlot, formatTimeRange} = useFormatters();
   const getServiceName = useServiceName();
-  const time = hasDate
-    ? formatSlot(job)
-    : formatTimeRange(job.startTime, job.endTime);
+  const serviceName = getServiceName(job.service);
+  const timeRange = formatTimeRange(job.startTime, job.endTime);
+  const address = formatAddressLine(job.property.addressText);
   const hasDefaultStatus =
     job.status === 'assigned' || job.outcome === 'resolved';
 
   return (
     <Row
       leading={<ServiceTile drawing={job.service.illustration} />}
-      title={joinDetails(time, getServiceName(job.service))}
-      subtitle={formatAddressLine(job.property.addressText)}
+      title={hasDate ? formatSlot(job) : joinDetails(timeRange, serviceName)}
+      subtitle={hasDate ? `${serviceName}\n${address}` : address}
       numberOfLines={2}
       trailing={
-        !hasDefaultStatus && <RequestStatusBadge serviceRequest={job} />
+        !hasDefaultStatus && (
+          <StatusBadge status={job.status} outcome={job.outcome} />
+        )
       }
       hasChevron={hasDefaultStatus}
       onPress={onPress}

@@ -1,5 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, Button, ButtonRow, Card, Row} from '../../../shared/components';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Row,
+} from '../../../shared/components';
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {SiteNotes} from '../../properties';
@@ -8,13 +15,29 @@ import type {JobProps} from '../jobs.types';
 
 export function JobSiteCard({job}: JobProps) {
   const {t} = useTranslation();
+  const {openDialer} = useExternalLinks();
+  const {contactPhone, customerName, customerPhone} = job;
 
   return (
     <Card>
       <Row
-        leading={<Avatar name={job.customerName} tone="neutral" />}
-        title={job.customerName || t('common.deletedAccount')}
+        leading={<Avatar name={customerName} tone="neutral" />}
+        title={customerName || t('common.deletedAccount')}
         subtitle={job.property.addressText}
+        // The main call button dials the site contact, who may not answer.
+        accessory={
+          contactPhone &&
+          customerPhone && (
+            <IconButton
+              icon="call-outline"
+              color="primary"
+              label={t('requests.detail.callPerson', {
+                name: getFirstName(customerName),
+              })}
+              onPress={() => openDialer(customerPhone)}
+            />
+          )
+        }
       />
       <SiteNotes site={job} />
       {OPEN_STATUSES.includes(job.status) && <SiteButtons job={job} />}
@@ -25,23 +48,13 @@ export function JobSiteCard({job}: JobProps) {
 function SiteButtons({job}: JobProps) {
   const {t} = useTranslation();
   const {openDialer, openDirections} = useExternalLinks();
-  const {contactName, contactPhone, customerName, customerPhone} = job;
+  const {contactName, contactPhone, customerPhone} = job;
   const {lat, lng} = job.property;
-
-  function renderCallButton(phoneNumber: string, name: string | null) {
-    return (
-      <Button
-        variant="tinted"
-        icon="call-outline"
-        label={
-          name
-            ? t('requests.detail.callPerson', {name: getFirstName(name)})
-            : t('common.call')
-        }
-        onPress={() => openDialer(phoneNumber)}
-      />
-    );
-  }
+  const phoneNumber = contactPhone ?? customerPhone;
+  const callLabel =
+    contactPhone && contactName
+      ? t('requests.detail.callPerson', {name: getFirstName(contactName)})
+      : t('common.call');
 
   return (
     <ButtonRow>
@@ -53,9 +66,14 @@ function SiteButtons({job}: JobProps) {
           onPress={() => openDirections({lat, lng})}
         />
       )}
-      {contactPhone && renderCallButton(contactPhone, contactName)}
-      {customerPhone &&
-        renderCallButton(customerPhone, contactPhone ? customerName : null)}
+      {phoneNumber && (
+        <Button
+          variant="tinted"
+          icon="call-outline"
+          label={callLabel}
+          onPress={() => openDialer(phoneNumber)}
+        />
+      )}
     </ButtonRow>
   );
 }

@@ -5,6 +5,7 @@ import {
   StatusBadge,
   Text,
   Touchable,
+  WrappingRow,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
@@ -19,21 +20,19 @@ interface NextJobRowProps extends JobProps {
 }
 
 export function NextJobRow({job, onPress}: NextJobRowProps) {
-  const {formatSlot, formatTimeRange} = useFormatters();
+  const {formatDay, formatTimeRange} = useFormatters();
   const title = useServiceTitle(job);
   const isToday = job.date === useFirmConfig().currentDate;
 
   return (
     <View style={styles.container}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <View style={styles.heading}>
-          <Text variant="title" style={styles.time}>
-            {isToday
-              ? formatTimeRange(job.startTime, job.endTime)
-              : formatSlot(job)}
+        <WrappingRow trailing={<StatusBadge status={job.status} />}>
+          {!isToday && <Text variant="caption">{formatDay(job.date)}</Text>}
+          <Text variant="title">
+            {formatTimeRange(job.startTime, job.endTime)}
           </Text>
-          <StatusBadge status={job.status} />
-        </View>
+        </WrappingRow>
         <Row
           leading={<ServiceTile drawing={job.service.illustration} />}
           title={title}
@@ -51,6 +50,4 @@ export function NextJobRow({job, onPress}: NextJobRowProps) {
 const styles = StyleSheet.create({
   container: {gap: spacing.md, paddingVertical: 2},
   summary: {gap: spacing.md},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  time: {flex: 1},
 });

@@ -1,8 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {BackHeader, QueryScreen, Screen} from '../../../shared/components';
+import {
+  BackHeader,
+  QueryScreen,
+  Screen,
+  StatusBadge,
+} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServiceRequest} from '../../payments';
-import {RequestStatusBadge} from '../../requests';
 import {LocationSharingBanner} from '../../tracking';
 import {JobActionButtons} from '../components/JobActionButtons';
 import {JobSections} from '../components/JobSections';
@@ -21,7 +25,9 @@ export function JobDetailScreen({route}: ScreenProps<'RequestDetail'>) {
           header={
             <BackHeader
               title={job.reference}
-              accessory={<RequestStatusBadge serviceRequest={job} />}
+              accessory={
+                <StatusBadge status={job.status} outcome={job.outcome} />
+              }
             />
           }
           banner={<LocationSharingBanner serviceRequest={job} />}

@@ -39,5 +39,8 @@ export function hasDueJobs(
   jobs: ServiceRequestDetail[],
   currentDate: string,
 ): boolean {
-  return jobs.some(job => job.date <= currentDate);
+  return (
+    jobs.some(job => job.date <= currentDate) ||
+    findJobUnderWay(jobs) !== undefined
+  );
 }

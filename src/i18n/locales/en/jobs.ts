@@ -1,7 +1,7 @@
 export const jobs = {
   title: 'My jobs',
   emptyTitle: 'No jobs right now',
-  emptyMessage: 'We will tell you as soon as the office assigns one.',
+  emptyMessage: 'We will tell you as soon as the office assigns you a job.',
   noJobsDue: 'You have no jobs left today.',
   counters: {done: 'Done', upcoming: 'Upcoming'},
   sections: {overdue: 'Overdue', next: 'Up next', laterToday: 'Later today'},
@@ -20,7 +20,7 @@ export const jobs = {
   departure: {
     title: 'On your way to {{name}}?',
     message:
-      'They are told that you are coming, and can see your location until you start the job.',
+      'We will tell them you are coming. They can follow your trip until you start.',
     notToday:
       'This job is not for today ({{slot}}). If you go now, the customer is told that you are coming, and the visit can no longer be moved or cancelled.',
     confirm: 'Yes, on the way',
@@ -33,7 +33,7 @@ export const jobs = {
     units: 'Units',
     cancelled: 'This job was cancelled. You do not need to go.',
     draft: 'Work notes and photos',
-    draftHint: 'Add them as you work, even offline',
+    draftHint: 'Add them now, even offline',
   },
   payment: {
     paid: 'Paid',
@@ -52,7 +52,7 @@ export const jobs = {
   completion: {
     title: 'Complete job',
     outcome: 'How did it go?',
-    officeFollowsUp: 'The office decides on a follow-up visit.',
+    officeFollowsUp: 'The office will decide on a follow-up visit.',
     workNotes: 'Work notes',
     workNotesPlaceholder: 'What you found and what you did',
     workNotesHint: 'The customer reads these notes.',

@@ -26,9 +26,9 @@ export const jobs: typeof en = {
   departure: {
     title: '¿Vas a visitar a {{name}}?',
     message:
-      'Le avisamos de que vas en camino y podrá ver tu ubicación hasta que empieces el trabajo.',
+      'Le avisaremos de que vas en camino y podrá ver tu ubicación hasta que empieces el trabajo.',
     notToday:
-      'Este trabajo no es para hoy ({{slot}}). Si sales ahora, avisamos al cliente y la visita ya no se podrá mover ni cancelar.',
+      'Este trabajo no es para hoy ({{slot}}). Si sales ahora, avisaremos al cliente y la visita ya no se podrá mover ni cancelar.',
     confirm: 'Sí, voy en camino',
     confirmAnyway: 'Ir de todos modos',
     cancel: 'Todavía no',

@@ -28,9 +28,9 @@ export const jobs: typeof en = {
   departure: {
     title: 'Vous partez chez {{name}} ?',
     message:
-      'Le client est prévenu et voit votre position jusqu’au début de l’intervention.',
+      'Le client sera prévenu et verra votre position jusqu’au début de l’intervention.',
     notToday:
-      'Cette intervention n’est pas prévue aujourd’hui ({{slot}}). Si vous partez maintenant, le client est prévenu et la visite ne peut plus être déplacée ni annulée.',
+      'Cette intervention n’est pas prévue aujourd’hui ({{slot}}). Si vous partez maintenant, le client sera prévenu et la visite ne pourra plus être déplacée ni annulée.',
     confirm: 'Oui, je suis en route',
     confirmAnyway: 'Partir quand même',
     cancel: 'Pas encore',
