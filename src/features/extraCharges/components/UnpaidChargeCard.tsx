@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {UnpaidCharge} from '../../../services/api';
-import {Avatar, Card, Row, Text} from '../../../shared/components';
+import {Avatar, Card, Row, Text, WrappingRow} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
-import {spacing} from '../../../theme';
 import {summarizeLines} from '../utils/extraCharges.utils';
 import {ChargeStatusBadge} from './ChargeStatusBadge';
 
@@ -30,17 +28,11 @@ export function UnpaidChargeCard({
         numberOfLines={2}
         trailing={<Text variant="heading">{formatMoney(total)}</Text>}
       />
-      <View style={styles.summary}>
-        <Text variant="caption" numberOfLines={2} style={styles.lines}>
+      <WrappingRow trailing={<ChargeStatusBadge extraCharge={extraCharge} />}>
+        <Text variant="caption" numberOfLines={2}>
           {summarizeLines(extraCharge)}
         </Text>
-        <ChargeStatusBadge extraCharge={extraCharge} />
-      </View>
+      </WrappingRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  lines: {flex: 1},
-});

@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {NotificationRead} from '../../../services/api';
-import {Icon, IconTile, Text, Touchable} from '../../../shared/components';
+import {
+  Icon,
+  IconTile,
+  Text,
+  Touchable,
+  WrappingRow,
+} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
@@ -10,6 +16,11 @@ import {getNotificationTile} from '../notificationTiles';
 interface NotificationRowProps {
   notification: NotificationRead;
   onPress: () => void;
+}
+
+/** Inserts a word joiner, without which a line can end in the middle of "CS-10482". */
+function preventReferenceBreaks(text: string): string {
+  return text.replace(/-(?=\d)/g, '-\u2060');
 }
 
 export function NotificationRow({notification, onPress}: NotificationRowProps) {
@@ -31,18 +42,19 @@ export function NotificationRow({notification, onPress}: NotificationRowProps) {
       style={styles.row}>
       <IconTile {...getNotificationTile(kind)} />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant={isUnread ? 'bodyStrong' : 'body'} style={styles.title}>
-            {title}
-          </Text>
-          <View style={styles.time}>
-            <Text variant="caption" color={isUnread ? 'primary' : undefined}>
-              {time}
-            </Text>
-            {isUnread && <Icon name="ellipse" size={10} color="primary" />}
-          </View>
-        </View>
-        <Text variant="caption">{body}</Text>
+        <WrappingRow
+          style={styles.titleLine}
+          trailing={
+            <View style={styles.time}>
+              <Text variant="caption" color={isUnread ? 'primary' : undefined}>
+                {time}
+              </Text>
+              {isUnread && <Icon name="ellipse" size={10} color="primary" />}
+            </View>
+          }>
+          <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
+        </WrappingRow>
+        <Text variant="caption">{preventReferenceBreaks(body)}</Text>
       </View>
     </Touchable>
   );
@@ -57,7 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1, gap: 2},
-  titleLine: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  title: {flex: 1},
+  titleLine: {alignItems: 'flex-start'},
   time: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2},
 });

@@ -6,7 +6,7 @@ import {
   Screen,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {MarkAllReadLink} from '../components/MarkAllReadLink';
+import {MarkAllReadButton} from '../components/MarkAllReadButton';
 import {NotificationRow} from '../components/NotificationRow';
 import {PushPermissionBanner} from '../components/PushPermissionBanner';
 import {useNotifications} from '../hooks/useNotifications';
@@ -26,7 +26,7 @@ export function NotificationsScreen() {
       header={
         <BackHeader
           title={t('notifications.title')}
-          accessory={query.data && <MarkAllReadLink />}
+          accessory={query.data && <MarkAllReadButton />}
         />
       }
       banner={<PushPermissionBanner />}>

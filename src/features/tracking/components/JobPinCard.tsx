@@ -10,7 +10,7 @@ import {
   TextLink,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
+import {getFirstName, joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
 import {PIN_APPEARANCES, type MapJob} from '../utils/staffMap.utils';
 
@@ -36,7 +36,7 @@ export function JobPinCard({job, siteJobs, onSelectJob}: JobPinCardProps) {
         leading={<ServiceTile drawing={job.service.illustration} />}
         title={getServiceName(job.service)}
         subtitle={job.customerName}
-        numberOfLines={1}
+        numberOfLines={2}
         trailing={
           <Badge
             label={t(`tracking.map.pins.${job.pinKind}`)}
@@ -47,7 +47,10 @@ export function JobPinCard({job, siteJobs, onSelectJob}: JobPinCardProps) {
       <Divider />
       <Note
         icon="time-outline"
-        text={joinDetails(formatSlot(job), job.engineerName)}
+        text={joinDetails(
+          formatSlot(job),
+          getFirstName(job.engineerName ?? ''),
+        )}
         trailing={
           <TextLink
             label={t(

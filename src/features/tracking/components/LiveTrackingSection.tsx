@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ServiceRequestSummary} from '../../../services/api';
-import {Badge, Text} from '../../../shared/components';
+import {Badge, Text, WrappingRow} from '../../../shared/components';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {createStyleHook, radius, spacing} from '../../../theme';
@@ -40,29 +40,31 @@ export function LiveTrackingSection({
         position={location}
       />
       <View style={styles.panel}>
-        <View style={styles.heading}>
-          <View style={styles.headingText}>
-            <Text role="heading" variant="title">
-              {t('tracking.trip.title', {
-                name: name || t('tracking.trip.unnamedEngineer'),
-              })}
+        <WrappingRow
+          style={styles.heading}
+          trailing={
+            location &&
+            !isOffline && (
+              <Badge hasDot tone="success" label={t('tracking.trip.live')} />
+            )
+          }>
+          <Text role="heading" variant="title">
+            {t('tracking.trip.title', {
+              name: name || t('tracking.trip.unnamedEngineer'),
+            })}
+          </Text>
+          {location ? (
+            <TripDistanceText location={location} destination={destination} />
+          ) : (
+            <Text variant="caption">
+              {t(
+                isLoading
+                  ? 'tracking.trip.loading'
+                  : 'tracking.trip.unavailable',
+              )}
             </Text>
-            {location ? (
-              <TripDistanceText location={location} destination={destination} />
-            ) : (
-              <Text variant="caption">
-                {t(
-                  isLoading
-                    ? 'tracking.trip.loading'
-                    : 'tracking.trip.unavailable',
-                )}
-              </Text>
-            )}
-          </View>
-          {location && !isOffline && (
-            <Badge hasDot tone="success" label={t('tracking.trip.live')} />
           )}
-        </View>
+        </WrappingRow>
         {children}
       </View>
     </View>
@@ -83,7 +85,6 @@ const useStyles = createStyleHook(({colors}) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    heading: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
-    headingText: {flex: 1},
+    heading: {alignItems: 'flex-start'},
   }),
 );

@@ -10,6 +10,7 @@ import {radius, useTheme} from '../../../theme';
 import {useTripCamera} from '../hooks/useTripCamera';
 
 const SCREEN_HEIGHT_FRACTION = 0.47;
+const MAX_HEIGHT = 420;
 /** The panel below overlaps the map by its corner radius. */
 const MAP_INSETS = {top: 0, bottom: radius.sheet};
 
@@ -55,7 +56,10 @@ export function TripMap({
       markers={markers}
       isDark={isDark}
       isInteractive={false}
-      style={{height: Math.round(height * SCREEN_HEIGHT_FRACTION)}}
+      style={{
+        height: Math.round(height * SCREEN_HEIGHT_FRACTION),
+        maxHeight: MAX_HEIGHT,
+      }}
     />
   );
 }

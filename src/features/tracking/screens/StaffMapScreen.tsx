@@ -3,7 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePlatformServices} from '../../../services/platform';
-import {OfflineBanner, PillBar, Screen} from '../../../shared/components';
+import {
+  CompactTextScope,
+  OfflineBanner,
+  PillBar,
+  Screen,
+} from '../../../shared/components';
 import {radius, spacing, useTheme} from '../../../theme';
 import {MapDetailCard} from '../components/MapDetailCard';
 import {MapPendingCard} from '../components/MapPendingCard';
@@ -47,31 +52,33 @@ export function StaffMapScreen() {
         onPress={() => setSelection(null)}
         style={styles.map}
       />
-      <View style={[styles.overlay, {top}]}>
-        <PillBar
-          options={MAP_FILTERS.map(value => ({
-            value,
-            label: t(`tracking.map.${value}.label`),
-          }))}
-          value={filter}
-          onChange={handleFilterChange}
-        />
-        <View style={styles.offlineBanner}>
-          <OfflineBanner />
-        </View>
-      </View>
-      <View style={[styles.overlay, styles.cardArea]}>
-        {query.data ? (
-          <MapDetailCard
-            jobs={jobs}
-            filter={filter}
-            selection={selection}
-            onSelect={setSelection}
+      <CompactTextScope>
+        <View style={[styles.overlay, {top}]}>
+          <PillBar
+            options={MAP_FILTERS.map(value => ({
+              value,
+              label: t(`tracking.map.${value}.label`),
+            }))}
+            value={filter}
+            onChange={handleFilterChange}
           />
-        ) : (
-          <MapPendingCard query={query} />
-        )}
-      </View>
+          <View style={styles.offlineBanner}>
+            <OfflineBanner />
+          </View>
+        </View>
+        <View style={[styles.overlay, styles.cardArea]}>
+          {query.data ? (
+            <MapDetailCard
+              jobs={jobs}
+              filter={filter}
+              selection={selection}
+              onSelect={setSelection}
+            />
+          ) : (
+            <MapPendingCard query={query} />
+          )}
+        </View>
+      </CompactTextScope>
     </Screen>
   );
 }

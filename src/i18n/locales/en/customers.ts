@@ -51,7 +51,7 @@ export const customers = {
     action: 'Request data deletion',
     title: 'Request data deletion?',
     message:
-      '{{name}} is signed out and can no longer be booked. Nothing is erased until you process it in Deletion requests.',
+      '{{name}} will be signed out and can no longer be booked. Nothing is erased until you process it in Deletion requests.',
     confirm: 'Request deletion',
     queued: 'Added to the deletion requests',
     requested: 'Deletion requested',

@@ -26,7 +26,7 @@ export const extraCharges = {
     action: 'Withdraw',
     title: 'Withdraw this charge?',
     message:
-      'The customer will no longer owe {{amount}}, and its payment link will stop working.',
+      'The customer will no longer owe {{amount}}, and the payment link will stop working.',
     done: 'Charge withdrawn',
   },
   propose: {

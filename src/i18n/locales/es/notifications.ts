@@ -5,13 +5,13 @@ export const notifications: typeof en = {
   bellLabel_one: 'Notificaciones, {{count}} sin leer',
   bellLabel_other: 'Notificaciones, {{count}} sin leer',
   unread: 'Sin leer',
-  markAllRead: 'Marcar como leídas',
+  markAllRead: 'Marcar todas como leídas',
   allMarkedRead: 'Estás al día',
   empty: 'Aún no hay notificaciones',
   channelName: 'Novedades de las visitas',
   permission: {
     question: '¿Quieres recibir avisos en este teléfono?',
-    off: 'Los avisos están desactivados en este teléfono',
+    off: 'Avisos desactivados en este teléfono',
     turnOn: 'Activar',
     notNow: 'Ahora no',
     reasons: {

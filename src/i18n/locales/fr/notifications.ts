@@ -11,7 +11,7 @@ export const notifications: typeof en = {
   channelName: 'Suivi des visites',
   permission: {
     question: 'Recevoir les alertes sur ce téléphone ?',
-    off: 'Les alertes sont désactivées sur ce téléphone',
+    off: 'Alertes désactivées sur ce téléphone',
     turnOn: 'Activer',
     notNow: 'Plus tard',
     reasons: {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {TextLink} from '../../../shared/components';
+import {IconButton} from '../../../shared/components';
 import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 import {
   useMarkAllNotificationsRead,
   useUnreadCount,
 } from '../hooks/useNotifications';
 
-export function MarkAllReadLink() {
+export function MarkAllReadButton() {
   const {t} = useTranslation();
   const {isOffline} = useOfflineStatus();
   const unreadCount = useUnreadCount();
@@ -16,7 +16,9 @@ export function MarkAllReadLink() {
     return null;
   }
   return (
-    <TextLink
+    <IconButton
+      icon="checkmark-done"
+      color="primary"
       label={t('notifications.markAllRead')}
       isDisabled={isOffline || mutation.isPending}
       onPress={() => mutation.mutate({})}
