@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
-import {api, openTab, pressButton, test, type Account} from '../support';
-import {hidePhoneNotices} from '../support/checkout';
+import {api, openTab, pressButton, test} from '../support';
 
 async function searchCustomers(page: Page, search: string) {
   await pressButton(page, 'Search');
@@ -10,10 +9,6 @@ async function searchCustomers(page: Page, search: string) {
 async function openCustomer(page: Page, name: string) {
   await searchCustomers(page, name);
   await page.getByRole('button', {name}).first().click();
-}
-
-async function createCaller({client}: Account, name: string, phone: string) {
-  return (await api.createCustomer({client, body: {name, phone}})).data;
 }
 
 async function openLinkCodeForm(page: Page) {
@@ -53,7 +48,10 @@ test('captures the customer page', async ({firm, captureScreen}) => {
 
 test("captures a caller's page", async ({firm, captureScreen}) => {
   const account = await firm.signIn('dispatcher');
-  await createCaller(account, 'Gopal Verma', '+919886012121');
+  await api.createCustomer({
+    client: account.client,
+    body: {name: 'Gopal Verma', phone: '+919886012121'},
+  });
 
   await captureScreen('customer-detail-caller', {
     account,
@@ -62,15 +60,11 @@ test("captures a caller's page", async ({firm, captureScreen}) => {
 });
 
 test('captures a link code', async ({firm, captureScreen}) => {
-  const account = await firm.signIn('dispatcher');
-  await createCaller(account, 'Uma Prasad', '+919886012122');
-
   await captureScreen('customer-link-code', {
-    account,
+    account: await firm.signIn('dispatcher'),
     async open(page) {
-      await openCustomer(page, 'Uma Prasad');
+      await openCustomer(page, 'Anil Shetty');
       await pressButton(page, 'Text a link code');
-      await hidePhoneNotices(page);
     },
   });
 });
@@ -91,13 +85,9 @@ test('captures a customer who awaits deletion', async ({
   firm,
   captureScreen,
 }) => {
-  const account = await firm.signIn('manager');
-  const {id} = await createCaller(account, 'Zoya Mirza', '+919886012123');
-  await api.queueDeletion({client: account.client, path: {userId: id}});
-
   await captureScreen('customer-deletion-requested', {
-    account,
-    open: page => openCustomer(page, 'Zoya Mirza'),
+    account: await firm.signIn('manager'),
+    open: page => openCustomer(page, 'Suresh Gowda'),
   });
 });
 

@@ -6,7 +6,6 @@ import {
   pressButton,
   test,
 } from '../support';
-import {hidePhoneNotices} from '../support/checkout';
 import {findDemoRequestPath} from './demoRequests';
 
 async function selectRadio(page: Page, name: string | RegExp) {
@@ -62,7 +61,7 @@ test('captures the office tools', async ({firm, captureScreen}) => {
 test('captures Assign', async ({firm, captureScreen}) => {
   await captureScreen('assign', {
     account: await firm.signIn('dispatcher'),
-    open: page => page.getByRole('button', {name: /^2.pm/}).first().click(),
+    open: page => pressButton(page, /Priya Menon/),
     dataPath: /\/ranking$/,
     states: ['loading', 'error', 'empty'],
   });
@@ -85,7 +84,6 @@ test('captures Assign for a cancelled job', async ({firm, captureScreen}) => {
       await pressButton(page, 'Assign engineer');
       await changeStatus(customer, id, {status: 'cancelled'});
       await page.getByText('does not need an engineer').waitFor();
-      await hidePhoneNotices(page);
     },
   });
 });
@@ -139,7 +137,7 @@ test("captures an absent engineer's job", async ({firm, captureScreen}) => {
   const engineer = await firm.createUser('engineer');
   const {id, date} = await createServiceRequest(
     await firm.createUser('customer'),
-    {status: 'assigned', engineer},
+    {status: 'assigned', engineer, dayOffset: 1},
   );
   await api.addTimeOff({
     client: account.client,
@@ -147,6 +145,11 @@ test("captures an absent engineer's job", async ({firm, captureScreen}) => {
   });
 
   await captureScreen('dispatch-board-engineer-off', {account});
+  await captureScreen('auto-assign-replacement', {
+    account,
+    open: page => selectRadio(page, 'Tomorrow'),
+    getTrigger: page => page.getByRole('button', {name: 'Auto-assign'}),
+  });
 
   // The job would stay at the top of every later capture of the board.
   await changeStatus(account, id, {status: 'cancelled'});

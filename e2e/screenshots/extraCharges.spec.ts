@@ -9,7 +9,7 @@ import {
   test,
   type TestFirm,
 } from '../support';
-import {hidePhoneNotices, openPayment} from '../support/checkout';
+import {openPayment} from '../support/checkout';
 
 const NOTE =
   'The drain pipe is cracked behind the unit. I have a new one in the van and can fit it now.';
@@ -140,7 +140,6 @@ test('captures a paid extra charge', async ({firm, captureScreen}) => {
       await expect(
         page.getByRole('heading', {name: 'Payment received'}),
       ).toBeVisible();
-      await hidePhoneNotices(page);
     },
   });
 });

@@ -10,6 +10,9 @@ import {
 } from '../support';
 import {findDemoRequestPath} from './demoRequests';
 
+// The list of jobs also fills each job's detail.
+const JOB_PATH = /^\/(engineer\/jobs|requests\/[^/]+)$/;
+
 const getOnTheWayButton = (page: Page) =>
   page.getByRole('button', {name: 'On the way', exact: true});
 
@@ -68,7 +71,7 @@ test('captures Job detail', async ({firm, captureScreen}) => {
   await captureScreen('job-detail', {
     account,
     path: await findDemoRequestPath(account, 'assigned'),
-    dataPath: /^\/(engineer\/jobs|requests\/[^/]+)$/,
+    dataPath: JOB_PATH,
     states: ['loading', 'error', 'denied'],
   });
 });
@@ -120,7 +123,7 @@ test('captures Complete', async ({firm, captureScreen}) => {
   await captureScreen('job-complete', {
     account: await firm.signIn('engineer-2'),
     open: page => pressButton(page, 'Complete'),
-    dataPath: /^\/requests\/[^/]+$/,
+    dataPath: JOB_PATH,
     states: ['denied'],
   });
 });

@@ -47,7 +47,7 @@ test('captures Notifications with permission denied', async ({
 });
 
 // No control opens the prompt, so it keeps the account's language in every variant.
-for (const locale of ['en', 'fr'] as const) {
+for (const locale of ['en', 'es', 'fr'] as const) {
   test(`captures the push prompt with locale=${locale}`, async ({
     firm,
     captureScreen,
