@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from coolside.contracts.queries import BOOKED_VISIT_COUNT, build_filter_condition
@@ -15,6 +15,11 @@ from coolside.models.user import User
 from coolside.notifications.service import notify_user
 
 REMINDER_HOURS = range(9, 20)
+
+# A customer who has requested deletion can neither book nor renew.
+HAS_ACTIVE_CUSTOMER = exists().where(
+    User.id == Contract.customer_id, User.deletion_requested_at.is_(None)
+)
 
 
 async def send_contract_reminders(session: AsyncSession, settings: Settings) -> None:
@@ -46,7 +51,8 @@ async def send_reminders(
     reminded_values: Mapping[str, object],
 ) -> None:
     """Writing `reminded_values` must make `condition` false, so that only one worker notifies."""
-    for contract_id in (await session.scalars(select(Contract.id).where(condition))).all():
+    contract_ids = await session.scalars(select(Contract.id).where(condition, HAS_ACTIVE_CUSTOMER))
+    for contract_id in contract_ids.all():
         async with isolate_row_failure(session, work_name=kind, row_id=contract_id):
             if contract := await session.scalar(
                 update(Contract)

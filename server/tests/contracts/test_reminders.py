@@ -69,6 +69,16 @@ async def test_cancelled_contract_is_not_reminded(session, customer, add_contrac
     assert await list_notification_kinds(session, customer) == []
 
 
+async def test_customer_pending_deletion_is_not_reminded(session, customer, add_contract, run_task):
+    await add_contract(**YEAR_2027)
+    customer.deletion_requested_at = get_current_time()
+    await session.commit()
+
+    await run_task("2027-12-01 10:00")
+
+    assert await list_notification_kinds(session, customer) == []
+
+
 async def test_concurrent_workers_send_one_reminder(session, customer, add_contract, run_task):
     await add_contract(**YEAR_2027)
 
