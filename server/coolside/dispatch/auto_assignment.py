@@ -79,31 +79,45 @@ async def apply_assignments(
 async def apply_assignment(
     session: AsyncSession, settings: Settings, assignment: Assignment, *, actor: Actor
 ) -> None:
-    job = await lock_request(session, request_id=assignment.request_id, actor=actor)
+    service_request = await lock_request(session, request_id=assignment.request_id, actor=actor)
     engineer_id = assignment.engineer_id
-    if job.engineer_id == engineer_id and job.status is not RequestStatus.CANCELLED:
+    if (
+        service_request.engineer_id == engineer_id
+        and service_request.status is not RequestStatus.CANCELLED
+    ):
         return
-    check_job_unchanged(job, assignment)
+    check_request_unchanged(service_request, assignment)
     if not assignment.can_overlap:
-        await check_no_overlap(session, settings, job, assignment)
-    if job.engineer_id is None:
-        await assign_request(session, job, engineer_id=engineer_id, actor=actor)
+        await check_no_overlap(session, settings, service_request, assignment)
+    if service_request.engineer_id is None:
+        await assign_request(session, service_request, engineer_id=engineer_id, actor=actor)
     else:
-        await change_engineer(session, job, engineer_id=engineer_id, actor=actor)
+        await change_engineer(session, service_request, engineer_id=engineer_id, actor=actor)
 
 
-def check_job_unchanged(job: ServiceRequest, assignment: Assignment) -> None:
+def check_request_unchanged(service_request: ServiceRequest, assignment: Assignment) -> None:
     expected_state = (assignment.expected_slot_id, assignment.expected_engineer_id)
-    if (job.slot_id, job.engineer_id) != expected_state:
+    if (service_request.slot_id, service_request.engineer_id) != expected_state:
         raise ConflictError(
-            f"request_id={job.id} now has slot_id={job.slot_id}, engineer_id={job.engineer_id}"
+            f"request_id={service_request.id} now has slot_id={service_request.slot_id}, "
+            f"engineer_id={service_request.engineer_id}"
         )
 
 
 async def check_no_overlap(
-    session: AsyncSession, settings: Settings, job: ServiceRequest, assignment: Assignment
+    session: AsyncSession,
+    settings: Settings,
+    service_request: ServiceRequest,
+    assignment: Assignment,
 ) -> None:
     engineer_id = assignment.engineer_id
-    schedules = await load_schedules(session, settings, day=job.date, engineer_id=engineer_id)
-    if any(schedule.count_overlaps(job.start_time, job.end_time) for schedule in schedules):
-        raise ConflictError(f"engineer_id={engineer_id} is busy during request_id={job.id}")
+    schedules = await load_schedules(
+        session, settings, day=service_request.date, engineer_id=engineer_id
+    )
+    if any(
+        schedule.count_overlaps(service_request.start_time, service_request.end_time)
+        for schedule in schedules
+    ):
+        raise ConflictError(
+            f"engineer_id={engineer_id} is busy during request_id={service_request.id}"
+        )

@@ -53,33 +53,34 @@ async def load_schedules(
     engineers = await session.execute(statement)
     office_point = convert_to_point(settings.firm_lat, settings.firm_lng)
     schedules = {row.id: EngineerSchedule(row.id, row.name, office_point) for row in engineers}
-    jobs = await session.execute(
+    rows = await session.execute(
         VISIT_STATEMENT.where(ServiceRequest.date == day, ServiceRequest.engineer_id.in_(schedules))
     )
-    for job in jobs:
-        visit = build_visit(settings, job.start_time, job.end_time, job.lat, job.lng)
-        schedules[job.engineer_id].visits.append(visit)
+    for row in rows:
+        visit = build_visit(settings, row.start_time, row.end_time, row.lat, row.lng)
+        schedules[row.engineer_id].visits.append(visit)
     return list(schedules.values())
 
 
 async def rank_engineers(
     session: AsyncSession, settings: Settings, *, request_id: UUID
 ) -> EngineerRanking:
-    job = await get_record(session, ServiceRequest, request_id)
-    site = await get_record(session, Property, job.property_id)
-    visit = build_visit(settings, job.start_time, job.end_time, site.lat, site.lng)
-    schedules = await load_schedules(session, settings, day=job.date)
-    absent_engineers = await session.execute(
-        ENGINEERS_BY_NAME.where(build_absence_condition(job.date))
+    service_request = await get_record(session, ServiceRequest, request_id)
+    site = await get_record(session, Property, service_request.property_id)
+    visit = build_visit(
+        settings, service_request.start_time, service_request.end_time, site.lat, site.lng
     )
+    day = service_request.date
+    schedules = await load_schedules(session, settings, day=day)
+    absent_engineers = await session.execute(ENGINEERS_BY_NAME.where(build_absence_condition(day)))
     start_times = await session.scalars(
-        select(Slot.start_time).filter_by(date=job.date, deleted_at=None).distinct()
+        select(Slot.start_time).filter_by(date=day, deleted_at=None).distinct()
     )
     return EngineerRanking(
         engineers=[
             schedule.describe_fit(visit)
             for schedule in rank_schedules(schedules, visit)
-            if schedule.engineer_id != job.engineer_id
+            if schedule.engineer_id != service_request.engineer_id
         ],
         absent_engineers=[EngineerRead.model_validate(row) for row in absent_engineers],
         start_times=sorted(start_times),

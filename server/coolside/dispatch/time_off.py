@@ -89,12 +89,12 @@ async def publish_job_changes(
     session: AsyncSession, engineer_id: UUID, from_date: date, to_date: date
 ) -> None:
     """Make open dispatch boards refetch the jobs whose `is_engineer_off` has changed."""
-    jobs = await session.scalars(
+    service_requests = await session.scalars(
         select(ServiceRequest).where(
             ServiceRequest.engineer_id == engineer_id,
             ServiceRequest.status.in_(REASSIGNABLE_STATUSES),
             ServiceRequest.date.between(from_date, to_date),
         )
     )
-    for job in jobs.all():
-        await publish_request_change(session, job)
+    for service_request in service_requests.all():
+        await publish_request_change(session, service_request)

@@ -61,7 +61,9 @@ async def create_request(
     if body.property_id not in (None, work.property_id):
         raise InvalidUnitsError(f"unit_ids are not at property_id={body.property_id}")
     if work.quote.total != body.expected_total:
-        raise PriceChangedError(f"total={work.quote.total} differs from expected_total")
+        raise PriceChangedError(
+            f"total={work.quote.total} differs from expected_total={body.expected_total}"
+        )
     if body.follow_up_of_id is not None:
         await link_follow_up(
             session, original_id=body.follow_up_of_id, property_id=work.property_id
