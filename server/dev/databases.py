@@ -34,7 +34,13 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    statement = SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+    name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
-        connection.execute(statement.format(Identifier(get_database_name(database_url))))
+        # WITH (FORCE) fails during an autovacuum, which only a superuser may terminate.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(SQL("DROP DATABASE IF EXISTS {}").format(Identifier(name)))
     shutil.rmtree(get_data_directory(database_url), ignore_errors=True)
