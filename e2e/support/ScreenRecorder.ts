@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {expectAccessible} from './accessibility';
 import type {ApiInterceptor} from './ApiInterceptor';
+import {getOverflowHeight} from './pageScripts';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const MAX_IMAGE_HEIGHT = 1700;
@@ -12,15 +13,6 @@ interface CaptureOptions {
   /** Matches the paths of calls that stay unanswered. */
   pendingPath?: RegExp;
   checksAccessibility?: boolean;
-}
-
-/** Runs in the page. */
-function getOverflowHeight(): number {
-  const overflowHeights = [...document.querySelectorAll('div')]
-    .filter(element => getComputedStyle(element).overflowY === 'auto')
-    .filter(element => !element.closest('[aria-hidden="true"]'))
-    .map(element => element.scrollHeight - element.clientHeight);
-  return Math.max(0, ...overflowHeights);
 }
 
 function renderContactSheet(images: Map<string, Buffer>): string {

@@ -4,6 +4,11 @@ import type {Capture, ScreenOptions} from './capture.types';
 import {captureDataStates} from './captureDataStates';
 import {loadScreen} from './loadScreen';
 import {
+  clearCacheStorage,
+  preserveMediaQueryEvents,
+  setFontScale,
+} from './pageScripts';
+import {
   respondInFrench,
   respondInSpanish,
   respondWithLongTexts,
@@ -14,21 +19,6 @@ const DEFAULT_VIEWPORT = {width: 390, height: 844};
 const SMALL_VIEWPORT = {width: 360, height: 640};
 // The largest scale that needs no maxFontSizeMultiplier, which react-native-web ignores.
 const LARGE_FONT_SCALE = 1.3;
-
-/** Runs in the page. */
-function setFontScale(fontScale: number) {
-  document.documentElement.style.setProperty('--font-scale', String(fontScale));
-  window.visualViewport?.dispatchEvent(new Event('resize'));
-}
-
-/** Runs in the page on each load, so that no cached list or draft outlives a reload. */
-function clearCacheStorage() {
-  if (window === window.top && location.protocol === 'http:') {
-    Object.keys(sessionStorage)
-      .filter(key => key.startsWith('cache:'))
-      .forEach(key => sessionStorage.removeItem(key));
-  }
-}
 
 async function reopenAndTrigger(
   capture: Capture,
@@ -91,6 +81,7 @@ export async function captureScreen(
   const capture = {...options, page, interceptor, recorder};
   await interceptor.install();
   await page.addInitScript(clearCacheStorage);
+  await page.addInitScript(preserveMediaQueryEvents);
 
   await loadScreen(capture);
   await options.getTrigger?.(page).click();
