@@ -3,7 +3,6 @@ export {ProblemCard} from './components/ProblemCard';
 export {RatingCard} from './components/RatingCard';
 export {ReceiptButton} from './components/ReceiptButton';
 export {RequestCard} from './components/RequestCard';
-export {RequestStatusBadge} from './components/RequestStatusBadge';
 export {RescheduleSheet} from './components/RescheduleSheet';
 export {WorkReportSection} from './components/WorkReportSection';
 export {

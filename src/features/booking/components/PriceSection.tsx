@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Card,
   Note,
+  Notice,
   QueryView,
   SectionHeader,
   SelectionRow,
@@ -40,13 +41,21 @@ export function PriceSection({booking}: PriceSectionProps) {
         </Card>
       )}
       <QueryView query={booking.quoteQuery} isCompact>
-        {({priceLines, total}) => (
-          <PriceBreakdown
-            lines={priceLines}
-            total={total}
-            serviceName={serviceType && getServiceName(serviceType)}
-          />
-        )}
+        {({priceLines, total}) =>
+          booking.scope.isFollowUp ? (
+            <Notice
+              tone="success"
+              icon="checkmark-circle-outline"
+              message={t('requests.followUp.free')}
+            />
+          ) : (
+            <PriceBreakdown
+              lines={priceLines}
+              total={total}
+              serviceName={serviceType && getServiceName(serviceType)}
+            />
+          )
+        }
       </QueryView>
       <Note icon="build-outline" text={t('booking.schedule.partsNote')} />
       {!isFree && (

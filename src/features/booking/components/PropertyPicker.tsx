@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {PropertyRead} from '../../../services/api';
 import {OptionSheet, Pill, PillGroup} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
+import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 
 const MAX_INLINE_COUNT = 4;
 
@@ -20,6 +21,7 @@ export function PropertyPicker({
   onAdd,
 }: PropertyPickerProps) {
   const {t} = useTranslation();
+  const {isOffline} = useOfflineStatus();
   const sheet = useDisclosure();
   const isCollapsed = properties.length > MAX_INLINE_COUNT;
 
@@ -48,7 +50,12 @@ export function PropertyPicker({
             onPress={sheet.open}
           />
         )}
-        <Pill icon="add" label={t('properties.addProperty')} onPress={onAdd} />
+        <Pill
+          icon="add"
+          label={t('properties.addProperty')}
+          isDisabled={isOffline}
+          onPress={onAdd}
+        />
       </PillGroup>
       <OptionSheet
         title={t('properties.title')}

@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Screen, Text, TextLink} from '../../../shared/components';
-import {spacing} from '../../../theme';
+import {Screen, Text, TextLink, WrappingRow} from '../../../shared/components';
 import {NoPropertiesState} from '../../properties';
 import type {Booking} from '../hooks/useBooking';
 import {PropertyPicker} from './PropertyPicker';
@@ -53,17 +51,19 @@ export function SelectionStep({
         />
       }>
       {booking.isRestored && <RestoredDraftNotice onStartOver={onStartOver} />}
-      <View style={styles.headingRow}>
-        <Text role="heading" variant="title" style={styles.heading}>
+      <WrappingRow
+        trailing={
+          canChangeProperty && (
+            <TextLink
+              label={t('properties.title')}
+              onPress={() => navigation.navigate('Properties', {ownerId})}
+            />
+          )
+        }>
+        <Text role="heading" variant="title">
           {t('booking.selection.heading')}
         </Text>
-        {canChangeProperty && (
-          <TextLink
-            label={t('properties.title')}
-            onPress={() => navigation.navigate('Properties', {ownerId})}
-          />
-        )}
-      </View>
+      </WrappingRow>
       {canChangeProperty && (
         <PropertyPicker
           properties={properties}
@@ -77,8 +77,3 @@ export function SelectionStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headingRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  heading: {flex: 1},
-});

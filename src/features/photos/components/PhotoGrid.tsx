@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../shared/components';
-import {spacing} from '../../../theme';
+import {maxFontScales, spacing} from '../../../theme';
 import type {CaptionedPhoto} from '../photos.types';
 import {PhotoThumbnail, THUMBNAIL_SIZE} from './PhotoThumbnail';
 
@@ -15,7 +15,10 @@ export function PhotoGrid({photos}: PhotoGridProps) {
         <View key={index} style={styles.photo}>
           <PhotoThumbnail photos={photos} index={index} />
           {caption ? (
-            <Text variant="caption" align="center">
+            <Text
+              variant="caption"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.compact}>
               {caption}
             </Text>
           ) : null}

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import type {PropertyRead} from '../../../services/api';
 import {Note} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {joinDetails} from '../../../shared/utils/text.utils';
 
 interface SiteNotesProps {
   site: Pick<PropertyRead, 'accessNotes' | 'contactName' | 'contactPhone'>;
@@ -12,10 +11,10 @@ export function SiteNotes({site}: SiteNotesProps) {
   const {t} = useTranslation();
   const {formatPhone} = useFormatters();
   const {accessNotes, contactName, contactPhone} = site;
-  const contact = joinDetails(
-    contactName,
-    contactPhone && formatPhone(contactPhone),
-  );
+  // The number has its own line, so that it never wraps between digits.
+  const contact = [contactName, contactPhone && formatPhone(contactPhone)]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import type {ServiceRequestSummary} from '../../../services/api';
-import {Badge, Row, ServiceTile, StatusBadge} from '../../../shared/components';
+import {Row, ServiceTile, StatusBadge} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
@@ -11,22 +10,10 @@ interface UnitHistoryRowProps {
 }
 
 export function UnitHistoryRow({serviceRequest}: UnitHistoryRowProps) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDay} = useFormatters();
   const getServiceName = useServiceName();
   const {id, service, status, outcome, date, workNotes} = serviceRequest;
-
-  function renderBadge() {
-    if (outcome === null) {
-      return <StatusBadge status={status} />;
-    }
-    return (
-      outcome !== 'resolved' && (
-        <Badge tone="warning" label={t(`requests.outcome.${outcome}.label`)} />
-      )
-    );
-  }
 
   return (
     <Row
@@ -34,7 +21,11 @@ export function UnitHistoryRow({serviceRequest}: UnitHistoryRowProps) {
       title={getServiceName(service)}
       subtitle={joinDetails(formatDay(date), workNotes)}
       numberOfLines={3}
-      trailing={renderBadge()}
+      trailing={
+        outcome !== 'resolved' && (
+          <StatusBadge status={status} outcome={outcome} />
+        )
+      }
       hasChevron={outcome === 'resolved'}
       onPress={() => navigation.navigate('RequestDetail', {requestId: id})}
     />

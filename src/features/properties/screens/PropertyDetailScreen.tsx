@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {
   BackHeader,
+  ContentSkeleton,
   QueryScreen,
   Screen,
+  Skeleton,
   SubmitButton,
 } from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
@@ -11,6 +13,14 @@ import {PropertySummaryCard} from '../components/PropertySummaryCard';
 import {PropertyUnitsSection} from '../components/PropertyUnitsSection';
 import {useProperty} from '../hooks/useProperties';
 import {useUnits} from '../hooks/useUnits';
+
+const SKELETON = (
+  <>
+    <Skeleton height={272} />
+    <Skeleton width="20%" height={24} />
+    <ContentSkeleton layout="rows" count={2} />
+  </>
+);
 
 export function PropertyDetailScreen({
   route,
@@ -26,7 +36,8 @@ export function PropertyDetailScreen({
   return (
     <QueryScreen
       query={query}
-      header={<BackHeader title={t('properties.detail.title')} />}>
+      header={<BackHeader title={t('properties.detail.title')} />}
+      skeleton={SKELETON}>
       {property => (
         <Screen
           header={<BackHeader title={property.label} />}

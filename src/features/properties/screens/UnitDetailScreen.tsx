@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {UnitRead} from '../../../services/api';
 import {
   BackHeader,
+  Card,
   EmptyState,
   QueryList,
   QueryScreen,
@@ -60,12 +61,14 @@ function UnitDetail({unit, onRefresh}: UnitDetailProps) {
           </>
         }
         empty={
-          <EmptyState
-            isCompact
-            illustration="requests"
-            title={t('properties.unit.noHistoryTitle')}
-            message={t('properties.unit.noHistoryMessage')}
-          />
+          <Card>
+            <EmptyState
+              isCompact
+              illustration="requests"
+              title={t('properties.unit.noHistoryTitle')}
+              message={t('properties.unit.noHistoryMessage')}
+            />
+          </Card>
         }
       />
     </Screen>

@@ -71,7 +71,7 @@ function EngineerRow({serviceRequest}: ServiceRequestProps) {
       subtitle={t(
         isOffice ? 'requests.detail.engineer' : 'requests.detail.yourEngineer',
       )}
-      numberOfLines={1}
+      numberOfLines={isOffice ? 2 : 1}
       accessory={!isOffice && <CallOfficeButton />}
     />
   );

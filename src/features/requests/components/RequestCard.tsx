@@ -5,13 +5,13 @@ import {
   Row,
   SegmentedProgress,
   ServiceTile,
+  StatusBadge,
 } from '../../../shared/components';
 import {useStackNavigation} from '../../../shared/navigation';
 import {joinDetails} from '../../../shared/utils/text.utils';
 import {useServiceName} from '../../serviceTypes';
 import {OPEN_STATUSES, PROGRESS_STATUSES} from '../utils/status.utils';
 import {RequestCardFootnote} from './RequestCardFootnote';
-import {RequestStatusBadge} from './RequestStatusBadge';
 
 interface RequestCardProps {
   serviceRequest: ServiceRequestSummary;
@@ -21,7 +21,7 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const getServiceName = useServiceName();
-  const {id, status, service, property, unitIds} = serviceRequest;
+  const {id, status, outcome, service, property, unitIds} = serviceRequest;
   const isConfirmedAndOpen =
     status !== 'pending_payment' && OPEN_STATUSES.includes(status);
 
@@ -35,7 +35,7 @@ export function RequestCard({serviceRequest}: RequestCardProps) {
           t('common.unitCount', {count: unitIds.length}),
         )}
         numberOfLines={2}
-        trailing={<RequestStatusBadge serviceRequest={serviceRequest} />}
+        trailing={<StatusBadge status={status} outcome={outcome} />}
       />
       {isConfirmedAndOpen && (
         <SegmentedProgress

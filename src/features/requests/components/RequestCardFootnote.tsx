@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ServiceRequestSummary} from '../../../services/api';
 import {Note, Text} from '../../../shared/components';
+import {useHasLargeText} from '../../../shared/hooks/useFontScale';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {getFirstName} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
@@ -54,6 +55,7 @@ function PriceOrNextAction({serviceRequest}: RequestCardFootnoteProps) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const isOffice = useIsOffice();
+  const hasLargeText = useHasLargeText();
   const {status, engineerName, total, needsApproval} = serviceRequest;
   const amount = formatMoney(total);
 
@@ -78,7 +80,7 @@ function PriceOrNextAction({serviceRequest}: RequestCardFootnoteProps) {
       variant="label"
       color="primary"
       align="right"
-      style={styles.nextAction}>
+      style={!hasLargeText && styles.nextAction}>
       {nextActionLabel}
     </Text>
   );
@@ -87,6 +89,7 @@ function PriceOrNextAction({serviceRequest}: RequestCardFootnoteProps) {
 const styles = StyleSheet.create({
   countdownRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

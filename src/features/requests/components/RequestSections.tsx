@@ -53,10 +53,10 @@ function CompletedSections(props: ServiceRequestProps) {
     <>
       <OutcomeCard {...props} />
       <CustomerCard {...props} />
-      <RelatedRequestsCard {...props} />
       <ExtraChargesSection {...props} />
       {isResolved && <RatingCard {...props} />}
       <WorkReportSection {...props} />
+      <RelatedRequestsCard {...props} />
       {!isResolved && <RatingCard {...props} />}
       <PaymentSection {...props} />
       <VisitSection {...props} />

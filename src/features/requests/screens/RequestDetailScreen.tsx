@@ -1,10 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {BackHeader, QueryScreen, Screen} from '../../../shared/components';
+import {
+  BackHeader,
+  QueryScreen,
+  Screen,
+  StatusBadge,
+} from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServiceRequest} from '../../payments';
 import {useServiceName} from '../../serviceTypes';
 import {RequestSections} from '../components/RequestSections';
-import {RequestStatusBadge} from '../components/RequestStatusBadge';
+import {RequestSkeleton} from '../components/RequestSkeleton';
 import {useRequestFooter} from '../hooks/useRequestFooter';
 import type {ServiceRequestProps} from '../requests.types';
 import {OPEN_STATUSES} from '../utils/status.utils';
@@ -19,7 +24,8 @@ export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
   return (
     <QueryScreen
       query={query}
-      header={<BackHeader title={t('requests.detail.title')} />}>
+      header={<BackHeader title={t('requests.detail.title')} />}
+      skeleton={<RequestSkeleton />}>
       {serviceRequest => (
         <LoadedRequest
           key={serviceRequest.id}
@@ -38,15 +44,16 @@ interface LoadedRequestProps extends ServiceRequestProps {
 function LoadedRequest({serviceRequest, onRefresh}: LoadedRequestProps) {
   const getServiceName = useServiceName();
   const footer = useRequestFooter(serviceRequest);
+  const {status, outcome, service} = serviceRequest;
 
   return (
     <Screen
       // Closing a request reorders its sections, so the scroll position restarts at the top.
-      key={OPEN_STATUSES.includes(serviceRequest.status) ? 'open' : 'closed'}
+      key={OPEN_STATUSES.includes(status) ? 'open' : 'closed'}
       header={
         <BackHeader
-          title={getServiceName(serviceRequest.service)}
-          accessory={<RequestStatusBadge serviceRequest={serviceRequest} />}
+          title={getServiceName(service)}
+          accessory={<StatusBadge status={status} outcome={outcome} />}
         />
       }
       footer={footer}

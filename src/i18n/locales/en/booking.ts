@@ -23,7 +23,7 @@ export const booking = {
     view: 'View',
     use: 'Use a contract visit',
     useHint_one: 'No visit charge. Uses the last visit.',
-    useHint_other: 'No visit charge. Uses 1 of the {{count}} visits left.',
+    useHint_other: 'No visit charge. Uses 1 of {{count}} visits left.',
   },
   problem: {
     heading: 'Tell us what is wrong',

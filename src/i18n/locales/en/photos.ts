@@ -16,8 +16,7 @@ export const photos = {
     limitReached:
       'You can add up to {{max}} photos. Remove one to add another.',
     tooLarge: 'A photo was left out because it is over 5 MB.',
-    denied:
-      'Coolside is not allowed to use your camera or photos. Allow it in Settings, or continue without photos.',
+    denied: 'Camera or photo access is off. You can continue without photos.',
     unavailable:
       'The camera is not available. Choose a photo from your gallery.',
     failed: 'We could not read that photo. Please choose another.',

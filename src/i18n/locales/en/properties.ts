@@ -49,8 +49,7 @@ export const properties = {
     setHint: 'Pin set. Tap the map or drag the pin to move it.',
     required: 'Tap the map to set the pin',
     useLocation: 'Use my location',
-    denied:
-      'Coolside is not allowed to use your location. Allow it in Settings, or tap the map.',
+    denied: 'Location access is off. Tap the map instead.',
     unavailable: 'We could not find your location. Tap the map instead.',
     missing: 'The map pin is not set yet',
   },
@@ -67,7 +66,7 @@ export const properties = {
     capacitySuffix: 'ton',
     capacityValue: '{{tons}} ton',
     capacityHint: 'Tons of cooling, printed on the unit’s label',
-    capacityInvalid: 'Enter the tons as a number, such as {{example}}',
+    capacityInvalid: 'Enter tons, such as {{example}} for 18,000 BTU',
     notes: 'Notes',
     notesPlaceholder: 'Model, age, where the outdoor unit is…',
     lastServiced: 'Last serviced {{date}}',

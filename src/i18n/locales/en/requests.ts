@@ -45,15 +45,15 @@ export const requests = {
     },
     pending: {
       title: 'Finding your engineer',
-      message: 'Your visit is confirmed. We will tell you who is coming.',
+      message: 'Visit confirmed. We will tell you who is coming.',
     },
     assigned: {
       title: '{{name}} will visit you',
-      message: 'You can follow the trip on the map once it starts.',
+      message: 'Follow the trip on the map once it starts.',
     },
     overdue: {
       title: 'Sorry, your visit is overdue',
-      message: 'Call the office for a new time, or cancel at no cost.',
+      message: 'Call us for a new time, or cancel at no cost.',
     },
     in_progress: {
       title: '{{name}} is working on it',
@@ -63,7 +63,7 @@ export const requests = {
       payment_timeout: {
         title: 'This request expired',
         message:
-          'It was not paid in time, so its slot was released. Book again to pick a new time with the same details.',
+          'It was not paid in time, so its slot was released. Book again to pick a new time.',
       },
       customer: {
         title: 'You cancelled this request',
@@ -78,7 +78,7 @@ export const requests = {
   officeHeading: {
     pending_payment: {
       title: 'Not paid yet',
-      message: 'Share the payment link, or record cash or a transfer.',
+      message: 'Share the payment link, or record a payment.',
     },
     pending: {
       title: 'Needs an engineer',
@@ -94,7 +94,7 @@ export const requests = {
     },
     in_progress: {
       title: '{{name}} is on site',
-      message: 'Notes and photos appear here when the work ends.',
+      message: 'Notes and photos follow when the work ends.',
     },
     cancelled: {
       payment_timeout: {
@@ -144,7 +144,7 @@ export const requests = {
   followUp: {
     needed: {
       customer: 'We will contact you about a free follow-up visit.',
-      office: 'Book a free follow-up visit, or dismiss it.',
+      office: 'Book a free follow-up, or dismiss it.',
     },
     booked: 'A free follow-up visit is booked.',
     notPlanned: 'No follow-up visit is planned.',
@@ -178,7 +178,7 @@ export const requests = {
     title: 'Pick a new time',
     confirm: 'Confirm new time',
     success: 'New time: {{slot}}',
-    tooLate: 'It is too late to move this visit here. The office can help.',
+    tooLate: 'To move this visit now, call the office.',
   },
   cancel: {
     action: 'Cancel request',

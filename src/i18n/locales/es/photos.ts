@@ -18,8 +18,7 @@ export const photos: typeof en = {
     limitReached:
       'Puedes añadir hasta {{max}} fotos. Quita una para añadir otra.',
     tooLarge: 'Una foto no se ha añadido porque supera los 5 MB.',
-    denied:
-      'Coolside no tiene permiso para usar tu cámara o tus fotos. Actívalo en Ajustes o continúa sin fotos.',
+    denied: 'Sin permiso de cámara o de fotos. Puedes continuar sin fotos.',
     unavailable: 'La cámara no está disponible. Elige una foto de tu galería.',
     failed: 'No hemos podido leer esa foto. Elige otra.',
   },

@@ -51,8 +51,7 @@ export const properties: typeof en = {
     setHint: 'Punto marcado. Para moverlo, arrástralo o toca el mapa.',
     required: 'Toca el mapa para marcar el punto',
     useLocation: 'Usar mi ubicación',
-    denied:
-      'Coolside no tiene permiso para usar tu ubicación. Actívalo en Ajustes o toca el mapa.',
+    denied: 'Sin permiso de ubicación. Toca el mapa.',
     unavailable: 'No hemos podido encontrar tu ubicación. Toca el mapa.',
     missing: 'Aún no has marcado el punto en el mapa',
   },
@@ -69,7 +68,7 @@ export const properties: typeof en = {
     capacitySuffix: 'TR',
     capacityValue: '{{tons}} TR',
     capacityHint: 'Toneladas de refrigeración, según la etiqueta del equipo',
-    capacityInvalid: 'Escribe las toneladas con un número, como {{example}}',
+    capacityInvalid: 'Escribe toneladas, como {{example}} para 18 000 BTU',
     notes: 'Notas',
     notesPlaceholder: 'Modelo, antigüedad, dónde está la unidad exterior…',
     lastServiced: 'Última revisión: {{date}}',

@@ -38,7 +38,7 @@ export const requests: typeof en = {
     assign: 'Asignar técnico',
     reassign: 'Reasignar',
     receipt: 'Recibo',
-    bookAgain: 'Volver a reservar',
+    bookAgain: 'Repetir reserva',
     offline: 'Conéctate a internet para cambiar esta visita',
   },
   customerHeading: {
@@ -124,7 +124,7 @@ export const requests: typeof en = {
     in_progress: 'Trabajo en curso',
     completed: 'Trabajo terminado',
     cancelled: 'Cancelada',
-    expired: 'No se pagó a tiempo',
+    expired: 'No se pagó',
     rescheduled: 'Reprogramada',
     reassigned: 'Cambio de técnico',
   },
@@ -183,8 +183,7 @@ export const requests: typeof en = {
     title: 'Elige otra franja',
     confirm: 'Confirmar nueva franja',
     success: 'Nueva franja: {{slot}}',
-    tooLate:
-      'Ya es tarde para mover esta visita aquí. La oficina puede ayudarte.',
+    tooLate: 'Para cambiar esta visita ahora, llámanos.',
   },
   cancel: {
     action: 'Cancelar solicitud',

@@ -10,7 +10,7 @@ export const home: typeof en = {
   activeRequests: 'Demandes en cours',
   noActiveRequests: 'Aucune demande en cours',
   noActiveRequestsHint: 'Réservez une visite et suivez-la ici.',
-  pricePerUnit: '{{price}} / appareil',
+  pricePerUnit: '{{price}} / unité',
   manageProperties: 'Gérer',
-  linkAccount: 'Déjà réservé par téléphone ? Saisir mon code',
+  linkAccount: 'Réservé par téléphone ? Saisir le code',
 };

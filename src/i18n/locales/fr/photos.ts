@@ -1,7 +1,7 @@
 import type {photos as en} from '../en/photos';
 
 export const photos: typeof en = {
-  takePhoto: 'Prendre une photo',
+  takePhoto: 'Appareil photo',
   fromGallery: 'Galerie',
   counter: '{{current}} sur {{total}}',
   viewerTitle: 'Photo {{current}} sur {{total}}',
@@ -18,8 +18,7 @@ export const photos: typeof en = {
     limitReached:
       'Vous pouvez ajouter jusqu’à {{max}} photos. Retirez-en une pour en ajouter une autre.',
     tooLarge: 'Une photo n’a pas été ajoutée car elle dépasse 5 Mo.',
-    denied:
-      'Coolside ne peut pas utiliser votre appareil photo ou vos photos. Autorisez l’accès dans les réglages ou continuez sans photo.',
+    denied: 'Accès aux photos non autorisé. Vous pouvez continuer sans photo.',
     unavailable:
       'L’appareil photo n’est pas disponible. Choisissez une photo dans votre galerie.',
     failed: 'Impossible de lire cette photo. Choisissez-en une autre.',

@@ -53,8 +53,7 @@ export const properties: typeof en = {
       'Repère placé. Pour le déplacer, faites-le glisser ou touchez la carte.',
     required: 'Touchez la carte pour placer le repère',
     useLocation: 'Utiliser ma position',
-    denied:
-      'Coolside ne peut pas utiliser votre position. Autorisez l’accès dans les réglages ou touchez la carte.',
+    denied: 'Position non autorisée. Touchez la carte.',
     unavailable: 'Votre position est introuvable. Touchez plutôt la carte.',
     missing: 'Le repère n’est pas encore placé',
   },
@@ -71,8 +70,7 @@ export const properties: typeof en = {
     capacitySuffix: 'TR',
     capacityValue: '{{tons}} TR',
     capacityHint: 'Tonnes de réfrigération, selon l’étiquette de l’appareil',
-    capacityInvalid:
-      'Saisissez les tonnes en chiffres, par exemple {{example}}',
+    capacityInvalid: 'Saisissez des tonnes : {{example}} pour 18 000 BTU',
     notes: 'Notes',
     notesPlaceholder: 'Modèle, âge, emplacement de l’unité extérieure…',
     lastServiced: 'Dernier entretien le {{date}}',

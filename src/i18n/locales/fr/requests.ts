@@ -125,7 +125,7 @@ export const requests: typeof en = {
     in_progress: 'En cours',
     completed: 'Terminée',
     cancelled: 'Annulée',
-    expired: 'Non payée à temps',
+    expired: 'Non payée',
     rescheduled: 'Déplacée',
     reassigned: 'Nouveau technicien',
   },
@@ -183,8 +183,7 @@ export const requests: typeof en = {
     title: 'Choisir un autre créneau',
     confirm: 'Confirmer le créneau',
     success: 'Nouveau créneau : {{slot}}',
-    tooLate:
-      'Il est trop tard pour déplacer cette visite ici. Le bureau peut vous aider.',
+    tooLate: 'Pour déplacer cette visite, appelez-nous.',
   },
   cancel: {
     action: 'Annuler la demande',
