@@ -133,7 +133,7 @@ test('a phone in Los Angeles shows the slot in the firm’s time on every screen
     },
   });
   const day = format(parseISO(slot.date), 'd MMM');
-  const slotText = new RegExp(`\\b${day}\\D*(\\d{4}\\D*)?9 – 10 am`);
+  const slotText = new RegExp(`\\b${day}\\D*(\\d{4}\\D*)?9\\s–\\s10\\sam`);
   const customer = await firm.createUser('customer');
   await createProperty(customer);
   const page = await openApp(customer, {timezoneId: 'America/Los_Angeles'});

@@ -7,9 +7,9 @@ test('captures step 2', async ({firm, captureScreen}) => {
     account: await createCustomer(firm),
     async open(page) {
       await openProblemStep(page);
-      await page.getByRole('checkbox', {name: 'Leaking water'}).check();
       await attachPhotos(page, 2);
     },
+    getTrigger: page => page.getByRole('checkbox', {name: 'Leaking water'}),
   });
 });
 

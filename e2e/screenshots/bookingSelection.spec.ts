@@ -97,9 +97,7 @@ test('captures a restored draft', async ({firm, captureScreen}) => {
 test('captures the Start over dialog', async ({firm, captureScreen}) => {
   await captureScreen('new-request-start-over', {
     account: await createCustomer(firm),
-    async open(page) {
-      await openRestoredDraft(page);
-      await pressButton(page, 'Start over');
-    },
+    open: openRestoredDraft,
+    getTrigger: page => page.getByRole('button', {name: 'Start over'}),
   });
 });

@@ -1,9 +1,4 @@
-import {
-  createServiceRequest,
-  pressButton,
-  test,
-  type Account,
-} from '../support';
+import {createServiceRequest, test, type Account} from '../support';
 import {findDemoRequestPath} from './demoRequests';
 
 function findFollowUpPath(account: Account) {
@@ -69,7 +64,7 @@ test('captures the dismissal of a follow-up', async ({firm, captureScreen}) => {
   await captureScreen('request-office-dismiss', {
     account,
     path: await findFollowUpPath(account),
-    open: page => pressButton(page, 'Dismiss'),
+    getTrigger: page => page.getByRole('button', {name: 'Dismiss'}),
   });
 });
 

@@ -53,20 +53,16 @@ test('captures a property with a site contact and no units', async ({
 test('captures the deletion dialog', async ({firm, captureScreen}) => {
   await captureScreen('property-delete', {
     account: await firm.signIn('customer'),
-    async open(page) {
-      await openProperty(page);
-      await pressButton(page, 'Delete property');
-    },
+    open: openProperty,
+    getTrigger: page => page.getByRole('button', {name: 'Delete property'}),
   });
 });
 
 test('captures Property edit', async ({firm, captureScreen}) => {
   await captureScreen('property-edit', {
     account: await firm.signIn('customer'),
-    async open(page) {
-      await openProperty(page);
-      await pressButton(page, 'Edit property');
-    },
+    open: openProperty,
+    getTrigger: page => page.getByRole('button', {name: 'Edit property'}),
   });
 });
 
@@ -105,10 +101,8 @@ test('captures a refused deletion', async ({firm, captureScreen}) => {
 test('captures Unit edit', async ({firm, captureScreen}) => {
   await captureScreen('unit-edit', {
     account: await firm.signIn('customer'),
-    async open(page) {
-      await openUnit(page);
-      await pressButton(page, 'Edit unit');
-    },
+    open: openUnit,
+    getTrigger: page => page.getByRole('button', {name: 'Edit unit'}),
   });
 });
 
@@ -118,10 +112,8 @@ test('captures the errors of an empty property form', async ({
 }) => {
   await captureScreen('property-new-errors', {
     account: await firm.createUser('customer'),
-    async open(page) {
-      await pressButton(page, 'Add property');
-      await pressButton(page, 'Save');
-    },
+    open: page => pressButton(page, 'Add property'),
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
   });
 });
 
@@ -132,8 +124,8 @@ test('captures the errors of a unit form', async ({firm, captureScreen}) => {
       await openProperty(page);
       await pressButton(page, 'Add unit');
       await page.getByRole('textbox', {name: 'Capacity'}).fill('18,000');
-      await pressButton(page, 'Save');
     },
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
   });
 });
 
@@ -143,7 +135,7 @@ test('captures the discard dialog', async ({firm, captureScreen}) => {
     async open(page) {
       await pressButton(page, 'Add property');
       await page.getByRole('textbox', {name: 'Label'}).fill('Lake house');
-      await pressButton(page, 'Back');
     },
+    getTrigger: page => page.getByRole('button', {name: 'Back'}),
   });
 });

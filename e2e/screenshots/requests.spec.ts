@@ -102,7 +102,7 @@ test('captures the photo viewer', async ({firm, captureScreen}) => {
   await captureScreen('photo-viewer', {
     account,
     path: await findDemoRequestPath(account, 'completed'),
-    open: page => pressButton(page, 'Open photo 2'),
+    getTrigger: page => page.getByRole('button', {name: 'Open photo 2'}),
   });
 });
 
@@ -112,6 +112,17 @@ test('captures the receipt', async ({firm, captureScreen}) => {
     account,
     path: await findDemoRequestPath(account, 'completed'),
     open: page => pressButton(page, 'Receipt'),
+  });
+});
+
+// The server renders the page in the customer's stored language.
+test('captures the receipt in French', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer', {locale: 'fr'});
+  const {id} = await createServiceRequest(account, {status: 'cancelled'});
+  await captureScreen('receipt-french', {
+    account,
+    path: `/requests/${id}`,
+    open: page => pressButton(page, 'Reçu'),
   });
 });
 
@@ -165,6 +176,6 @@ test('captures the cancellation dialog', async ({firm, captureScreen}) => {
   await captureScreen('request-cancel', {
     account,
     path: await findDemoRequestPath(account, 'assigned'),
-    open: page => pressButton(page, 'Cancel request'),
+    getTrigger: page => page.getByRole('button', {name: 'Cancel request'}),
   });
 });
