@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   api,
   createServiceRequest,
@@ -6,32 +7,64 @@ import {
   test,
 } from '../support';
 
-test('captures Account', async ({firm, captureScreen}) => {
+const openAccount = (page: Page) => openTab(page, 'Account');
+
+async function openProfileEdit(page: Page) {
+  await openAccount(page);
+  await pressButton(page, 'Edit profile');
+}
+
+async function openDeletionRequests(page: Page) {
+  await openTab(page, 'Manage');
+  await pressButton(page, /^Deletion requests/);
+}
+
+test("captures a customer's Account", async ({firm, captureScreen}) => {
   await captureScreen('account', {
     account: await firm.signIn('customer'),
-    open: page => openTab(page, 'Account'),
+    open: openAccount,
+  });
+});
+
+test("captures an engineer's Account", async ({firm, captureScreen}) => {
+  await captureScreen('account-staff', {
+    account: await firm.createUser('engineer'),
+    open: openAccount,
   });
 });
 
 test('captures Edit profile', async ({firm, captureScreen}) => {
   await captureScreen('profile-edit', {
     account: await firm.signIn('customer'),
+    open: openProfileEdit,
+  });
+});
+
+test('captures the language sheet', async ({firm, captureScreen}) => {
+  await captureScreen('language', {
+    account: await firm.signIn('customer'),
     async open(page) {
-      await openTab(page, 'Account');
-      await pressButton(page, 'Edit profile');
+      await openAccount(page);
+      await pressButton(page, /^Language/);
     },
   });
 });
 
-test('captures the deletion dialog', async ({firm, captureScreen}) => {
-  await captureScreen('deletion-dialog', {
-    account: await firm.signIn('customer'),
-    async open(page) {
-      await openTab(page, 'Account');
-      await pressButton(page, 'Request data deletion');
-    },
+for (const [name, buttonName] of [
+  ['sign-out-dialog', 'Sign out'],
+  ['deletion-dialog', 'Request data deletion'],
+]) {
+  test(`captures the dialog of "${buttonName}"`, async ({
+    firm,
+    captureScreen,
+  }) => {
+    await captureScreen(name, {
+      account: await firm.signIn('customer'),
+      open: openAccount,
+      getTrigger: page => page.getByRole('button', {name: buttonName}),
+    });
   });
-});
+}
 
 test('captures Deletion requests', async ({firm, captureScreen}) => {
   const customer = await firm.createUser('customer');
@@ -40,21 +73,22 @@ test('captures Deletion requests', async ({firm, captureScreen}) => {
   await api.requestDeletion({client: customer.client});
   await captureScreen('deletion-requests', {
     account: await firm.signIn('manager'),
-    async open(page) {
-      await openTab(page, 'Manage');
-      await pressButton(page, /^Deletion requests/);
-    },
+    open: openDeletionRequests,
     dataPath: /^\/deletion-requests$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
-test('captures the language sheet', async ({firm, captureScreen}) => {
-  await captureScreen('language', {
-    account: await firm.signIn('customer'),
-    async open(page) {
-      await openTab(page, 'Account');
-      await pressButton(page, /^Language/);
-    },
+for (const [name, action] of [
+  ['deletion-erase-dialog', 'Erase'],
+  ['deletion-withdraw-dialog', 'Withdraw'],
+]) {
+  test(`captures the dialog of "${action}"`, async ({firm, captureScreen}) => {
+    await captureScreen(name, {
+      account: await firm.signIn('manager'),
+      open: openDeletionRequests,
+      getTrigger: page =>
+        page.getByRole('button', {name: `${action}: Suresh Gowda`}),
+    });
   });
-});
+}

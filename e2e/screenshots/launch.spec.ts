@@ -22,6 +22,10 @@ test('captures the screens outside the navigator', async ({
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await recorder.captureVariant('error', {checksAccessibility: true});
 
+  await page.context().setOffline(true);
+  await recorder.captureVariant('offline');
+  await page.context().setOffline(false);
+
   // A configuration without its fields makes rendering throw.
   interceptor.responder = route => route.fulfill({json: {}});
   await page.reload();
