@@ -40,6 +40,17 @@ test('captures Edit profile', async ({firm, captureScreen}) => {
   });
 });
 
+test('captures the toast after a saved profile', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('profile-saved', {
+    account: await firm.createUser('customer'),
+    open: openProfileEdit,
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
+  });
+});
+
 test('captures the language sheet', async ({firm, captureScreen}) => {
   await captureScreen('language', {
     account: await firm.signIn('customer'),

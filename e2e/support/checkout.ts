@@ -18,8 +18,3 @@ export async function finishCheckout(
   const checkout = page.getByTitle('Secure checkout').contentFrame();
   await checkout.getByRole('button', {name: buttonName, exact: true}).click();
 }
-
-/** The notification of a payment would cover the top of its confirmation. */
-export async function hidePhoneNotices(page: Page): Promise<void> {
-  await page.addStyleTag({content: '.system-notice {visibility: hidden}'});
-}

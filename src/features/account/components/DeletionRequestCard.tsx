@@ -33,17 +33,14 @@ export function DeletionRequestCard({
         title={name}
         subtitle={joinDetails(
           t(`staff.roles.${role}.name`),
-          phone && formatPhone(phone),
+          t('account.queue.requestedOn', {
+            date: formatDate(deletionRequest.deletionRequestedAt),
+          }),
         )}
         onPress={role === 'customer' ? openCustomer : undefined}
       />
+      {phone ? <Note icon="call-outline" text={formatPhone(phone)} /> : null}
       {email && <Note icon="mail-outline" text={email} />}
-      <Note
-        icon="time-outline"
-        text={t('account.queue.requestedOn', {
-          date: formatDate(deletionRequest.deletionRequestedAt),
-        })}
-      />
       {consequences.length > 0 && (
         <Note icon="information-circle-outline" text={consequences.join(' ')} />
       )}

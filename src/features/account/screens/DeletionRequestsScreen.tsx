@@ -5,10 +5,13 @@ import {
   QueryList,
   Screen,
 } from '../../../shared/components';
+import type {ScreenProps} from '../../../shared/navigation';
 import {DeletionRequestCard} from '../components/DeletionRequestCard';
 import {useDeletionRequests} from '../hooks/useAccountDeletion';
 
-export function DeletionRequestsScreen() {
+export function DeletionRequestsScreen({
+  navigation,
+}: ScreenProps<'DeletionRequests'>) {
   const {t} = useTranslation();
   const query = useDeletionRequests();
 
@@ -27,6 +30,12 @@ export function DeletionRequestsScreen() {
             illustration="people"
             title={t('account.queue.emptyTitle')}
             message={t('account.queue.emptyMessage')}
+            action={{
+              variant: 'tinted',
+              icon: 'search',
+              label: t('account.queue.findCustomer'),
+              onPress: () => navigation.navigate('Customers'),
+            }}
           />
         }
       />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../../shared/components';
+import {useHasLargeText} from '../../../shared/hooks/useFontScale';
 import {spacing} from '../../../theme';
 
 const BENEFITS = [
@@ -11,6 +12,8 @@ const BENEFITS = [
 
 export function SignInIntroSection() {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const headline = t('auth.signIn.headline');
 
   return (
     <View style={styles.section}>
@@ -19,7 +22,7 @@ export function SignInIntroSection() {
         variant="hero"
         color="onHeader"
         style={styles.headline}>
-        {t('auth.signIn.headline')}
+        {hasLargeText ? headline.replace('\n', ' ') : headline}
       </Text>
       {BENEFITS.map(({key, icon}) => (
         <View key={key} style={styles.benefit}>

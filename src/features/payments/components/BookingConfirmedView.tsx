@@ -19,8 +19,6 @@ import {calculateAmountDue} from '../utils/amounts.utils';
 import {AddressRow} from './AddressRow';
 import {ViewRequestButton} from './ViewRequestButton';
 
-const STEP_NAMES = ['assign', 'travel', 'report'] as const;
-
 // The screen can stay open while the request advances.
 const STEP_INDEXES: Partial<Record<RequestStatus, number>> = {
   assigned: 1,
@@ -51,8 +49,12 @@ export function BookingConfirmedView({
   const {formatMoney, formatSlot} = useFormatters();
   const serviceTitle = useServiceTitle(serviceRequest);
   const audience = useCurrentUser().role === 'customer' ? 'customer' : 'staff';
-  const steps = STEP_NAMES.map((name, index) => ({
-    title: t(`payments.booked.${audience}.${name}`),
+  const steps = [
+    t(`payments.booked.${audience}.assign`),
+    t('payments.booked.travel'),
+    t('payments.booked.report'),
+  ].map((title, index) => ({
+    title,
     state: getStepState(index, STEP_INDEXES[serviceRequest.status] ?? 0),
   }));
 

@@ -8,7 +8,6 @@ import {
   Text,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {spacing} from '../../../theme';
 import {useCurrentUser} from '../../auth';
 import {getTotal} from '../utils/amounts.utils';
 import {getAttemptStatus} from '../utils/checkout.utils';
@@ -44,7 +43,7 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
         </>
       }>
       <PaymentAttemptNotice {...amountDue} />
-      <View style={[styles.amount, attemptStatus && styles.amountBelowNotice]}>
+      <View style={styles.amount}>
         <Text variant="caption" align="center">
           {isCustomer
             ? t('payments.amountToPay')
@@ -77,6 +76,6 @@ export function UnpaidView({paymentCheck, ...amountDue}: PayButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  amount: {alignItems: 'center', gap: 6, paddingVertical: spacing.xl},
-  amountBelowNotice: {paddingVertical: spacing.xs},
+  // Takes only spare height, so that a small phone shows the start of the price breakdown.
+  amount: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6},
 });

@@ -2,7 +2,7 @@ export const account = {
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',
   customerSince: 'Customer since {{date}}',
-  emailNote: 'Your email comes from the account you sign in with.',
+  emailNote: 'Your email comes from your sign-in account.',
   callFirm: 'Call {{firmName}}',
   version: 'Coolside {{version}}',
   language: 'Language',
@@ -26,6 +26,7 @@ export const account = {
     emptyTitle: 'No deletion requests',
     emptyMessage:
       'Requests from the app appear here. If someone asks by phone or email, add it from their customer page.',
+    findCustomer: 'Find a customer',
     unnamed: 'Unnamed account',
     requestedOn: 'Asked on {{date}}',
     cancelledVisits_one:
@@ -44,7 +45,7 @@ export const account = {
     action: 'Erase',
     title: 'Erase the account of {{name}}?',
     message:
-      'Their name, contact details, addresses, notes and photos are erased for good. Payments are kept without them.',
+      'Their name, contact details, addresses, notes and photos are erased for good. Payments are kept anonymously.',
     confirm: 'Erase account',
     done: 'Account erased',
   },

@@ -1,6 +1,5 @@
 export const common = {
   add: 'Add',
-  all: 'All',
   back: 'Back',
   call: 'Call',
   cancel: 'Cancel',

@@ -67,17 +67,15 @@ export const payments = {
     nothingToPay: 'Nothing to pay',
     payOnSite: '{{amount}} to pay on site',
     nextSteps: 'What happens next',
+    travel: 'You follow them on the map',
+    report: 'You get their notes and photos',
     customer: {
       title: 'You are booked',
       assign: 'We assign your engineer',
-      travel: 'You follow them on the map',
-      report: 'You get their notes and photos',
     },
     staff: {
       title: 'Booking confirmed',
       assign: 'You assign an engineer',
-      travel: 'You follow them on the map',
-      report: 'You get their notes and photos',
     },
   },
   chargePaid: {

@@ -28,6 +28,7 @@ export const account: typeof en = {
     emptyTitle: 'No hay solicitudes de eliminación',
     emptyMessage:
       'Aquí aparecen las solicitudes de la app. Si alguien lo pide por teléfono o correo, añádela desde su ficha de cliente.',
+    findCustomer: 'Buscar un cliente',
     unnamed: 'Cuenta sin nombre',
     requestedOn: 'Solicitada el {{date}}',
     cancelledVisits_one: 'Se cancelará y reembolsará {{count}} visita.',

@@ -2,7 +2,6 @@ import type {common as en} from '../en/common';
 
 export const common: typeof en = {
   add: 'Añadir',
-  all: 'Todo',
   back: 'Atrás',
   call: 'Llamar',
   cancel: 'Cancelar',

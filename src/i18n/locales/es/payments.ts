@@ -70,17 +70,15 @@ export const payments: typeof en = {
     nothingToPay: 'Nada que pagar',
     payOnSite: '{{amount}} a pagar en la visita',
     nextSteps: 'Qué pasa ahora',
+    travel: 'Sigues su trayecto en el mapa',
+    report: 'Recibes sus notas y fotos',
     customer: {
       title: 'Ya tienes tu reserva',
       assign: 'Te asignamos un técnico',
-      travel: 'Sigues su trayecto en el mapa',
-      report: 'Recibes sus notas y fotos',
     },
     staff: {
       title: 'Reserva confirmada',
       assign: 'Asignas un técnico',
-      travel: 'Sigues su trayecto en el mapa',
-      report: 'Recibes sus notas y fotos',
     },
   },
   chargePaid: {

@@ -28,6 +28,7 @@ export const account: typeof en = {
     emptyTitle: 'Aucune demande de suppression',
     emptyMessage:
       'Les demandes faites dans l’application arrivent ici. Pour une demande par téléphone ou e-mail, passez par la fiche du client.',
+    findCustomer: 'Rechercher un client',
     unnamed: 'Compte sans nom',
     requestedOn: 'Demande du {{date}}',
     cancelledVisits_one: '{{count}} visite à venir sera annulée et remboursée.',

@@ -27,7 +27,7 @@ export const auth: typeof en = {
     phone: 'Numéro de téléphone',
   },
   profileSetup: {
-    title: 'Bienvenue sur Coolside',
+    title: 'Bienvenue',
     message:
       'Dites-nous qui demander et comment votre technicien peut vous joindre le jour de la visite.',
     privacyNote:

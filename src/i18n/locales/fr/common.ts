@@ -2,7 +2,6 @@ import type {common as en} from '../en/common';
 
 export const common: typeof en = {
   add: 'Ajouter',
-  all: 'Tout',
   back: 'Retour',
   call: 'Appeler',
   cancel: 'Annuler',

@@ -70,17 +70,15 @@ export const payments: typeof en = {
     nothingToPay: 'Rien à payer',
     payOnSite: '{{amount}} à payer sur place',
     nextSteps: 'Et ensuite',
+    travel: 'Vous suivez son trajet sur la carte',
+    report: 'Vous recevez ses notes et photos',
     customer: {
       title: 'C’est réservé',
       assign: 'Nous vous attribuons un technicien',
-      travel: 'Vous suivez son trajet sur la carte',
-      report: 'Vous recevez ses notes et ses photos',
     },
     staff: {
       title: 'Réservation confirmée',
       assign: 'Vous l’attribuez à un technicien',
-      travel: 'Vous suivez son trajet sur la carte',
-      report: 'Vous recevez ses notes et ses photos',
     },
   },
   chargePaid: {

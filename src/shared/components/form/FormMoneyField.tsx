@@ -7,14 +7,16 @@ import {FormTextField} from './FormTextField';
 export function FormMoneyField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ) {
-  const {currencySymbol} = useFormatters();
+  const {currencySymbol, formatMoney} = useFormatters();
+  const isSymbolFirst = formatMoney(0).startsWith(currencySymbol);
 
   return (
     <FormTextField
       inputMode="decimal"
       // The iOS keypad has no return key; this adds a Done button above it.
       returnKeyType="done"
-      prefix={currencySymbol}
+      prefix={isSymbolFirst ? currencySymbol : undefined}
+      suffix={isSymbolFirst ? undefined : currencySymbol}
       {...props}
     />
   );

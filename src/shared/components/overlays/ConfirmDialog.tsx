@@ -79,6 +79,8 @@ const useStyles = createStyleHook(({colors}) =>
       maxHeight: '85%',
       gap: spacing.sm,
       padding: spacing.xl,
+      borderWidth: 1,
+      borderColor: colors.border,
       borderRadius: radius.sheet,
       backgroundColor: colors.surface,
     },

@@ -37,7 +37,7 @@ export function Avatar({
           {initials}
         </Text>
       ) : (
-        <Icon name="person" tone={tone} />
+        <Icon name="person" size={size === 'large' ? 30 : 20} tone={tone} />
       )}
     </View>
   );
