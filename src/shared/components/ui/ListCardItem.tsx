@@ -15,7 +15,9 @@ export function ListCardItem({children, isFirst, isLast}: ListCardItemProps) {
 
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, isFirst && styles.firstContent]}>
+        {children}
+      </View>
       {!isLast && <Divider />}
     </View>
   );
@@ -41,5 +43,7 @@ const useStyles = createStyleHook(({colors}) =>
       borderBottomRightRadius: radius.card,
     },
     content: {gap: spacing.md, paddingVertical: spacing.md},
+    // Offsets the top border, so that equal rows have equal heights.
+    firstContent: {paddingTop: spacing.md - 1},
   }),
 );
