@@ -45,9 +45,11 @@ export const staffHandlers: HttpHandler[] = [
     );
   }),
   createHandler('reduceCapacity', () => ({reducedSlotCount: 1})),
-  createHandler('removeTimeOff', ({path}) => {
+  createHandler('removeTimeOff', ({path, query}) => {
+    const toDate = query.get('toDate') ?? path.date;
     const otherDays = timeOffDays.filter(
-      ({engineerId, date}) => engineerId !== path.id || date !== path.date,
+      ({engineerId, date}) =>
+        engineerId !== path.id || date < path.date || date > toDate,
     );
     timeOffDays.splice(0, timeOffDays.length, ...otherDays);
   }),

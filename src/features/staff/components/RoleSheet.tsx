@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getErrorCode, type UserRead} from '../../../services/api';
 import {
   Button,
+  ErrorNotice,
   IconTile,
   ListCard,
   Notice,
@@ -32,27 +33,29 @@ export function RoleSheet({editor}: RoleSheetProps) {
     navigation.navigate('EngineerJobs', {engineerId: id, engineerName: name});
   }
 
-  const footer = (
-    <>
-      {isChanged && user?.id === currentUser.id && !error && (
-        <Notice tone="warning" message={t('staff.editor.ownRole')} />
-      )}
-      <SubmitButton
-        label={t('staff.editor.save')}
-        onPress={editor.saveRole}
-        isDisabled={!isChanged}
-        isLoading={editor.isPending}
-        error={error}
-      />
-      {user && getErrorCode(error) === 'engineer_has_open_jobs' && (
+  const footer =
+    user && getErrorCode(error) === 'engineer_has_open_jobs' ? (
+      <>
+        <ErrorNotice error={error} />
         <Button
-          variant="tinted"
           label={t('staff.editor.openJobs')}
           onPress={() => openJobs(user)}
         />
-      )}
-    </>
-  );
+      </>
+    ) : (
+      <>
+        {isChanged && user?.id === currentUser.id && !error && (
+          <Notice tone="warning" message={t('staff.editor.ownRole')} />
+        )}
+        <SubmitButton
+          label={t('staff.editor.save')}
+          onPress={editor.saveRole}
+          isDisabled={!isChanged}
+          isLoading={editor.isPending}
+          error={error}
+        />
+      </>
+    );
 
   return (
     <Sheet

@@ -8,15 +8,16 @@ import type {
 } from '../../../services/api';
 import {
   Avatar,
-  FormDateField,
   FormSelectField,
-  Notice,
+  Note,
   Screen,
   SubmitButton,
 } from '../../../shared/components';
 import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
-import {useAddTimeOff, useCapacityReductionOffer} from '../hooks/useTimeOff';
+import {useCapacityReductionOffer} from '../hooks/useCapacityReductionOffer';
+import {useAddTimeOff} from '../hooks/useTimeOff';
 import {useTimeOffForm} from '../hooks/useTimeOffForm';
+import {TimeOffDatesField} from './TimeOffDatesField';
 
 interface TimeOffFormProps {
   engineers: EngineerRead[];
@@ -26,10 +27,10 @@ interface TimeOffFormProps {
 export function TimeOffForm({engineers, header}: TimeOffFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {control, ...form} = useTimeOffForm();
-  const completeForm = useFormCompletion(form.isDirty);
+  const {control, handleSubmit, formState} = useTimeOffForm();
+  const completeForm = useFormCompletion(formState.isDirty);
   const {mutate, isPending, error} = useAddTimeOff();
-  const offerReduction = useCapacityReductionOffer();
+  const {offerReduction} = useCapacityReductionOffer();
 
   function handleSaved(period: TimeOffPeriod, days: TimeOffRead[]) {
     completeForm(t('staff.timeOff.added'), async () => {
@@ -40,7 +41,7 @@ export function TimeOffForm({engineers, header}: TimeOffFormProps) {
     });
   }
 
-  const handleSave = form.handleSubmit(period =>
+  const handleSave = handleSubmit(period =>
     mutate(
       {body: period},
       {onSuccess: page => handleSaved(period, page.items)},
@@ -68,19 +69,11 @@ export function TimeOffForm({engineers, header}: TimeOffFormProps) {
           leading: <Avatar name={name} />,
         }))}
       />
-      <FormDateField
-        control={control}
-        name="fromDate"
-        label={t('staff.timeOff.firstDay')}
-        {...form.fromDateRange}
+      <TimeOffDatesField control={control} />
+      <Note
+        icon="information-circle-outline"
+        text={t('staff.timeOff.explanation')}
       />
-      <FormDateField
-        control={control}
-        name="toDate"
-        label={t('staff.timeOff.lastDay')}
-        {...form.toDateRange}
-      />
-      <Notice message={t('staff.timeOff.explanation')} />
     </Screen>
   );
 }

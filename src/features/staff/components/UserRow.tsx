@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {UserRead} from '../../../services/api';
-import {Avatar, Badge, Text, Touchable} from '../../../shared/components';
+import {
+  Avatar,
+  Badge,
+  Text,
+  Touchable,
+  WrappingRow,
+} from '../../../shared/components';
 import {spacing} from '../../../theme';
 import {ROLE_STYLES} from '../utils/role.utils';
 
@@ -17,19 +23,19 @@ export function UserRow({user: {name, email, role}, onPress}: UserRowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Avatar name={name} />
-      <View style={styles.fill}>
-        <View style={styles.row}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+      <View style={styles.text}>
+        <WrappingRow
+          trailing={
+            <Badge
+              tone={ROLE_STYLES[role].tone}
+              label={t(`staff.roles.${role}.name`)}
+            />
+          }>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name || t('staff.list.unnamed')}
           </Text>
-          <Badge
-            tone={ROLE_STYLES[role].tone}
-            label={t(`staff.roles.${role}.name`)}
-          />
-        </View>
-        <Text variant="caption" numberOfLines={1}>
-          {email ?? t('staff.list.noEmail')}
-        </Text>
+        </WrappingRow>
+        <Text variant="caption">{email ?? t('staff.list.noEmail')}</Text>
       </View>
     </Touchable>
   );
@@ -37,5 +43,5 @@ export function UserRow({user: {name, email, role}, onPress}: UserRowProps) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
+  text: {flex: 1},
 });

@@ -2,20 +2,23 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {
   addTimeOffMutation,
-  listTimeOffInfiniteOptions,
+  listTimeOff,
+  listTimeOffQueryKey,
   reduceCapacityMutation,
   removeTimeOffMutation,
-  type TimeOffPeriod,
-  type TimeOffRead,
 } from '../../../services/api';
-import {useConfirm} from '../../../shared/hooks/useConfirm';
+import {useAllPagesQuery} from '../../../shared/hooks/useAllPagesQuery';
 import {useErrorToast} from '../../../shared/hooks/useErrorToast';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {usePaginatedQuery} from '../../../shared/hooks/usePaginatedQuery';
 import {useToast} from '../../../shared/hooks/useToast';
 
+const PAGE_SIZE = 200;
+
+/** Reads every page, because a page boundary could split an absence. */
 export function useTimeOff() {
-  return usePaginatedQuery(listTimeOffInfiniteOptions());
+  return useAllPagesQuery({
+    queryKey: listTimeOffQueryKey(),
+    fetchPage: cursor => listTimeOff({query: {cursor, limit: PAGE_SIZE}}),
+  });
 }
 
 export function useAddTimeOff() {
@@ -37,55 +40,18 @@ function useCapacityMutationOptions(successMessage: string) {
   };
 }
 
-export function useCapacityReductionOffer() {
+export function useReduceCapacity() {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-  const options = useCapacityMutationOptions(t('staff.capacity.reduced'));
-  const {mutate} = useMutation({...reduceCapacityMutation(), ...options});
-
-  return async function offerReduction(period: TimeOffPeriod, name: string) {
-    const isAccepted = await confirm({
-      icon: 'calendar-outline',
-      title: t('staff.capacity.offerTitle'),
-      message: t('staff.capacity.offerMessage', {name}),
-      confirmLabel: t('staff.capacity.reduce'),
-      cancelLabel: t('staff.capacity.keep'),
-    });
-    if (isAccepted) {
-      mutate({body: period});
-    }
-  };
+  return useMutation({
+    ...reduceCapacityMutation(),
+    ...useCapacityMutationOptions(t('staff.capacity.reduced')),
+  });
 }
 
-export function useTimeOffRemoval() {
+export function useRemoveTimeOff() {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
-  const confirm = useConfirm();
-  const options = useCapacityMutationOptions(t('staff.removal.removed'));
-  const {mutate} = useMutation({...removeTimeOffMutation(), ...options});
-
-  return async function confirmRemoval({
-    engineerId,
-    engineerName,
-    date,
-    isCapacityReduced,
-  }: TimeOffRead) {
-    const isConfirmed = await confirm({
-      title: t('staff.removal.title'),
-      message: t(
-        isCapacityReduced
-          ? 'staff.removal.messageWithCapacity'
-          : 'staff.removal.message',
-        {
-          name: engineerName,
-          day: formatDate(date, 'weekdayDayMonthLong'),
-        },
-      ),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutate({path: {id: engineerId, date}});
-    }
-  };
+  return useMutation({
+    ...removeTimeOffMutation(),
+    ...useCapacityMutationOptions(t('staff.removal.removed')),
+  });
 }

@@ -1,40 +1,35 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {z} from 'zod/v3';
+import type {TimeOffPeriod} from '../../../services/api';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
-import {addDaysToDate} from '../../../shared/utils/date.utils';
+import {countDaysBetween} from '../../../shared/utils/date.utils';
 
-const MAX_TIME_OFF_DAYS = 90;
+const MAX_DAY_COUNT = 90;
 
 export function useTimeOffForm() {
+  const {t} = useTranslation();
   const fields = useFieldSchemas();
   const {currentDate} = useFirmConfig();
-  const {control, handleSubmit, setValue, formState} = useForm({
-    resolver: zodResolver(
-      z.object({
-        engineerId: fields.requiredChoice(),
-        fromDate: fields.requiredChoice(),
-        toDate: fields.requiredChoice(),
-      }),
-    ),
+  const schema = z
+    .object({
+      engineerId: fields.requiredChoice(),
+      fromDate: z.string(),
+      toDate: z.string(),
+    })
+    .refine(
+      ({fromDate, toDate}) =>
+        countDaysBetween(fromDate, toDate) < MAX_DAY_COUNT,
+      {
+        path: ['toDate'],
+        message: t('staff.timeOff.tooManyDays', {max: MAX_DAY_COUNT}),
+      },
+    );
+
+  return useForm<TimeOffPeriod>({
+    resolver: zodResolver(schema),
     defaultValues: {engineerId: '', fromDate: currentDate, toDate: currentDate},
   });
-  const [fromDate, toDate] = useWatch({control, name: ['fromDate', 'toDate']});
-  const maxToDate = addDaysToDate(fromDate, MAX_TIME_OFF_DAYS - 1);
-
-  useEffect(() => {
-    if (toDate < fromDate || toDate > maxToDate) {
-      setValue('toDate', fromDate);
-    }
-  }, [fromDate, toDate, maxToDate, setValue]);
-
-  return {
-    control,
-    handleSubmit,
-    isDirty: formState.isDirty,
-    fromDateRange: {minDate: currentDate},
-    toDateRange: {minDate: fromDate, maxDate: maxToDate},
-  };
 }

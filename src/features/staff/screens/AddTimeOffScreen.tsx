@@ -1,13 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {
   BackHeader,
-  ContentSkeleton,
   EmptyState,
   QueryScreen,
   Screen,
+  Skeleton,
+  SkeletonGroup,
 } from '../../../shared/components';
 import {TimeOffForm} from '../components/TimeOffForm';
 import {useEngineers} from '../hooks/useUsers';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton width="30%" height={14} />
+    <Skeleton height={52} />
+    <Skeleton height={64} />
+    <Skeleton height={352} />
+  </SkeletonGroup>
+);
 
 export function AddTimeOffScreen() {
   const {t} = useTranslation();
@@ -15,10 +25,7 @@ export function AddTimeOffScreen() {
   const header = <BackHeader title={t('staff.timeOff.add')} />;
 
   return (
-    <QueryScreen
-      query={query}
-      header={header}
-      skeleton={<ContentSkeleton layout="form" count={3} />}>
+    <QueryScreen query={query} header={header} skeleton={SKELETON}>
       {engineers =>
         engineers.length > 0 ? (
           <TimeOffForm engineers={engineers} header={header} />

@@ -1,25 +1,49 @@
 import {useTranslation} from 'react-i18next';
 import {
-  BackHeader,
+  ContentSkeleton,
   EmptyState,
-  QueryList,
+  QueryView,
   Screen,
   SubmitButton,
 } from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import type {ScreenProps} from '../../../shared/navigation';
-import {TimeOffRow} from '../components/TimeOffRow';
+import {AbsenceSection} from '../components/AbsenceSection';
+import {TimeOffHeader} from '../components/TimeOffHeader';
 import {useTimeOff} from '../hooks/useTimeOff';
+import {summarizeTimeOff, type TimeOffSummary} from '../utils/absence.utils';
 
 export function TimeOffScreen({navigation}: ScreenProps<'TimeOff'>) {
   const {t} = useTranslation();
-  const {formatDay} = useFormatters();
+  const {currentDate} = useFirmConfig();
   const query = useTimeOff();
+  const summary = query.data && summarizeTimeOff(query.data, currentDate);
+
+  function renderAbsences({current, upcoming}: TimeOffSummary) {
+    if (current.length === 0 && upcoming.length === 0) {
+      return (
+        <EmptyState
+          illustration="calendar"
+          title={t('staff.timeOff.emptyTitle')}
+          message={t('staff.timeOff.emptyMessage')}
+        />
+      );
+    }
+    return (
+      <>
+        <AbsenceSection title={t('staff.timeOff.current')} absences={current} />
+        <AbsenceSection
+          title={t('staff.timeOff.upcoming')}
+          absences={upcoming}
+        />
+      </>
+    );
+  }
 
   return (
     <Screen
-      isScrollable={false}
-      header={<BackHeader title={t('staff.timeOff.title')} />}
+      header={<TimeOffHeader summary={summary} />}
+      onRefresh={query.refetch}
       footer={
         <SubmitButton
           icon="add"
@@ -27,20 +51,9 @@ export function TimeOffScreen({navigation}: ScreenProps<'TimeOff'>) {
           onPress={() => navigation.navigate('AddTimeOff')}
         />
       }>
-      <QueryList
-        query={query}
-        layout="rows"
-        getKey={({engineerId, date}) => `${engineerId}:${date}`}
-        getSectionTitle={({date}) => formatDay(date)}
-        renderItem={timeOff => <TimeOffRow timeOff={timeOff} />}
-        empty={
-          <EmptyState
-            illustration="calendar"
-            title={t('staff.timeOff.emptyTitle')}
-            message={t('staff.timeOff.emptyMessage')}
-          />
-        }
-      />
+      <QueryView query={query} skeleton={<ContentSkeleton layout="cards" />}>
+        {() => summary && renderAbsences(summary)}
+      </QueryView>
     </Screen>
   );
 }

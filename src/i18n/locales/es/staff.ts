@@ -4,7 +4,7 @@ export const staff: typeof en = {
   roles: {
     customer: {
       name: 'Cliente',
-      description: 'Sin acceso de personal',
+      description: 'Sin acceso a las herramientas del personal',
     },
     engineer: {
       name: 'Técnico',
@@ -43,13 +43,19 @@ export const staff: typeof en = {
     title: 'Ausencias',
     add: 'Añadir ausencia',
     added: 'Ausencia añadida',
-    emptyTitle: 'Todos trabajan',
+    emptyTitle: 'No hay ausencias previstas',
     emptyMessage:
       'Añade una baja o unas vacaciones para que ningún trabajo vaya a quien no está.',
     noEngineersTitle: 'Aún no hay técnicos',
     noEngineersMessage: 'Un gerente añade técnicos en Roles del personal.',
-    firstDay: 'Primer día',
-    lastDay: 'Último día',
+    current: 'En curso',
+    upcoming: 'Próximas',
+    toReassign: 'Por reasignar',
+    dayCount_one: '{{count}} día',
+    dayCount_other: '{{count}} días',
+    firstDayHint: 'Para cambiarlo, toca el primer día.',
+    lastDayHint: 'Si son varios días, toca el último.',
+    tooManyDays: 'Añade hasta {{max}} días cada vez.',
     explanation:
       'No recibirá trabajos nuevos esos días. Los que ya tenga se marcarán para que los reasignes.',
     noJobs: 'Sin trabajos',
@@ -66,11 +72,16 @@ export const staff: typeof en = {
     reduced: 'Capacidad reducida',
   },
   removal: {
-    action: 'Quitar ausencia: {{name}}, {{day}}',
-    title: '¿Quitar esta ausencia?',
-    message: '{{name}} podrá volver a recibir trabajos el {{day}}.',
+    action: 'Quitar ausencia: {{name}}, {{period}}',
+    allDays: 'Quitar los {{dayCount}} días',
+    oneDay: 'Quitar día de ausencia: {{day}}',
+    title_one: '¿Quitar este día de ausencia?',
+    title_other: '¿Quitar {{count}} días de ausencia?',
+    dates_one: 'el {{fromDate}}',
+    dates_other: 'del {{fromDate}} al {{toDate}}',
+    message: '{{name}} podrá volver a recibir trabajos {{dates}}.',
     messageWithCapacity:
-      '{{name}} podrá volver a recibir trabajos el {{day}} y se restablecerá la capacidad de ese día.',
-    removed: 'Ausencia quitada',
+      '{{name}} podrá volver a recibir trabajos {{dates}} y se restablecerá la capacidad.',
+    removed: 'Ausencia eliminada',
   },
 };

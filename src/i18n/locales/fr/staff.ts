@@ -4,7 +4,7 @@ export const staff: typeof en = {
   roles: {
     customer: {
       name: 'Client',
-      description: 'Aucun accès du personnel',
+      description: 'Sans accès aux outils de l’équipe',
     },
     engineer: {
       name: 'Technicien',
@@ -49,8 +49,14 @@ export const staff: typeof en = {
     noEngineersTitle: 'Pas encore de technicien',
     noEngineersMessage:
       'Un responsable ajoute les techniciens dans Rôles du personnel.',
-    firstDay: 'Premier jour',
-    lastDay: 'Dernier jour',
+    current: 'En cours',
+    upcoming: 'À venir',
+    toReassign: 'À réattribuer',
+    dayCount_one: '{{count}} jour',
+    dayCount_other: '{{count}} jours',
+    firstDayHint: 'Pour changer, touchez le premier jour.',
+    lastDayHint: 'Pour plusieurs jours, touchez le dernier.',
+    tooManyDays: 'Ajoutez au plus {{max}} jours à la fois.',
     explanation:
       'Aucune nouvelle intervention ne lui sera attribuée ces jours-là. Celles déjà prévues seront signalées pour réattribution.',
     noJobs: 'Aucune intervention',
@@ -67,12 +73,16 @@ export const staff: typeof en = {
     reduced: 'Capacité réduite',
   },
   removal: {
-    action: 'Retirer l’absence : {{name}}, {{day}}',
-    title: 'Retirer cette absence ?',
-    message:
-      '{{name}} pourra de nouveau recevoir des interventions le {{day}}.',
+    action: 'Retirer l’absence : {{name}}, {{period}}',
+    allDays: 'Retirer les {{dayCount}} jours',
+    oneDay: 'Retirer ce jour d’absence : {{day}}',
+    title_one: 'Retirer ce jour d’absence ?',
+    title_other: 'Retirer {{count}} jours d’absence ?',
+    dates_one: 'le {{fromDate}}',
+    dates_other: 'du {{fromDate}} au {{toDate}}',
+    message: '{{name}} pourra de nouveau recevoir des interventions {{dates}}.',
     messageWithCapacity:
-      '{{name}} pourra de nouveau recevoir des interventions le {{day}}, et la capacité de ce jour sera rétablie.',
+      '{{name}} pourra de nouveau recevoir des interventions {{dates}}, et la capacité sera rétablie.',
     removed: 'Absence retirée',
   },
 };
