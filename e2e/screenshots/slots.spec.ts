@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {api, openTab, pressButton, test} from '../support';
+import {chooseDate} from '../support/booking';
 
 async function openTimeSlots(page: Page, ...buttonNames: RegExp[]) {
   await openTab(page, 'Manage');
@@ -17,7 +18,19 @@ test('captures Time slots', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures Slot edit', async ({firm, captureScreen}) => {
+test('captures the slots of a closed date', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('manager');
+  const {data} = await api.listClosedDates({client: account.client});
+  await captureScreen('time-slots-closed', {
+    account,
+    async open(page) {
+      await openTimeSlots(page);
+      await chooseDate(page, data.items[0].date);
+    },
+  });
+});
+
+test('captures New slot', async ({firm, captureScreen}) => {
   await captureScreen('slot-edit', {
     account: await firm.signIn('manager'),
     open: page => openTimeSlots(page, /^Add slot/),
@@ -53,22 +66,61 @@ test('captures the sheet that copies a weekday', async ({
 test('captures a slot with bookings', async ({firm, captureScreen}) => {
   await captureScreen('slot-edit-booked', {
     account: await firm.signIn('manager'),
-    open: page => openTimeSlots(page, /^9 – 11 am/),
+    async open(page) {
+      await openTimeSlots(page);
+      await page
+        .getByRole('progressbar', {name: /[1-9] of/})
+        .first()
+        .click();
+    },
+  });
+});
+
+test('captures the errors of New slot', async ({firm, captureScreen}) => {
+  await captureScreen('slot-edit-errors', {
+    account: await firm.signIn('manager'),
+    open: page => openTimeSlots(page, /^Add slot/),
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
+  });
+});
+
+test('captures the time picker', async ({firm, captureScreen}) => {
+  await captureScreen('slot-time-picker', {
+    account: await firm.signIn('manager'),
+    open: page => openTimeSlots(page, /^Add slot/, /^Starts/),
+  });
+});
+
+test('captures the dialog that deletes a slot', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('slot-delete', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openTimeSlots(page);
+      await chooseDate(page, await firm.getDate(28));
+      await pressButton(page, /^9 – 11 am/);
+    },
+    getTrigger: page => page.getByRole('button', {name: 'Delete slot'}),
   });
 });
 
 test('captures Closed dates', async ({firm, captureScreen}) => {
-  const manager = await firm.signIn('manager');
-  // Beyond the booking window, where it affects no other test.
-  await api.closeDate({
-    client: manager.client,
-    path: {date: await firm.getDate(45)},
-  });
-
   await captureScreen('closed-dates', {
-    account: manager,
+    account: await firm.signIn('manager'),
     open: page => openTimeSlots(page, /^Closed dates/),
     dataPath: /^\/closed-dates$/,
     states: ['loading', 'error', 'empty'],
+  });
+});
+
+test('captures a date selected for closing', async ({firm, captureScreen}) => {
+  await captureScreen('closed-dates-selected', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openTimeSlots(page, /^Closed dates/);
+      await chooseDate(page, await firm.getDate(0));
+    },
   });
 });

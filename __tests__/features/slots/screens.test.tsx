@@ -82,6 +82,15 @@ describe('Weekly hours', () => {
     );
   });
 
+  it('starts a new weekly slot where the last one ends', async () => {
+    templateEntries.push(MONDAY_MORNING);
+    const {user} = await renderScreen('SlotTemplate', undefined, AS_MANAGER);
+
+    await pressControl(user, 'button', 'Add slot');
+
+    expect(await screen.findByLabelText(/^Starts: 11\sam/)).toBeVisible();
+  });
+
   it('changes the capacity of one weekly slot', async () => {
     templateEntries.push(MONDAY_MORNING);
     const {user} = await renderScreen('SlotTemplate', undefined, AS_MANAGER);
@@ -98,6 +107,16 @@ describe('Weekly hours', () => {
 });
 
 describe('Time slots', () => {
+  it('counts no free capacity on a closed date', async () => {
+    seedSlot({capacity: 7, booked: 2});
+    seedClosedDate('2027-04-12');
+
+    await renderScreen('TimeSlots', undefined, AS_MANAGER);
+
+    await screen.findByText('2 of 7 booked');
+    expect(await screen.findByText('0')).toBeVisible();
+  });
+
   it('does not lower a capacity below the booked count', async () => {
     seedSlot({capacity: 2, booked: 2});
     const {user} = await renderScreen('TimeSlots', undefined, AS_MANAGER);
@@ -125,8 +144,8 @@ describe('Closed dates', () => {
   it('lists a date that was closed in the calendar', async () => {
     const {user} = await renderScreen('ClosedDates', undefined, AS_MANAGER);
 
-    await pressControl(user, 'button', 'Close a date');
     await pressControl(user, 'radio', 'Friday 16 April 2027');
+    await pressControl(user, 'button', 'Close on 16 Apr');
 
     expect(await screen.findByText('Fri 16 Apr')).toBeVisible();
   });

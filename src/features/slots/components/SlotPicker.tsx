@@ -1,16 +1,16 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SlotRead} from '../../../services/api';
 import {
-  EmptyState,
   Grid,
   QueryView,
   Skeleton,
   SkeletonGroup,
 } from '../../../shared/components';
 import {DateStrip} from './DateStrip';
+import {NoOpenSlotsState} from './NoOpenSlotsState';
 import {SlotCard} from './SlotCard';
+import {SlotGridSkeleton} from './SlotGridSkeleton';
 
 const SKELETON = (
   <SkeletonGroup>
@@ -20,11 +20,7 @@ const SKELETON = (
         <Skeleton key={key} height={64} />
       ))}
     </Grid>
-    <Grid columnCount={2}>
-      {[1, 2, 3, 4].map(key => (
-        <Skeleton key={key} height={67} />
-      ))}
-    </Grid>
+    <SlotGridSkeleton cardHeight={67} />
   </SkeletonGroup>
 );
 
@@ -42,7 +38,6 @@ export function SlotPicker({
   onChange,
   excludedSlotId,
 }: SlotPickerProps) {
-  const {t} = useTranslation();
   const slots = query.data?.filter(slot => slot.id !== excludedSlotId) ?? [];
   const selectedSlot = slots.find(slot => slot.id === selectedSlotId);
   const [requestedDate, setRequestedDate] = useState(selectedSlot?.date);
@@ -85,12 +80,7 @@ export function SlotPicker({
             </Grid>
           </>
         ) : (
-          <EmptyState
-            isCompact
-            illustration="calendar"
-            title={t('slots.picker.emptyTitle')}
-            message={t('slots.picker.emptyMessage')}
-          />
+          <NoOpenSlotsState />
         )
       }
     </QueryView>

@@ -1,14 +1,10 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TemplateEntry} from '../../../services/api';
 import {ListCard, Row, SectionHeader} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
+import {useTemplateEntryEditor} from '../hooks/useTemplateEntryEditor';
 import {useWeekdayName} from '../hooks/useWeekdayName';
-import {
-  copyWeekday,
-  getWeekdayEntries,
-  type SlotHours,
-} from '../utils/template.utils';
+import {copyWeekday, getWeekdayEntries} from '../utils/template.utils';
 import {CopyWeekdaySheet} from './CopyWeekdaySheet';
 import {TemplateEntryRow} from './TemplateEntryRow';
 import {TemplateEntrySheet} from './TemplateEntrySheet';
@@ -27,23 +23,10 @@ export function WeekdaySection({
 }: WeekdaySectionProps) {
   const {t} = useTranslation();
   const getWeekdayName = useWeekdayName();
-  const entrySheet = useDisclosure();
+  const editor = useTemplateEntryEditor(weekday, entries, onChange);
   const copySheet = useDisclosure();
-  const [editedEntry, setEditedEntry] = useState<TemplateEntry>();
   const dayEntries = getWeekdayEntries(entries, weekday);
   const isClosed = dayEntries.length === 0;
-
-  function openEntrySheet(entry?: TemplateEntry) {
-    setEditedEntry(entry);
-    entrySheet.open();
-  }
-
-  function handleEntrySubmit(hours: SlotHours) {
-    const newEntry = {...hours, weekday};
-    onChange([...entries.filter(entry => entry !== editedEntry), newEntry]);
-    setEditedEntry(newEntry);
-    entrySheet.close();
-  }
 
   return (
     <>
@@ -68,7 +51,7 @@ export function WeekdaySection({
           <TemplateEntryRow
             key={`${entry.startTime}-${entry.endTime}`}
             entry={entry}
-            onEdit={() => openEntrySheet(entry)}
+            onEdit={() => editor.editEntry(entry)}
             onRemove={() => onChange(entries.filter(other => other !== entry))}
           />
         ))}
@@ -77,16 +60,10 @@ export function WeekdaySection({
           titleColor="primary"
           hasChevron={false}
           title={t('slots.addSlot')}
-          onPress={openEntrySheet}
+          onPress={editor.editEntry}
         />
       </ListCard>
-      <TemplateEntrySheet
-        isOpen={entrySheet.isOpen}
-        onClose={entrySheet.close}
-        entry={editedEntry}
-        otherEntries={dayEntries.filter(entry => entry !== editedEntry)}
-        onSubmit={handleEntrySubmit}
-      />
+      <TemplateEntrySheet editor={editor} />
       <CopyWeekdaySheet
         isOpen={copySheet.isOpen}
         onClose={copySheet.close}

@@ -2,7 +2,6 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod/v3';
-import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
 import type {SlotHours} from '../utils/template.utils';
 
 /** `otherHours` are the same day's other slots, whose times the form refuses to repeat. */
@@ -11,7 +10,7 @@ export function useSlotHoursForm(
   otherHours: SlotHours[],
 ) {
   const {t} = useTranslation();
-  const fields = useFieldSchemas();
+  const time = z.string().min(1, t('slots.form.timeRequired'));
   const isUnique = (hours: SlotHours) =>
     otherHours.every(
       other =>
@@ -19,8 +18,8 @@ export function useSlotHoursForm(
     );
   const schema = z
     .object({
-      startTime: fields.requiredChoice(),
-      endTime: fields.requiredChoice(),
+      startTime: time,
+      endTime: time,
       capacity: z.number(),
     })
     .refine(hours => hours.startTime < hours.endTime, {

@@ -16,7 +16,7 @@ import {
 } from '../../../services/api';
 import {useAllPagesQuery} from '../../../shared/hooks/useAllPagesQuery';
 
-const meta = {invalidates: ['slots', 'dispatch', 'reports']} as const;
+const MUTATION_META = {invalidates: ['slots', 'dispatch', 'reports']} as const;
 
 export interface DateBounds {
   minDate?: string;
@@ -47,12 +47,12 @@ export function useSaveSlot(id?: string) {
   return useMutation({
     mutationFn: (body: SlotCreate) =>
       id ? updateSlot({path: {id}, body}) : createSlot({body}),
-    meta,
+    meta: MUTATION_META,
   });
 }
 
 export function useDeleteSlot() {
-  return useMutation({...deleteSlotMutation(), meta});
+  return useMutation({...deleteSlotMutation(), meta: MUTATION_META});
 }
 
 export function useSlotTemplate() {
@@ -60,7 +60,7 @@ export function useSlotTemplate() {
 }
 
 export function useSaveSlotTemplate() {
-  return useMutation({...saveSlotTemplateMutation(), meta});
+  return useMutation({...saveSlotTemplateMutation(), meta: MUTATION_META});
 }
 
 export function useClosedDates() {
@@ -71,9 +71,9 @@ export function useClosedDates() {
 }
 
 export function useCloseDate() {
-  return useMutation({...closeDateMutation(), meta});
+  return useMutation({...closeDateMutation(), meta: MUTATION_META});
 }
 
 export function useReopenDate() {
-  return useMutation({...reopenDateMutation(), meta});
+  return useMutation({...reopenDateMutation(), meta: MUTATION_META});
 }

@@ -13,6 +13,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import type {ScreenProps} from '../../../shared/navigation';
 import {DeleteSlotButton} from '../components/DeleteSlotButton';
 import {SlotHoursFields} from '../components/SlotHoursFields';
+import {SlotOccupancy} from '../components/SlotOccupancy';
 import {useSlotHoursForm} from '../hooks/useSlotHoursForm';
 import {useSaveSlot} from '../hooks/useSlots';
 import {buildNewHours} from '../utils/template.utils';
@@ -53,6 +54,7 @@ export function SlotEditScreen({route}: ScreenProps<'SlotEdit'>) {
           title={formatDate(date, 'full')}
           subtitle={slot && formatTimeRange(slot.startTime, slot.endTime)}
         />
+        {slot && <SlotOccupancy slot={slot} />}
       </Card>
       <SlotHoursFields control={form.control} bookedCount={slot?.booked} />
       <Note

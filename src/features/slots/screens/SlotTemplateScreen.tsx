@@ -1,11 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {
   BackHeader,
-  ContentSkeleton,
   QueryScreen,
+  Skeleton,
+  SkeletonGroup,
 } from '../../../shared/components';
 import {SlotTemplateForm} from '../components/SlotTemplateForm';
 import {useSlotTemplate} from '../hooks/useSlots';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton height={76} />
+    <Skeleton width="30%" height={24} />
+    <Skeleton height={326} />
+  </SkeletonGroup>
+);
 
 export function SlotTemplateScreen() {
   const {t} = useTranslation();
@@ -13,10 +22,7 @@ export function SlotTemplateScreen() {
   const header = <BackHeader title={t('slots.template.title')} />;
 
   return (
-    <QueryScreen
-      query={query}
-      header={header}
-      skeleton={<ContentSkeleton layout="rows" count={4} />}>
+    <QueryScreen query={query} header={header} skeleton={SKELETON}>
       {template => <SlotTemplateForm header={header} template={template} />}
     </QueryScreen>
   );

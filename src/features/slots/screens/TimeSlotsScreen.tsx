@@ -1,30 +1,43 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  BackHeader,
   Notice,
   QueryView,
   Screen,
   SectionHeader,
+  SkeletonGroup,
   SubmitButton,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import type {ScreenProps} from '../../../shared/navigation';
 import {DateStrip} from '../components/DateStrip';
-import {DaySlotsCard} from '../components/DaySlotsCard';
+import {DaySlotsGrid} from '../components/DaySlotsGrid';
 import {ScheduleMenuCard} from '../components/ScheduleMenuCard';
+import {SlotGridSkeleton} from '../components/SlotGridSkeleton';
+import {TimeSlotsHeader} from '../components/TimeSlotsHeader';
 import {useClosedDates, useSlots} from '../hooks/useSlots';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <SlotGridSkeleton cardHeight={90} />
+  </SkeletonGroup>
+);
 
 export function TimeSlotsScreen({navigation}: ScreenProps<'TimeSlots'>) {
   const {t} = useTranslation();
   const [date, setDate] = useState(useFirmConfig().currentDate);
   const slotsQuery = useSlots();
-  const isClosed = useClosedDates().data?.some(closed => closed.date === date);
+  const closedDatesQuery = useClosedDates();
+  const slots = slotsQuery.data?.filter(slot => slot.date === date);
+  const isClosed =
+    closedDatesQuery.data?.some(closed => closed.date === date) ?? false;
 
   return (
     <Screen
-      header={<BackHeader title={t('slots.title')} />}
-      onRefresh={slotsQuery.refetch}
+      header={<TimeSlotsHeader date={date} isClosed={isClosed} slots={slots} />}
+      onRefresh={() =>
+        Promise.all([slotsQuery.refetch(), closedDatesQuery.refetch()])
+      }
       footer={
         <SubmitButton
           icon="add"
@@ -32,8 +45,6 @@ export function TimeSlotsScreen({navigation}: ScreenProps<'TimeSlots'>) {
           onPress={() => navigation.navigate('SlotEdit', {date})}
         />
       }>
-      <ScheduleMenuCard />
-      <SectionHeader title={t('slots.day.title')} />
       <DateStrip value={date} onChange={setDate} />
       {isClosed && (
         <Notice
@@ -42,11 +53,11 @@ export function TimeSlotsScreen({navigation}: ScreenProps<'TimeSlots'>) {
           message={t('slots.day.closed')}
         />
       )}
-      <QueryView query={slotsQuery} isCompact>
-        {slots => (
-          <DaySlotsCard slots={slots.filter(slot => slot.date === date)} />
-        )}
+      <QueryView query={slotsQuery} isCompact skeleton={SKELETON}>
+        {() => slots && <DaySlotsGrid slots={slots} />}
       </QueryView>
+      <SectionHeader title={t('slots.openingTimes')} />
+      <ScheduleMenuCard />
     </Screen>
   );
 }
