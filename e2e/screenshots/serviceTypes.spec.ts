@@ -24,3 +24,15 @@ test('captures Service edit', async ({firm, captureScreen}) => {
     },
   });
 });
+
+test('captures the errors of New service', async ({firm, captureScreen}) => {
+  await captureScreen('service-type-errors', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openServiceTypes(page);
+      await pressButton(page, 'Add service');
+      await page.getByRole('textbox', {name: 'Price per unit'}).fill('1.500');
+    },
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
+  });
+});

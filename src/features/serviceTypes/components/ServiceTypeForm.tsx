@@ -1,9 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod/v3';
-import type {Illustration, ServiceTypeRead} from '../../../services/api';
+import type {ServiceTypeRead} from '../../../services/api';
 import {
   Card,
   FormMoneyField,
@@ -14,41 +12,13 @@ import {
   SubmitButton,
 } from '../../../shared/components';
 import {useFormCompletion} from '../../../shared/hooks/useFormCompletion';
-import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useServiceTypeForm} from '../hooks/useServiceTypeForm';
 import {useSaveServiceType} from '../hooks/useServiceTypes';
 import {DrawingPicker} from './DrawingPicker';
-
-const MAX_NAME_LENGTH = 60;
-const MAX_AMOUNT = 10_000_000_000;
 
 interface ServiceTypeFormProps {
   header: ReactNode;
   serviceType?: ServiceTypeRead;
-}
-
-function useServiceTypeForm(serviceType?: ServiceTypeRead) {
-  const fields = useFieldSchemas();
-  const {formatPriceInput} = useFormatters();
-
-  return useForm({
-    resolver: zodResolver(
-      z.object({
-        name: fields.requiredText({max: MAX_NAME_LENGTH}),
-        basePrice: fields.price({max: MAX_AMOUNT}),
-        visitCharge: fields.price({max: MAX_AMOUNT}),
-        illustration: z.custom<Illustration>(),
-        active: z.boolean(),
-      }),
-    ),
-    defaultValues: {
-      name: serviceType?.name ?? '',
-      basePrice: serviceType ? formatPriceInput(serviceType.basePrice) : '',
-      visitCharge: serviceType ? formatPriceInput(serviceType.visitCharge) : '',
-      illustration: serviceType?.illustration ?? 'repair',
-      active: serviceType?.active ?? true,
-    },
-  });
 }
 
 export function ServiceTypeForm({header, serviceType}: ServiceTypeFormProps) {

@@ -2,16 +2,29 @@ import {useTranslation} from 'react-i18next';
 import type {ServiceTypeRead} from '../../../services/api';
 import {
   BackHeader,
-  ContentSkeleton,
   EmptyState,
+  Grid,
   Note,
   QueryView,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   SubmitButton,
 } from '../../../shared/components';
 import type {ScreenProps} from '../../../shared/navigation';
 import {ServiceTypeSection} from '../components/ServiceTypeSection';
 import {useServiceTypes} from '../hooks/useServiceTypes';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton width={160} height={24} />
+    <Grid columnCount={2}>
+      {[1, 2, 3, 4].map(key => (
+        <Skeleton key={key} height={152} />
+      ))}
+    </Grid>
+  </SkeletonGroup>
+);
 
 export function ServiceTypesScreen({navigation}: ScreenProps<'ServiceTypes'>) {
   const {t} = useTranslation();
@@ -57,9 +70,7 @@ export function ServiceTypesScreen({navigation}: ScreenProps<'ServiceTypes'>) {
           onPress={() => navigation.navigate('ServiceTypeEdit', {})}
         />
       }>
-      <QueryView
-        query={query}
-        skeleton={<ContentSkeleton layout="rows" count={4} />}>
+      <QueryView query={query} skeleton={SKELETON}>
         {renderServiceTypes}
       </QueryView>
     </Screen>

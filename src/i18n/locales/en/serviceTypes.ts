@@ -10,7 +10,7 @@ export const serviceTypes = {
     add: 'Add service',
     offered: 'Offered to customers',
     hidden: 'Hidden',
-    visitCharge: '{{price}} visit',
+    visitCharge: '{{price}} visit charge',
     noVisitCharge: 'No visit charge',
     builtInNote:
       'Contract visits and follow-up visits are built in, and always free.',

@@ -12,7 +12,7 @@ export const serviceTypes: typeof en = {
     add: 'Añadir servicio',
     offered: 'Disponibles para los clientes',
     hidden: 'Ocultos',
-    visitCharge: 'visita {{price}}',
+    visitCharge: '{{price}} por visita',
     noVisitCharge: 'Sin cargo por visita',
     builtInNote:
       'Las visitas de contrato y de seguimiento vienen incluidas y siempre son gratuitas.',
@@ -29,7 +29,7 @@ export const serviceTypes: typeof en = {
     basePriceHint: 'Impuestos incluidos',
     visitCharge: 'Cargo por visita',
     visitChargeHint: 'Se suma una vez por solicitud. Escribe 0 si no hay.',
-    drawing: 'Dibujo',
+    drawing: 'Ilustración',
     active: 'Ofrecer a los clientes',
     activeHint: 'Desactívalo para ocultarlo en las nuevas solicitudes',
     priceNote: 'Las solicitudes ya reservadas conservan su precio.',

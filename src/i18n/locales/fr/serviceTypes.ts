@@ -12,7 +12,7 @@ export const serviceTypes: typeof en = {
     add: 'Ajouter un service',
     offered: 'Proposés aux clients',
     hidden: 'Masqués',
-    visitCharge: 'déplacement {{price}}',
+    visitCharge: '{{price}} de déplacement',
     noVisitCharge: 'Déplacement offert',
     builtInNote:
       'Les visites sous contrat et de suivi sont intégrées, et toujours gratuites.',
