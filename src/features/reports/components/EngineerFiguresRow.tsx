@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {EngineerFigures} from '../../../services/api';
-import {Avatar, Row, Text} from '../../../shared/components';
+import {Avatar, Row, Text, ValueRow} from '../../../shared/components';
+import {useHasLargeText} from '../../../shared/hooks/useFontScale';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {createStyleHook, radius, spacing} from '../../../theme';
 import {useFigureFormatters} from '../hooks/useFigureFormatters';
@@ -13,6 +14,7 @@ interface EngineerFiguresRowProps {
 export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const {formatMoney} = useFormatters();
   const {formatRate, formatRating} = useFigureFormatters();
   const cells = [
@@ -37,16 +39,20 @@ export function EngineerFiguresRow({figures}: EngineerFiguresRowProps) {
           <Text variant="bodyStrong">{formatMoney(figures.revenue)}</Text>
         }
       />
-      <View style={styles.cells}>
-        {cells.map(({label, value}) => (
-          <View key={label} style={styles.cell}>
-            <Text variant="label">{value}</Text>
-            <Text variant="caption" align="center">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {hasLargeText ? (
+        cells.map(cell => <ValueRow key={cell.label} {...cell} />)
+      ) : (
+        <View style={styles.cells}>
+          {cells.map(({label, value}) => (
+            <View key={label} style={styles.cell}>
+              <Text variant="label">{value}</Text>
+              <Text variant="caption" align="center">
+                {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton, Text} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {spacing} from '../../../theme';
+import {createStyleHook, radius} from '../../../theme';
 import type {Period, PeriodUnit} from '../utils/period.utils';
 
 interface PeriodStepperProps {
@@ -19,6 +19,7 @@ export function PeriodStepper({
   onOffsetChange,
 }: PeriodStepperProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {formatDate, formatDateRange} = useFormatters();
   const titles = {
     week: formatDateRange(period.fromDate, period.toDate),
@@ -29,20 +30,21 @@ export function PeriodStepper({
   return (
     <View style={styles.row}>
       <IconButton
-        variant="tinted"
+        color="onHeader"
         icon="chevron-back"
         label={t('reports.previous')}
         onPress={() => onOffsetChange(offset - 1)}
       />
       <Text
         variant="heading"
+        color="onHeader"
         align="center"
         aria-live="polite"
         style={styles.title}>
         {titles[unit]}
       </Text>
       <IconButton
-        variant="tinted"
+        color="onHeader"
         icon="chevron-forward"
         label={t('reports.next')}
         isDisabled={offset === 0}
@@ -52,7 +54,14 @@ export function PeriodStepper({
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1},
-});
+const useStyles = createStyleHook(({colors}) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: radius.control,
+      backgroundColor: colors.headerTile,
+    },
+    title: {flex: 1},
+  }),
+);

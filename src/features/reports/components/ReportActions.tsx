@@ -1,16 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListCard, Row, Sheet} from '../../../shared/components';
+import {IconButton} from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import type {Period} from '../utils/period.utils';
+import {DefinitionsSheet} from './DefinitionsSheet';
 import {ExportSheet} from './ExportSheet';
-
-const FIGURE_NAMES = [
-  'revenue',
-  'jobsDone',
-  'onTime',
-  'firstVisit',
-  'rating',
-] as const;
 
 interface ReportActionsProps {
   period: Period;
@@ -25,29 +18,20 @@ export function ReportActions({period}: ReportActionsProps) {
     <>
       <IconButton
         icon="information-circle-outline"
+        color="onHeader"
         label={t('reports.definitions.title')}
         onPress={definitionsSheet.open}
       />
       <IconButton
-        variant="tinted"
         icon="download-outline"
+        color="onHeader"
         label={t('reports.export.title')}
         onPress={exportSheet.open}
       />
-      <Sheet
-        title={t('reports.definitions.title')}
+      <DefinitionsSheet
         isOpen={definitionsSheet.isOpen}
-        onClose={definitionsSheet.close}>
-        <ListCard>
-          {FIGURE_NAMES.map(name => (
-            <Row
-              key={name}
-              title={t(`reports.figures.${name}`)}
-              subtitle={t(`reports.definitions.${name}`)}
-            />
-          ))}
-        </ListCard>
-      </Sheet>
+        onClose={definitionsSheet.close}
+      />
       <ExportSheet
         period={period}
         isOpen={exportSheet.isOpen}

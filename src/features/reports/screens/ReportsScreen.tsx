@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../services/api';
 import {
   BackHeader,
-  ContentSkeleton,
   EmptyState,
+  Grid,
   PillBar,
   QueryView,
   Screen,
+  Skeleton,
+  SkeletonGroup,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {EngineersSection} from '../components/EngineersSection';
@@ -21,6 +23,19 @@ import {
   PERIOD_UNITS,
   type PeriodUnit,
 } from '../utils/period.utils';
+
+const SKELETON = (
+  <>
+    <RevenueCardSkeleton />
+    <SkeletonGroup>
+      <Grid columnCount={2}>
+        {[1, 2, 3, 4].map(key => (
+          <Skeleton key={key} height={112} />
+        ))}
+      </Grid>
+    </SkeletonGroup>
+  </>
+);
 
 export function ReportsScreen() {
   const {t} = useTranslation();
@@ -40,32 +55,26 @@ export function ReportsScreen() {
       onRefresh={query.refetch}
       header={
         <BackHeader
+          variant="brand"
           title={t('reports.title')}
           accessory={<ReportActions period={period} />}>
-          <PillBar
-            options={PERIOD_UNITS.map(value => ({
-              value,
-              label: t(`reports.units.${value}`),
-            }))}
-            value={unit}
-            onChange={handleUnitChange}
+          <PeriodStepper
+            unit={unit}
+            period={period}
+            offset={offset}
+            onOffsetChange={setOffset}
           />
         </BackHeader>
       }>
-      <PeriodStepper
-        unit={unit}
-        period={period}
-        offset={offset}
-        onOffsetChange={setOffset}
+      <PillBar
+        options={PERIOD_UNITS.map(value => ({
+          value,
+          label: t(`reports.units.${value}`),
+        }))}
+        value={unit}
+        onChange={handleUnitChange}
       />
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <RevenueCardSkeleton />
-            <ContentSkeleton layout="rows" count={3} />
-          </>
-        }>
+      <QueryView query={query} skeleton={SKELETON}>
         {report => <ReportContent key={`${unit}:${offset}`} report={report} />}
       </QueryView>
     </Screen>

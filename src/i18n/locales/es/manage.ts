@@ -27,7 +27,7 @@ export const manage: typeof en = {
     },
     hasEngineers: {
       title: 'Añade un técnico',
-      hint: 'Inicia sesión una vez y tú le asignas el rol',
+      hint: 'Cuando inicie sesión, podrás asignarle el rol',
     },
   },
 };

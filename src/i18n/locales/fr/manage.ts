@@ -27,7 +27,7 @@ export const manage: typeof en = {
     },
     hasEngineers: {
       title: 'Ajoutez un technicien',
-      hint: 'Il se connecte une fois, puis vous lui donnez le rôle',
+      hint: 'Après sa première connexion, attribuez-lui le rôle',
     },
   },
 };

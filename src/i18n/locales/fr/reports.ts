@@ -11,7 +11,7 @@ export const reports: typeof en = {
   next: 'Période suivante',
   figures: {
     revenue: 'Recettes',
-    jobsDone: 'Réalisées',
+    jobsDone: 'Interventions',
     onTime: 'À l’heure',
     firstVisit: 'En une visite',
     rating: 'Note',
@@ -49,7 +49,7 @@ export const reports: typeof en = {
     },
     payments: {
       name: 'Paiements et remboursements',
-      description: 'Par date, avec le moyen et qui les a encaissés',
+      description: 'Par date, avec le moyen de paiement et qui l’a encaissé',
     },
   },
 };
