@@ -1,24 +1,18 @@
 import type {Page} from '@playwright/test';
-import {createProperty, openTab, pressButton, test} from '../support';
+import {api, createProperty, openTab, pressButton, test} from '../support';
 import {createContract} from '../support/contracts';
 
 async function openOwnContract(page: Page) {
   await openTab(page, 'Contracts');
-  await pressButton(page, /^Maintenance contract/);
-}
-
-async function openManagerList(page: Page) {
-  await openTab(page, 'Manage');
-  await pressButton(page, /^Contracts/);
-}
-
-async function openEndingContract(page: Page) {
-  await openManagerList(page);
-  await page.getByRole('radio', {name: 'Ending soon'}).click();
   await page
-    .getByRole('button', {name: /Ending soon/})
+    .getByRole('button', {name: /^Maintenance contract/})
     .first()
     .click();
+}
+
+async function openScheduleVisit(page: Page) {
+  await openOwnContract(page);
+  await pressButton(page, 'Schedule visit');
 }
 
 test('captures Contracts', async ({firm, captureScreen}) => {
@@ -51,7 +45,10 @@ test('captures an expired contract', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures Schedule visit', async ({firm, captureScreen}) => {
+test('captures Schedule visit with several properties', async ({
+  firm,
+  captureScreen,
+}) => {
   const account = await firm.createUser('customer');
   const home = await createProperty(account);
   const studio = await createProperty(account, {
@@ -61,54 +58,79 @@ test('captures Schedule visit', async ({firm, captureScreen}) => {
   await createContract(account, {
     unitIds: [...home.units, ...studio.units].map(unit => unit.id),
   });
-  await captureScreen('schedule-visit', {
+  await captureScreen('schedule-visit-properties', {
     account,
     async open(page) {
-      await openOwnContract(page);
-      await pressButton(page, 'Schedule visit');
+      await openScheduleVisit(page);
       await page.getByRole('radio', {name: 'Studio'}).click();
     },
   });
 });
 
-test('captures the manager’s contracts', async ({firm, captureScreen}) => {
-  await captureScreen('manage-contracts', {
-    account: await firm.signIn('manager'),
-    open: openManagerList,
-    dataPath: /^\/contracts$/,
+test('captures Schedule visit', async ({firm, captureScreen}) => {
+  await captureScreen('schedule-visit', {
+    account: await firm.signIn('customer'),
+    open: openScheduleVisit,
+    dataPath: /^\/service-types$/,
+  });
+});
+
+test('captures the slot picker of Schedule visit', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('schedule-visit-slots', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await openScheduleVisit(page);
+      await pressButton(page, 'Choose date and time');
+    },
+    dataPath: /^\/slots$/,
     states: ['loading', 'error', 'empty'],
   });
 });
 
-test('captures Contract detail for the manager', async ({
+test('captures a renewed contract with no visits left', async ({
   firm,
   captureScreen,
 }) => {
-  await captureScreen('contract-detail-manager', {
-    account: await firm.signIn('manager'),
-    open: openEndingContract,
-  });
-});
-
-test('captures Contract edit', async ({firm, captureScreen}) => {
-  await captureScreen('contract-edit', {
-    account: await firm.signIn('manager'),
+  const account = await firm.createUser('customer');
+  const {id} = await createContract(account, {visitsUsed: 4});
+  const {client} = await firm.signIn('manager');
+  await api.renewContract({client, path: {id}});
+  await captureScreen('contract-detail-renewed', {
+    account,
     async open(page) {
-      await openEndingContract(page);
-      await pressButton(page, 'Edit');
+      await openTab(page, 'Contracts');
+      await pressButton(page, /4 of 4 visits used/);
     },
   });
 });
 
-test('captures New contract', async ({firm, captureScreen}) => {
-  await firm.createUser('customer', {name: 'Aarav Bose'});
-  await captureScreen('contract-new', {
-    account: await firm.signIn('manager'),
+test('captures Schedule visit once its contract is cancelled', async ({
+  firm,
+  captureScreen,
+}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createContract(account);
+  const {client} = await firm.signIn('manager');
+  await captureScreen('schedule-visit-blocked', {
+    account,
     async open(page) {
-      await openManagerList(page);
-      await pressButton(page, 'New contract');
-      await pressButton(page, /Aarav Bose/);
-      await pressButton(page, 'Create contract');
+      await openScheduleVisit(page);
+      await api.cancelContract({client, path: {id}});
+      await page.getByText('No visit can be scheduled').waitFor();
     },
+  });
+});
+
+test('captures a cancelled contract', async ({firm, captureScreen}) => {
+  const account = await firm.createUser('customer');
+  const {id} = await createContract(account, {visitsUsed: 0});
+  const {client} = await firm.signIn('manager');
+  await api.cancelContract({client, path: {id}});
+  await captureScreen('contract-detail-cancelled', {
+    account,
+    open: openOwnContract,
   });
 });

@@ -15,16 +15,34 @@ import {
   seedServiceType,
   seedSlot,
   seedUnit,
+  setOnline,
 } from '../../support';
 import {pressControl} from '../../support/pressControl';
 
 type User = Awaited<ReturnType<typeof renderScreen>>['user'];
+
+const AS_MANAGER = {role: 'manager'} as const;
 
 describe('Contracts', () => {
   it('shows "No contracts yet" to a customer without one', async () => {
     await renderScreen('Tabs', {screen: 'Contracts'});
 
     expect(await screen.findByText('No contracts yet')).toBeVisible();
+  });
+
+  it('opens Schedule visit for the contract whose visit is due', async () => {
+    seedContract();
+    seedContract({id: 'due-contract', isVisitDue: true});
+    const {user, navigation} = await renderScreen('Tabs', {
+      screen: 'Contracts',
+    });
+
+    await pressControl(user, 'button', 'Schedule visit');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'ScheduleVisit',
+      params: {contractId: 'due-contract'},
+    });
   });
 
   it('shows the status, period and visits of each contract', async () => {
@@ -42,6 +60,14 @@ describe('Contracts', () => {
 });
 
 describe('Contract detail', () => {
+  function renderContractDetail(options) {
+    return renderScreen(
+      'ContractDetail',
+      {contractId: seedContract().id},
+      options,
+    );
+  }
+
   it('lists the visits that are not cancelled', async () => {
     const {id: contractId} = seedContract();
     seedServiceRequest({contractId, status: 'assigned', date: '2027-04-24'});
@@ -51,6 +77,15 @@ describe('Contract detail', () => {
 
     expect(await screen.findByText('Sat 24 Apr')).toBeVisible();
     expect(screen.queryByText('Tue 20 Apr')).toBeNull();
+  });
+
+  it('names the outcome of a visit that had no access', async () => {
+    const {id: contractId} = seedContract();
+    seedServiceRequest({contractId, status: 'completed', outcome: 'no_access'});
+
+    await renderScreen('ContractDetail', {contractId});
+
+    expect(await screen.findByText('Visit missed')).toBeVisible();
   });
 
   it.each([
@@ -82,11 +117,7 @@ describe('Contract detail', () => {
   );
 
   it('lets a dispatcher schedule a visit but not edit the contract', async () => {
-    await renderScreen(
-      'ContractDetail',
-      {contractId: seedContract().id},
-      {role: 'dispatcher'},
-    );
+    await renderContractDetail({role: 'dispatcher'});
 
     expect(
       await screen.findByRole('button', {name: 'Schedule visit'}),
@@ -95,11 +126,7 @@ describe('Contract detail', () => {
   });
 
   it('renews after the manager confirms', async () => {
-    const {user} = await renderScreen(
-      'ContractDetail',
-      {contractId: seedContract().id},
-      {role: 'manager'},
-    );
+    const {user} = await renderContractDetail(AS_MANAGER);
 
     await pressControl(user, 'button', 'Renew');
     await pressControl(user, 'button', 'Renew for a year');
@@ -113,11 +140,7 @@ describe('Contract detail', () => {
     mockApi('cancelContract', () =>
       createErrorResponse(409, 'has_open_visits'),
     );
-    const {user} = await renderScreen(
-      'ContractDetail',
-      {contractId: seedContract().id},
-      {role: 'manager'},
-    );
+    const {user} = await renderContractDetail(AS_MANAGER);
 
     await pressControl(user, 'button', 'Cancel contract');
     await pressControl(user, 'button', 'Cancel contract');
@@ -200,9 +223,7 @@ describe('Schedule visit', () => {
 
 describe('the manager’s contracts', () => {
   it('sends the search and the filter to the server', async () => {
-    const {user} = await renderScreen('ManageContracts', undefined, {
-      role: 'manager',
-    });
+    const {user} = await renderScreen('ManageContracts', undefined, AS_MANAGER);
 
     await user.press(screen.getByRole('radio', {name: 'Ending soon'}));
     await user.paste(screen.getByLabelText('Search by name or phone'), 'Rao ');
@@ -214,10 +235,25 @@ describe('the manager’s contracts', () => {
     );
   });
 
+  it('does not list all contracts under a filter chosen offline', async () => {
+    seedContract();
+    const {user, services} = await renderScreen(
+      'ManageContracts',
+      undefined,
+      AS_MANAGER,
+    );
+    await screen.findByText('Meera Rao');
+    await setOnline(services, false);
+
+    await pressControl(user, 'radio', 'Ending soon');
+
+    expect(await screen.findByText('No connection')).toBeVisible();
+  });
+
   async function renderNewContract() {
     const {id: customerId} = seedCustomer();
     seedUnit({id: 'unit', propertyId: seedProperty().id});
-    return renderScreen('ContractEdit', {customerId}, {role: 'manager'});
+    return renderScreen('ContractEdit', {customerId}, AS_MANAGER);
   }
 
   it('creates a contract with the chosen units and opening visits', async () => {
@@ -252,7 +288,7 @@ describe('the manager’s contracts', () => {
     const {user} = await renderScreen(
       'ContractEdit',
       {contractId: seedContract().id},
-      {role: 'manager'},
+      AS_MANAGER,
     );
 
     await pressControl(user, 'button', 'Increase Visits included');

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ContractRead} from '../../../services/api';
 import {
+  Avatar,
   Card,
   IconTile,
   Note,
@@ -15,22 +16,19 @@ import {joinDetails} from '../../../shared/utils/text.utils';
 import {spacing} from '../../../theme';
 import {ContractStatusBadge} from './ContractStatusBadge';
 
-const MAX_SEGMENT_COUNT = 12;
-
 interface ContractCardProps {
   contract: ContractRead;
-  /** Defaults to "Maintenance contract". */
-  title?: string;
+  /** For a list that spans customers. */
+  hasCustomerName?: boolean;
 }
 
 /** Opens the contract when pressed. */
-export function ContractCard({contract, title}: ContractCardProps) {
+export function ContractCard({contract, hasCustomerName}: ContractCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDateRange} = useFormatters();
   const {id, status, visitsUsed, visitsIncluded, isVisitDue, isEnding} =
     contract;
-  const segmentCount = Math.min(visitsIncluded, MAX_SEGMENT_COUNT);
   const usageText = t('contracts.visitsUsed', {
     used: visitsUsed,
     count: visitsIncluded,
@@ -41,18 +39,27 @@ export function ContractCard({contract, title}: ContractCardProps) {
       onPress={() => navigation.navigate('ContractDetail', {contractId: id})}>
       <Row
         leading={
-          <IconTile
-            icon="shield-checkmark-outline"
-            tone={status === 'active' ? 'info' : 'neutral'}
-          />
+          hasCustomerName ? (
+            <Avatar name={contract.customerName} />
+          ) : (
+            <IconTile
+              icon="shield-checkmark-outline"
+              tone={status === 'active' ? 'info' : 'neutral'}
+            />
+          )
         }
-        title={title ?? t('contracts.name')}
+        title={
+          hasCustomerName
+            ? contract.customerName || t('common.deletedAccount')
+            : t('contracts.name')
+        }
         subtitle={t('common.unitCount', {count: contract.unitIds.length})}
+        numberOfLines={2}
         trailing={<ContractStatusBadge contract={contract} />}
       />
       <SegmentedProgress
-        current={Math.floor((visitsUsed * segmentCount) / visitsIncluded)}
-        total={segmentCount}
+        current={visitsUsed}
+        total={visitsIncluded}
         accessibilityLabel={usageText}
       />
       <View style={styles.usage}>

@@ -1,7 +1,9 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   BackHeader,
   FormDateField,
+  Grid,
   Notice,
   Screen,
   SectionHeader,
@@ -35,6 +37,7 @@ export function ContractForm({
   const {t} = useTranslation();
   const {control, handleSubmit, formState} = useContractForm(initialTerms);
   const completeForm = useFormCompletion(formState.isDirty);
+  const startDate = useWatch({control, name: 'startDate'});
   const unitsError = formState.errors.unitIds?.message;
 
   return (
@@ -56,17 +59,20 @@ export function ContractForm({
       <ContractUnitsField control={control} ownerId={customer.id} />
       <SectionHeader title={t('contracts.form.terms')} />
       <VisitCountFields control={control} />
-      <FormDateField
-        control={control}
-        name="startDate"
-        label={t('contracts.form.startDate')}
-      />
-      <FormDateField
-        control={control}
-        name="endDate"
-        label={t('contracts.form.endDate')}
-        placeholder={t('contracts.form.oneYear')}
-      />
+      <Grid columnCount={2}>
+        <FormDateField
+          control={control}
+          name="startDate"
+          label={t('contracts.form.startDate')}
+        />
+        <FormDateField
+          control={control}
+          name="endDate"
+          minDate={startDate}
+          label={t('contracts.form.endDate')}
+          placeholder={t('contracts.form.oneYear')}
+        />
+      </Grid>
     </Screen>
   );
 }

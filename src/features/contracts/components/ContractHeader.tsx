@@ -24,7 +24,7 @@ export function ContractHeader({contract}: ContractHeaderProps) {
       accessory={<ContractStatusBadge contract={contract} />}>
       <View style={styles.summary}>
         <View style={styles.text}>
-          <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" color="onHeader">
             {t('contracts.visitsUsed', {
               used: visitsUsed,
               count: visitsIncluded,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ContractRead, ServiceRequestSummary} from '../../../services/api';
 import {IconTile, ListCard, Row} from '../../../shared/components';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useNextVisitText} from '../hooks/useNextVisitText';
 import {VisitRow} from './VisitRow';
 
 interface VisitListCardProps {
@@ -11,18 +11,17 @@ interface VisitListCardProps {
 
 export function VisitListCard({contract, visits}: VisitListCardProps) {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
-  const {nextVisitDueDate, isVisitDue, openVisitCount} = contract;
+  const nextVisitText = useNextVisitText(contract);
+  const {isVisitDue, openVisitCount} = contract;
   const bookedVisits = visits.filter(visit => visit.status !== 'cancelled');
   const earlierVisitCount =
     contract.visitsUsed + openVisitCount - bookedVisits.length;
-  const dueDate = isVisitDue || openVisitCount === 0 ? nextVisitDueDate : null;
   const isEmpty =
-    !dueDate && bookedVisits.length === 0 && earlierVisitCount <= 0;
+    !nextVisitText && bookedVisits.length === 0 && earlierVisitCount <= 0;
 
   return (
     <ListCard>
-      {dueDate && (
+      {nextVisitText && (
         <Row
           leading={
             <IconTile
@@ -31,9 +30,7 @@ export function VisitListCard({contract, visits}: VisitListCardProps) {
             />
           }
           title={t('contracts.detail.nextVisit')}
-          subtitle={t(`contracts.detail.${isVisitDue ? 'dueSince' : 'dueOn'}`, {
-            date: formatDate(dueDate),
-          })}
+          subtitle={nextVisitText}
         />
       )}
       {bookedVisits.map(visit => (

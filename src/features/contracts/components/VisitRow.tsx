@@ -11,22 +11,27 @@ interface VisitRowProps {
 export function VisitRow({visit}: VisitRowProps) {
   const navigation = useNavigation();
   const {formatDay, formatTimeRange} = useFormatters();
-  const {id, status} = visit;
+  const {id, status, outcome} = visit;
+  const isUnresolved = outcome !== null && outcome !== 'resolved';
 
   return (
     <Row
       leading={
-        <IconTile
-          icon={status === 'completed' ? 'checkmark' : 'calendar-outline'}
-          tone={STATUS_TONES[status]}
-        />
+        isUnresolved ? (
+          <IconTile icon="alert-circle-outline" tone="warning" />
+        ) : (
+          <IconTile
+            icon={status === 'completed' ? 'checkmark' : 'calendar-outline'}
+            tone={STATUS_TONES[status]}
+          />
+        )
       }
       title={formatDay(visit.date)}
       subtitle={
         visit.workNotes ?? formatTimeRange(visit.startTime, visit.endTime)
       }
       numberOfLines={2}
-      trailing={<StatusBadge status={status} />}
+      trailing={<StatusBadge status={status} outcome={outcome} />}
       hasChevron={false}
       onPress={() => navigation.navigate('RequestDetail', {requestId: id})}
     />

@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   cancelContractMutation,
   createContractMutation,
@@ -38,10 +33,7 @@ export function useContracts({customerId}: {customerId?: string} = {}) {
 export function useContractPages(
   query: {search?: string; filter?: ContractFilter} = {},
 ) {
-  return usePaginatedQuery({
-    ...listContractsInfiniteOptions({query}),
-    placeholderData: keepPreviousData,
-  });
+  return usePaginatedQuery(listContractsInfiniteOptions({query}));
 }
 
 export function useContract(id: string) {

@@ -8,6 +8,7 @@ import {
 import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
 import {ContractCard} from '../components/ContractCard';
+import {DueVisitSummary} from '../components/DueVisitSummary';
 import {useContractPages} from '../hooks/useContracts';
 
 export function ContractsScreen() {
@@ -15,11 +16,18 @@ export function ContractsScreen() {
   const {firm} = useFirmConfig();
   const {openDialer} = useExternalLinks();
   const query = useContractPages();
+  const dueContract = query.data?.pages
+    .flatMap(page => page.items)
+    .find(contract => contract.isVisitDue);
 
   return (
     <Screen
       isScrollable={false}
-      header={<TitleHeader title={t('contracts.title')} />}>
+      header={
+        <TitleHeader variant="brand" title={t('contracts.title')}>
+          {dueContract && <DueVisitSummary contract={dueContract} />}
+        </TitleHeader>
+      }>
       <QueryList
         query={query}
         getKey={contract => contract.id}

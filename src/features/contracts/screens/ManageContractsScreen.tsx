@@ -63,10 +63,7 @@ export function ManageContractsScreen({
         getKey={contract => contract.id}
         isFiltered={search !== '' || filter !== 'all'}
         renderItem={contract => (
-          <ContractCard
-            contract={contract}
-            title={contract.customerName || t('common.deletedAccount')}
-          />
+          <ContractCard contract={contract} hasCustomerName />
         )}
         empty={
           <EmptyState

@@ -3,7 +3,8 @@ import type {contracts as en} from '../en/contracts';
 export const contracts: typeof en = {
   title: 'Contrats',
   name: 'Contrat d’entretien',
-  callOffice: 'Appeler le bureau',
+  callOffice: 'Nous appeler',
+  visitDue: 'Un entretien est à prévoir',
   visitsUsed_one: 'Visite utilisée : {{used}} sur {{count}}',
   visitsUsed_other: 'Visites utilisées : {{used}} sur {{count}}',
   scheduledCount_one: '{{count}} planifiée',
@@ -43,7 +44,8 @@ export const contracts: typeof en = {
     earlierVisitsHint: 'Selon le relevé du bureau',
     coveredUnits: 'Appareils couverts',
     ending: 'Expire le {{date}}',
-    callToRenew: 'Appelez-nous pour le renouveler et rester couvert.',
+    callToRenew:
+      'Appelez-nous pour le renouveler et garder vos appareils couverts.',
     notRenewed: 'Ce contrat n’a pas été renouvelé.',
     renewed: 'Ce contrat a été renouvelé.',
     viewRenewal: 'Voir le suivant',
@@ -79,7 +81,7 @@ export const contracts: typeof en = {
     terms: 'Visites et période',
     startDate: 'Date de début',
     endDate: 'Date de fin',
-    oneYear: 'Au bout d’un an',
+    oneYear: 'Après un an',
     visitsIncluded: 'Visites incluses',
     visitsIncludedHint: 'À intervalles réguliers',
     visitsUsed: 'Visites déjà utilisées',
