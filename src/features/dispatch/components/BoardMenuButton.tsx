@@ -24,7 +24,7 @@ export function BoardMenuButton() {
   return (
     <>
       <IconButton
-        icon="menu"
+        icon="ellipsis-horizontal"
         color="primary"
         label={title}
         onPress={sheet.open}

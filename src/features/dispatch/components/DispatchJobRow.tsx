@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DispatchJob} from '../../../services/api';
-import {Icon, Text, Touchable, WrappingRow} from '../../../shared/components';
+import {Icon, Text, Touchable} from '../../../shared/components';
 import {
   useFontScale,
   useHasLargeText,
@@ -42,15 +42,20 @@ export function DispatchJobRow({job, hasDate}: DispatchJobRowProps) {
       onPress={() => navigation.navigate(routeName, {requestId: job.id})}
       style={[styles.touchTarget, !hasLargeText && styles.columns]}>
       <StartTime job={job} hasDate={hasDate} />
-      <View style={!hasLargeText && styles.details}>
+      <View style={!hasLargeText && styles.remainingWidth}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <WrappingRow trailing={indicator}>
-          <Text variant="caption" color="text" numberOfLines={1}>
+        <View style={styles.customerLine}>
+          <Text
+            variant="caption"
+            color="text"
+            numberOfLines={1}
+            style={styles.remainingWidth}>
             {job.customerName || t('common.deletedAccount')}
           </Text>
-        </WrappingRow>
+          {indicator}
+        </View>
         <Text variant="caption" numberOfLines={1}>
           {formatAddressLine(job.property.addressText)}
         </Text>
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
   },
   columns: {flexDirection: 'row'},
   time: {paddingTop: 1},
-  details: {flex: 1},
+  customerLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  remainingWidth: {flex: 1},
 });

@@ -9,6 +9,12 @@ interface EngineerSlotsProps {
   bookedStartTimes: string[];
 }
 
+/** Five times fit on one line of a small phone, unless one of them has minutes. */
+function getColumnCount(startTimes: string[]): number {
+  const hasMinutes = startTimes.some(time => !time.endsWith(':00'));
+  return startTimes.length === 5 && !hasMinutes ? 5 : 4;
+}
+
 export function EngineerSlots({
   startTimes,
   bookedStartTimes,
@@ -18,7 +24,7 @@ export function EngineerSlots({
   const {formatTime} = useFormatters();
 
   return (
-    <Grid columnCount={4}>
+    <Grid columnCount={getColumnCount(startTimes)}>
       {startTimes.map(startTime => {
         const state = bookedStartTimes.includes(startTime) ? 'booked' : 'free';
         const time = formatTime(startTime);

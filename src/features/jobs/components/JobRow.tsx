@@ -26,7 +26,7 @@ export function JobRow({job, hasDate = false, onPress}: JobRowProps) {
       leading={<ServiceTile drawing={job.service.illustration} />}
       title={hasDate ? formatSlot(job) : joinDetails(timeRange, serviceName)}
       subtitle={hasDate ? `${serviceName}\n${address}` : address}
-      numberOfLines={2}
+      numberOfLines={hasDate ? 3 : 2}
       trailing={
         !hasDefaultStatus && (
           <StatusBadge status={job.status} outcome={job.outcome} />
