@@ -28,7 +28,6 @@ export {HeaderCounters} from './layout/HeaderCounters';
 export {Screen} from './layout/Screen';
 export {SuccessHero} from './layout/SuccessHero';
 export {TitleHeader} from './layout/TitleHeader';
-export {CalendarSheet} from './overlays/CalendarSheet';
 export {MonthCalendar} from './overlays/MonthCalendar';
 export {OptionSheet} from './overlays/OptionSheet';
 export {OverlayProvider} from './overlays/OverlayProvider';
