@@ -4,6 +4,7 @@ import {
   FormDateField,
   FormSelectField,
   FormTimeField,
+  MonthCalendar,
 } from '../../../src/shared/components';
 import {pressControl, renderInScreen} from '../renderInScreen';
 
@@ -62,19 +63,20 @@ describe('FormDateField', () => {
     expect(queryField()).toHaveAccessibleName('Value: 18 May 2027');
   });
 
-  it('enables only the days from minDate through maxDate', async () => {
-    await openPicker(FormDateField, {
-      minDate: '2027-04-12',
-      maxDate: '2027-04-14',
-    });
-
-    expect(screen.getAllByRole('radio', {disabled: false})).toHaveLength(3);
-  });
-
   it('opens on the month of minDate when that is after today', async () => {
     await openPicker(FormDateField, {minDate: '2027-09-05'});
 
     expect(screen.getByText('September 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('MonthCalendar', () => {
+  it('enables only the days from minDate through maxDate', async () => {
+    await renderInScreen(
+      <MonthCalendar minDate="2027-04-12" maxDate="2027-04-14" />,
+    );
+
+    expect(screen.getAllByRole('radio', {disabled: false})).toHaveLength(3);
   });
 });
 

@@ -10,12 +10,10 @@ interface FormDateFieldProps<
   Output,
 > extends FormPickerFieldProps<Values, Output> {
   minDate?: string;
-  maxDate?: string;
 }
 
 export function FormDateField<Values extends FieldValues, Output>({
   minDate,
-  maxDate,
   ...pickerProps
 }: FormDateFieldProps<Values, Output>) {
   const {formatDate} = useFormatters();
@@ -28,7 +26,7 @@ export function FormDateField<Values extends FieldValues, Output>({
         icon="calendar-outline"
         valueText={value ? formatDate(value, 'dayMonthYear') : undefined}
       />
-      <CalendarSheet {...sheetProps} minDate={minDate} maxDate={maxDate} />
+      <CalendarSheet {...sheetProps} minDate={minDate} />
     </>
   );
 }
