@@ -1,10 +1,4 @@
-import {
-  api,
-  expect,
-  openTab,
-  pressButton,
-  test,
-} from '../support';
+import {api, expect, openTab, pressButton, test} from '../support';
 
 test('captures Sign-in', async ({captureScreen}) => {
   await captureScreen('sign-in');

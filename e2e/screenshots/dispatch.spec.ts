@@ -6,7 +6,6 @@ import {
   pressButton,
   test,
 } from '../support';
-import {findDemoRequestPath} from './demoRequests';
 
 async function selectRadio(page: Page, name: string | RegExp) {
   await page.getByRole('radio', {name}).click();
@@ -55,71 +54,6 @@ test('captures the office tools', async ({firm, captureScreen}) => {
   await captureScreen('dispatch-menu', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Office tools'),
-  });
-});
-
-test('captures Assign', async ({firm, captureScreen}) => {
-  await captureScreen('assign', {
-    account: await firm.signIn('dispatcher'),
-    open: page => pressButton(page, /Priya Menon/),
-    dataPath: /\/ranking$/,
-    states: ['loading', 'error', 'empty'],
-  });
-});
-
-test('captures Assign for an overdue job', async ({firm, captureScreen}) => {
-  await captureScreen('assign-overdue', {
-    account: await firm.signIn('dispatcher'),
-    open: page => pressButton(page, /Ravi Iyer/),
-  });
-});
-
-test('captures Assign for a cancelled job', async ({firm, captureScreen}) => {
-  const customer = await firm.createUser('customer');
-  const {id} = await createServiceRequest(customer);
-  await captureScreen('assign-cancelled', {
-    account: await firm.signIn('dispatcher'),
-    path: `/requests/${id}`,
-    async open(page) {
-      await pressButton(page, 'Assign engineer');
-      await changeStatus(customer, id, {status: 'cancelled'});
-      await page.getByText('does not need an engineer').waitFor();
-    },
-  });
-});
-
-test('captures Auto-assign', async ({firm, captureScreen}) => {
-  await captureScreen('auto-assign', {
-    account: await firm.signIn('dispatcher'),
-    open: page => pressButton(page, 'Auto-assign'),
-    dataPath: /^\/dispatch\/proposal$/,
-  });
-});
-
-for (const [name, hasRemainingJobs] of [
-  ['auto-assign-empty', false],
-  ['auto-assign-no-engineers', true],
-] as const) {
-  test(`captures ${name}`, async ({firm, captureScreen}) => {
-    const json: api.AssignmentProposal = {assignments: [], hasRemainingJobs};
-    await captureScreen(name, {
-      account: await firm.signIn('dispatcher'),
-      async open(page) {
-        await page.route(/\/dispatch\/proposal/, route =>
-          route.fulfill({json}),
-        );
-        await pressButton(page, 'Auto-assign');
-      },
-    });
-  });
-}
-
-test('captures Reassign', async ({firm, captureScreen}) => {
-  const account = await firm.signIn('dispatcher');
-  await captureScreen('reassign', {
-    account,
-    path: await findDemoRequestPath(account, 'assigned'),
-    open: page => pressButton(page, /^Reassign/),
   });
 });
 

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
 import {
+  api,
   changeStatus,
   createProperty,
   createServiceRequest,
   pressButton,
   test,
-  type api,
   type TestFirm,
 } from '../support';
 import {findDemoRequestPath} from './demoRequests';
@@ -55,6 +55,31 @@ test('captures My jobs on a free day', async ({firm, captureScreen}) => {
 test('captures My jobs during a trip', async ({firm, captureScreen}) => {
   const {engineer} = await createJob(firm, 'on_the_way');
   await captureScreen('my-jobs-on-the-way', {account: engineer});
+});
+
+test('captures My jobs with overdue jobs', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('engineer');
+  const {data: config} = await api.getConfig({client: account.client});
+  const json = {...config, currentDate: await firm.getDate(1)};
+  await captureScreen('my-jobs-overdue', {
+    account,
+    async open(page) {
+      await page.route('**/config', route => route.fulfill({json}));
+      await page.reload();
+      await page.getByRole('heading', {name: 'Overdue'}).waitFor();
+    },
+  });
+});
+
+test('captures a trip with no location signal', async ({
+  firm,
+  captureScreen,
+}) => {
+  const {engineer, path} = await createJob(firm, 'on_the_way');
+  await captureScreen('job-no-signal', {
+    account: engineer,
+    path: `${path}?noLocationSignal`,
+  });
 });
 
 test('captures Done jobs', async ({firm, captureScreen}) => {

@@ -10,6 +10,10 @@ const START_OFFSET_DEGREES: Coordinates = {lat: -0.016, lng: -0.017};
 const STEP_INTERVAL_MS = 2000;
 const STEP_COUNT = 60;
 
+const hasSignal = !new URLSearchParams(window.location.search).has(
+  'noLocationSignal',
+);
+
 export function createLocationService(): LocationService {
   let coordinates = DEMO_CITY_CENTER;
   let timer: number | undefined;
@@ -24,6 +28,9 @@ export function createLocationService(): LocationService {
     async startSharing({destination, onPosition}) {
       if (isPermissionDenied) {
         return 'denied';
+      }
+      if (!hasSignal) {
+        return 'unavailable';
       }
       let stepIndex = 0;
       function reportNextPosition() {
