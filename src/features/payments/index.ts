@@ -5,7 +5,7 @@ export {PriceBreakdown} from './components/PriceBreakdown';
 export {RecordPaymentButton} from './components/RecordPaymentButton';
 export {SharePaymentLinkButton} from './components/SharePaymentLinkButton';
 export {VisitSummaryCard} from './components/VisitSummaryCard';
-export {useServiceRequest} from './hooks/useServiceRequest';
+export {useCreateRequest, useServiceRequest} from './hooks/useServiceRequest';
 export {paymentsRoutes, type PaymentsParamList} from './routes';
 export {
   calculateAmountDue,

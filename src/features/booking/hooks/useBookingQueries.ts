@@ -1,10 +1,5 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {
-  createRequestMutation,
-  getCustomerOptions,
-  getRequestQueryKey,
-  listRequestsOptions,
-} from '../../../services/api';
+import {useQuery} from '@tanstack/react-query';
+import {getCustomerOptions, listRequestsOptions} from '../../../services/api';
 import {useProperties, useUnits} from '../../properties';
 import {useServiceTypes} from '../../serviceTypes';
 
@@ -34,29 +29,6 @@ export function useCallerName(ownerId: string | undefined): string | undefined {
     enabled: ownerId !== undefined,
   });
   return data?.name;
-}
-
-export function useCreateRequest() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...createRequestMutation(),
-    onSuccess: serviceRequest =>
-      queryClient.setQueryData(
-        getRequestQueryKey({path: {id: serviceRequest.id}}),
-        serviceRequest,
-      ),
-    meta: {
-      invalidates: [
-        'contracts',
-        'customers',
-        'dispatch',
-        'properties',
-        'requests',
-        'service-types',
-        'slots',
-      ],
-    },
-  });
 }
 
 /** Returns the id of the request that an earlier attempt with `idempotencyKey` created. */

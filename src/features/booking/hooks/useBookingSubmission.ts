@@ -7,8 +7,9 @@ import {
 import {useErrorToast} from '../../../shared/hooks/useErrorToast';
 import {useToast} from '../../../shared/hooks/useToast';
 import {useStackNavigation} from '../../../shared/navigation';
+import {useCreateRequest} from '../../payments';
 import type {Booking} from './useBooking';
-import {useBookedRequestId, useCreateRequest} from './useBookingQueries';
+import {useBookedRequestId} from './useBookingQueries';
 
 export interface BookingSubmission {
   canSubmit: boolean;

@@ -2,11 +2,9 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   cancelContractMutation,
   createContractMutation,
-  createRequestMutation,
   getContractOptions,
   getContractQueryKey,
   getCustomerOptions,
-  getRequestQueryKey,
   listContracts,
   listContractsInfiniteOptions,
   listContractsQueryKey,
@@ -90,32 +88,5 @@ export function useCancelContract({onSuccess}: {onSuccess: () => void}) {
     ...cancelContractMutation(),
     onSuccess,
     meta: MUTATION_META,
-  });
-}
-
-export function useScheduleVisit({
-  onSuccess,
-}: {
-  onSuccess: (requestId: string) => void;
-}) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...createRequestMutation(),
-    onSuccess(visit) {
-      queryClient.setQueryData(
-        getRequestQueryKey({path: {id: visit.id}}),
-        visit,
-      );
-      onSuccess(visit.id);
-    },
-    meta: {
-      invalidates: [
-        'contracts',
-        'dispatch',
-        'requests',
-        'service-types',
-        'slots',
-      ],
-    },
   });
 }

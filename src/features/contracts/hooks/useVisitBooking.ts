@@ -6,12 +6,13 @@ import {z} from 'zod/v3';
 import {
   createIdempotencyKey,
   type QuoteCreate,
+  type ServiceRequestDetail,
   type SlotRead,
 } from '../../../services/api';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useFieldSchemas} from '../../../shared/hooks/useFieldSchemas';
+import {useCreateRequest} from '../../payments';
 import {useQuote} from '../../serviceTypes';
-import {useScheduleVisit} from './useContracts';
 
 // Leaves room for the standard sentence within the 1000 characters of a description.
 export const MAX_NOTE_LENGTH = 900;
@@ -32,24 +33,27 @@ export function useVisitBooking(
     defaultValues: {note: ''},
   });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
-  const mutation = useScheduleVisit({
-    onSuccess(requestId) {
-      disableDiscardGuard();
-      onBooked(requestId);
-    },
-  });
+  const mutation = useCreateRequest();
+
+  function handleBooked({id}: ServiceRequestDetail) {
+    disableDiscardGuard();
+    onBooked(id);
+  }
 
   function bookSlot(slot: SlotRead) {
-    mutation.mutate({
-      headers: {'Idempotency-Key': idempotencyKey},
-      body: {
-        ...order,
-        slotId: slot.id,
-        description:
-          `${t('contracts.schedule.description')}\n${form.getValues('note')}`.trim(),
-        expectedTotal: quoteQuery.data?.total ?? 0,
+    mutation.mutate(
+      {
+        headers: {'Idempotency-Key': idempotencyKey},
+        body: {
+          ...order,
+          slotId: slot.id,
+          description:
+            `${t('contracts.schedule.description')}\n${form.getValues('note')}`.trim(),
+          expectedTotal: quoteQuery.data?.total ?? 0,
+        },
       },
-    });
+      {onSuccess: handleBooked},
+    );
   }
 
   return {form, quoteQuery, mutation, bookSlot};
