@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useBackHandler} from '../../../shared/hooks/useBackHandler';
 import type {BookingScope} from '../booking.types';
 import type {Booking} from './useBooking';
@@ -37,6 +37,11 @@ export function useBookingStep(booking: Booking, isAlreadyBooked: boolean) {
   const goBack = () =>
     hasPreviousStep ? setStep(step - 1) : navigation.goBack();
   useBackHandler(isFocused && hasPreviousStep, goBack);
+
+  // iOS's back swipe would leave the booking instead of the step.
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: !hasPreviousStep});
+  }, [navigation, hasPreviousStep]);
 
   return {step, setStep, goBack};
 }
