@@ -1,5 +1,5 @@
 import {pressButton, test} from '../support';
-import {attachPhotos} from '../support/booking';
+import {attachPhotos, choosePhotos} from '../support/booking';
 import {createCustomer, openProblemStep, rejectPosts} from './bookingSteps';
 
 test('captures step 2', async ({firm, captureScreen}) => {
@@ -36,6 +36,18 @@ test('captures a failed upload', async ({firm, captureScreen}) => {
       await rejectPosts(page, '/media', 500, 'internal_error');
       await openProblemStep(page);
       await attachPhotos(page, 1);
+    },
+  });
+});
+
+test('captures an upload in progress', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-uploading', {
+    account: await createCustomer(firm),
+    pendingPath: /^\/media$/,
+    async open(page) {
+      await page.route('**/media', () => {});
+      await openProblemStep(page);
+      await choosePhotos(page, 2);
     },
   });
 });

@@ -55,6 +55,17 @@ test('captures a slot that has just filled', async ({firm, captureScreen}) => {
   });
 });
 
+test('captures a failed quote', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-quote-failed', {
+    account: await createCustomer(firm),
+    async open(page) {
+      await rejectPosts(page, '/quotes', 500, 'internal_error');
+      await openScheduleStep(page);
+      await page.getByRole('button', {name: 'Retry'}).first().waitFor();
+    },
+  });
+});
+
 test('captures a changed price', async ({firm, captureScreen}) => {
   await captureScreen('new-request-price-changed', {
     account: await createCustomer(firm),

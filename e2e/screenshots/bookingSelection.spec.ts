@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {createProperty, pressButton, test} from '../support';
+import {createProperty, openTab, pressButton, test} from '../support';
 import {selectWork} from '../support/booking';
 import {createCustomer, openProblemStep, ROOM_LABELS} from './bookingSteps';
 
@@ -99,5 +99,15 @@ test('captures the Start over dialog', async ({firm, captureScreen}) => {
     account: await createCustomer(firm),
     open: openRestoredDraft,
     getTrigger: page => page.getByRole('button', {name: 'Start over'}),
+  });
+});
+
+test('captures step 1 without a property', async ({firm, captureScreen}) => {
+  await captureScreen('new-request-no-property', {
+    account: await firm.createUser('customer'),
+    async open(page) {
+      await openTab(page, 'Requests');
+      await pressButton(page, 'New request');
+    },
   });
 });

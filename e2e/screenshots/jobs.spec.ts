@@ -8,6 +8,7 @@ import {
   test,
   type TestFirm,
 } from '../support';
+import {advanceAppDate} from './advanceAppDate';
 import {findDemoRequestPath} from './demoRequests';
 
 // The list of jobs also fills each job's detail.
@@ -58,14 +59,10 @@ test('captures My jobs during a trip', async ({firm, captureScreen}) => {
 });
 
 test('captures My jobs with overdue jobs', async ({firm, captureScreen}) => {
-  const account = await firm.signIn('engineer');
-  const {data: config} = await api.getConfig({client: account.client});
-  const json = {...config, currentDate: await firm.getDate(1)};
   await captureScreen('my-jobs-overdue', {
-    account,
+    account: await firm.signIn('engineer'),
     async open(page) {
-      await page.route('**/config', route => route.fulfill({json}));
-      await page.reload();
+      await advanceAppDate(page, 1);
       await page.getByRole('heading', {name: 'Overdue'}).waitFor();
     },
   });

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {createProperty, openTab, pressButton, test} from '../support';
+import {advanceAppDate} from './advanceAppDate';
 
 async function openProperty(page: Page) {
   await pressButton(page, /^Home /);
@@ -27,6 +28,19 @@ test('captures Property detail', async ({firm, captureScreen}) => {
     account: await firm.signIn('customer'),
     open: openProperty,
     dataPath: /^\/units$/,
+  });
+});
+
+test('captures units that are due for service', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('property-service-due', {
+    account: await firm.signIn('customer'),
+    async open(page) {
+      await advanceAppDate(page, 365);
+      await openProperty(page);
+    },
   });
 });
 
@@ -113,6 +127,23 @@ test('captures the errors of an empty property form', async ({
   await captureScreen('property-new-errors', {
     account: await firm.createUser('customer'),
     open: page => pressButton(page, 'Add property'),
+    getTrigger: page => page.getByRole('button', {name: 'Save'}),
+  });
+});
+
+test('captures a property form without a pin', async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('property-new-no-pin', {
+    account: await firm.createUser('customer'),
+    async open(page) {
+      await pressButton(page, 'Add property');
+      await page.getByRole('textbox', {name: 'Label'}).fill('Lake house');
+      await page
+        .getByRole('textbox', {name: 'Address'})
+        .fill('3 Kingfisher Lane, Ulsoor');
+    },
     getTrigger: page => page.getByRole('button', {name: 'Save'}),
   });
 });

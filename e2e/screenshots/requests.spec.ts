@@ -16,6 +16,34 @@ test('captures Requests', async ({firm, captureScreen}) => {
   });
 });
 
+for (const filterName of ['Active', 'Past']) {
+  test(`captures the empty filter ${filterName}`, async ({
+    firm,
+    captureScreen,
+  }) => {
+    await captureScreen(`requests-no-${filterName.toLowerCase()}`, {
+      account: await firm.createUser('customer'),
+      async open(page) {
+        await openTab(page, 'Requests');
+        await page.getByRole('radio', {name: filterName}).click();
+      },
+    });
+  });
+}
+
+test('captures photos that fail to load', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('customer');
+  await captureScreen('request-photos-failed', {
+    account,
+    path: await findDemoRequestPath(account, 'completed'),
+    async open(page) {
+      await page.route('**/media/**', route => route.abort());
+      await page.reload();
+      await page.getByRole('heading').first().waitFor();
+    },
+  });
+});
+
 test('captures an unpaid request', async ({firm, captureScreen}) => {
   const account = await firm.createUser('customer');
   const {id} = await createServiceRequest(account, {

@@ -19,7 +19,10 @@ export class ApiInterceptor {
   private socket?: WebSocketRoute;
   private readonly pendingRequests = new Set<Request>();
 
-  constructor(private readonly page: Page) {}
+  constructor(
+    private readonly page: Page,
+    private readonly ignoredPath?: RegExp,
+  ) {}
 
   async install(): Promise<void> {
     const {page, pendingRequests} = this;
@@ -57,6 +60,8 @@ export class ApiInterceptor {
   }
 
   getPendingPaths(): string[] {
-    return [...this.pendingRequests].map(getPath);
+    return [...this.pendingRequests]
+      .map(getPath)
+      .filter(path => !this.ignoredPath?.test(path));
   }
 }

@@ -30,14 +30,21 @@ export async function completeProblemStep(page: Page): Promise<void> {
   await pressButton(page, 'Continue');
 }
 
-/** Resolves when the photos have been uploaded. */
-export async function attachPhotos(
+export async function choosePhotos(
   page: Page,
   photoCount: number,
 ): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'From gallery');
   await (await fileChooser).setFiles(Array(photoCount).fill(PHOTO_PATH));
+}
+
+/** Resolves when the photos have been uploaded. */
+export async function attachPhotos(
+  page: Page,
+  photoCount: number,
+): Promise<void> {
+  await choosePhotos(page, photoCount);
   await expect(page.getByRole('button', {name: 'Remove photo'})).toHaveCount(
     photoCount,
   );

@@ -19,6 +19,8 @@ export interface ScreenOptions {
   getTrigger?: (page: Page) => Locator;
   /** Matches the paths of the GET calls that fill the screen. */
   dataPath?: RegExp;
+  /** Matches the paths of calls that `open` leaves unanswered. */
+  pendingPath?: RegExp;
   /** The states to capture when there is a `dataPath`. Defaults to `loading` and `error`. */
   states?: DataState[];
   /** The response for `empty`. Defaults to the real one with empty lists and zero counters. */

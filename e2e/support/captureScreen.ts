@@ -76,7 +76,7 @@ export async function captureScreen(
   name: string,
   options: ScreenOptions,
 ): Promise<void> {
-  const interceptor = new ApiInterceptor(page);
+  const interceptor = new ApiInterceptor(page, options.pendingPath);
   const recorder = new ScreenRecorder(name, page, interceptor);
   const capture = {...options, page, interceptor, recorder};
   await interceptor.install();

@@ -105,3 +105,8 @@ body {
 [dir='auto']:not([aria-hidden]) {
   zoom: var(--font-scale);
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
