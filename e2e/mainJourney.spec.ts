@@ -1,5 +1,13 @@
 import type {Page} from '@playwright/test';
-import {expect, getVisibleText, pressButton, test, type api} from './support';
+import {
+  expect,
+  fillField,
+  getVisibleText,
+  pressButton,
+  signInAsNewCustomer,
+  test,
+  type api,
+} from './support';
 import {
   attachPhotos,
   chooseSlot,
@@ -9,18 +17,6 @@ import {
 import {finishCheckout} from './support/checkout';
 
 const WORK_NOTES = 'Cleared the drain line. Ran for 20 minutes with no leak.';
-
-async function fillField(page: Page, name: string, value: string) {
-  await page.getByRole('textbox', {name}).fill(value);
-}
-
-async function signInAsNewCustomer(page: Page) {
-  await pressButton(page, 'Choose a test login');
-  await pressButton(page, /New customer/);
-  await fillField(page, 'Full name', 'Farah Siddiqui');
-  await fillField(page, 'Phone number', '98450 67890');
-  await pressButton(page, 'Continue');
-}
 
 async function addPropertyWithUnit(page: Page) {
   await pressButton(page, 'Add property');

@@ -77,6 +77,18 @@ for (const [name, buttonName] of [
   });
 }
 
+test("captures an engineer's deletion dialog", async ({
+  firm,
+  captureScreen,
+}) => {
+  await captureScreen('deletion-dialog-staff', {
+    account: await firm.signIn('engineer'),
+    open: openAccount,
+    getTrigger: page =>
+      page.getByRole('button', {name: 'Request data deletion'}),
+  });
+});
+
 test('captures Deletion requests', async ({firm, captureScreen}) => {
   const customer = await firm.createUser('customer');
   await createServiceRequest(customer);

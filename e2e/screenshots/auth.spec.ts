@@ -1,4 +1,11 @@
-import {api, expect, openTab, pressButton, test} from '../support';
+import {
+  api,
+  expect,
+  openTab,
+  pressButton,
+  signInAsNewCustomer,
+  test,
+} from '../support';
 
 test('captures Sign-in', async ({captureScreen}) => {
   await captureScreen('sign-in');
@@ -73,5 +80,29 @@ test('captures a pending deletion', async ({firm, captureScreen}) => {
 
   await captureScreen('deletion-pending', {
     account: await firm.signIn(subject),
+  });
+});
+
+test('captures Sign-in after a deletion request', async ({captureScreen}) => {
+  await captureScreen('sign-in-deletion-requested', {
+    async open(page) {
+      await signInAsNewCustomer(page);
+      await openTab(page, 'Account');
+      await pressButton(page, 'Request data deletion');
+      await pressButton(page, 'Request deletion');
+      await page.getByRole('button', {name: 'Choose a test login'}).waitFor();
+    },
+  });
+});
+
+test('captures Sign-in after a session has ended', async ({captureScreen}) => {
+  await captureScreen('sign-in-session-ended', {
+    async open(page) {
+      await page.route('**/properties?*', route =>
+        route.fulfill({status: 401}),
+      );
+      await signInAsNewCustomer(page);
+      await page.getByText('Your session has ended.').waitFor();
+    },
   });
 });

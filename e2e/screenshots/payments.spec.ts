@@ -21,6 +21,11 @@ const CHECKOUT_RESULTS = [
     buttonName: 'Keep processing',
     title: 'Payment still processing',
   },
+  {
+    name: 'payment-authenticating',
+    buttonName: 'Wait for the bank',
+    title: 'Waiting for the bank',
+  },
 ] as const;
 
 async function bookUnpaidRequest(firm: TestFirm) {

@@ -15,8 +15,7 @@ async function createCompletedJob(firm: TestFirm) {
   return {account: await firm.signIn('manager'), path: `/requests/${id}`};
 }
 
-/** Cancels a request that was paid in cash, and returns the manager who must refund it. */
-async function createCashRefund(firm: TestFirm) {
+async function createCashRequest(firm: TestFirm) {
   const customer = await firm.createUser('customer');
   const {id} = await createServiceRequest(customer, {
     status: 'pending_payment',
@@ -27,6 +26,12 @@ async function createCashRefund(firm: TestFirm) {
     path: {id},
     body: {method: 'cash'},
   });
+  return {id, manager};
+}
+
+/** Returns the manager who must refund it. */
+async function createCashRefund(firm: TestFirm) {
+  const {id, manager} = await createCashRequest(firm);
   await changeStatus(manager, id, {status: 'cancelled'});
   return manager;
 }
@@ -41,6 +46,17 @@ async function openRefunds(page: Page) {
 test('captures Refund a payment', async ({firm, captureScreen}) => {
   await captureScreen('refund-payment', {
     ...(await createCompletedJob(firm)),
+    open: openRefundForm,
+  });
+});
+
+test('captures the refund of a cash payment', async ({firm, captureScreen}) => {
+  const {id, manager} = await createCashRequest(firm);
+  await dispatchRequest(manager, id, 'completed');
+
+  await captureScreen('refund-payment-cash', {
+    account: manager,
+    path: `/requests/${id}`,
     open: openRefundForm,
   });
 });

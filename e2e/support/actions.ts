@@ -18,3 +18,19 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
     .getByText(text)
     .and(page.locator(':visible:not([aria-hidden="true"] *)'));
 }
+
+export async function fillField(
+  page: Page,
+  name: string,
+  value: string,
+): Promise<void> {
+  await page.getByRole('textbox', {name}).fill(value);
+}
+
+export async function signInAsNewCustomer(page: Page): Promise<void> {
+  await pressButton(page, 'Choose a test login');
+  await pressButton(page, /New customer/);
+  await fillField(page, 'Full name', 'Farah Siddiqui');
+  await fillField(page, 'Phone number', '98450 67890');
+  await pressButton(page, 'Continue');
+}

@@ -13,7 +13,7 @@ export async function openPayment(
 /** Presses a button of the test checkout page, inside the app's web view. */
 export async function finishCheckout(
   page: Page,
-  buttonName: 'Pay' | 'Decline' | 'Keep processing',
+  buttonName: 'Pay' | 'Decline' | 'Keep processing' | 'Wait for the bank',
 ): Promise<void> {
   const checkout = page.getByTitle('Secure checkout').contentFrame();
   await checkout.getByRole('button', {name: buttonName, exact: true}).click();

@@ -106,11 +106,12 @@ async function bookRequest(
   return data;
 }
 
-async function dispatchRequest(
+/** Assigns a pending request and moves it to `status`. */
+export async function dispatchRequest(
   {firm}: Account,
   requestId: string,
   status: api.RequestStatus,
-  options: ServiceRequestOptions,
+  options: ServiceRequestOptions = {},
 ): Promise<void> {
   const engineer = options.engineer ?? (await firm.createUser('engineer'));
   await changeStatus(await firm.signIn('manager'), requestId, {

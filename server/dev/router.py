@@ -38,7 +38,7 @@ class IdentityTokenRead(ApiModel):
 
 
 class CheckoutResult(ApiModel):
-    status: Literal["paid", "failed", "processing"]
+    status: Literal["paid", "failed", "processing", "authenticating"]
     send_webhook: bool = True
 
 

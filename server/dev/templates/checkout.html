@@ -28,6 +28,7 @@
     <button name="status" value="paid">Pay</button>
     <button name="status" value="failed">Decline</button>
     <button name="status" value="processing">Keep processing</button>
+    <button name="status" value="authenticating">Wait for the bank</button>
   </form>
   {% else %}
   <p>This checkout is closed: {{ checkout.status }}.</p>
