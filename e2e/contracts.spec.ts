@@ -34,6 +34,7 @@ test('acceptance check 3: a contract visit has no visit charge and is used once 
   const page = await openApp(customer);
   await openTab(page, 'Contracts');
   await pressButton(page, /1 of 4 visits used/);
+  await expect(getVisibleText(page, 'Covered units')).toBeVisible();
 
   await pressButton(page, 'Schedule visit');
   await expect(getVisibleText(page, /^Visit charge₹0$/)).toBeVisible();

@@ -8,6 +8,7 @@ async function openOwnContract(page: Page) {
     .getByRole('button', {name: /^Maintenance contract/})
     .first()
     .click();
+  await page.getByText('Covered units').waitFor();
 }
 
 async function openScheduleVisit(page: Page) {

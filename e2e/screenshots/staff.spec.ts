@@ -49,7 +49,7 @@ async function addAbsence(firm: TestFirm) {
 
 async function openRemovalSheet(page: Page) {
   await openTimeOff(page);
-  await pressButton(page, /^Remove time off: Divya.* 5 days$/);
+  await pressButton(page, /^Remove time off: Divya.* 5\sdays$/);
 }
 
 test('captures Staff roles', async ({firm, captureScreen}) => {
@@ -71,6 +71,26 @@ test('captures a manager changing their own role', async ({
       await openStaffRoles(page);
       await pressButton(page, /^Rohan Desai/);
       await chooseDispatcherRole(page);
+    },
+  });
+});
+
+test('captures an account without a verified email', async ({
+  firm,
+  captureScreen,
+}) => {
+  const account = await firm.signIn('manager');
+  const {data} = await api.listUsers({
+    client: account.client,
+    query: {search: 'Arun Kumar'},
+  });
+  const json = {...data, items: [{...data.items[0], email: null}]};
+  await captureScreen('staff-role-unverified', {
+    account,
+    async open(page) {
+      await page.route(/\/users\?/, route => route.fulfill({json}));
+      await openStaffRoles(page);
+      await pressButton(page, /^Arun Kumar/);
     },
   });
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, IconTile, Text} from '../../../shared/components';
+import {useHasLargeText} from '../../../shared/hooks/useFontScale';
 import {spacing} from '../../../theme';
 import {FIGURE_STYLES, type FigureName} from '../figures';
 
@@ -12,11 +13,12 @@ interface FigureCardProps {
 
 export function FigureCard({name, value, caption}: FigureCardProps) {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card style={styles.card}>
       <View accessible>
-        <View style={styles.valueRow}>
+        <View style={hasLargeText ? styles.valueColumn : styles.valueRow}>
           <IconTile {...FIGURE_STYLES[name]} />
           <Text variant="title">{value}</Text>
         </View>
@@ -29,6 +31,7 @@ export function FigureCard({name, value, caption}: FigureCardProps) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1},
+  valueColumn: {gap: spacing.sm},
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

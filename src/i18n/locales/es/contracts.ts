@@ -4,7 +4,7 @@ export const contracts: typeof en = {
   title: 'Contratos',
   name: 'Contrato de mantenimiento',
   callOffice: 'Llamar a la oficina',
-  visitDue: 'Toca una revisión',
+  visitDue: 'Es hora de una revisión',
   visitsUsed_one: '{{used}} de {{count}} visita usada',
   visitsUsed_other: '{{used}} de {{count}} visitas usadas',
   scheduledCount_one: '{{count}} programada',
