@@ -46,21 +46,13 @@ export async function captureDataStates(
   capture: Capture,
   dataPath: RegExp,
 ): Promise<void> {
-  const {
-    interceptor,
-    recorder,
-    emptyResponse: json,
-    states = ['loading', 'error'],
-  } = capture;
+  const {interceptor, recorder, states = ['loading', 'error']} = capture;
   if (states.includes('loading') || states.includes('error')) {
     await captureFirstLoad(capture, dataPath, states);
   }
   if (states.includes('empty')) {
     await interceptor.refetchWith(
-      restrictToPath(
-        dataPath,
-        json ? route => route.fulfill({json}) : respondWithNoRecords,
-      ),
+      restrictToPath(dataPath, respondWithNoRecords),
     );
     await recorder.captureVariant('empty', {checksAccessibility: true});
   }
