@@ -56,6 +56,7 @@ async def notify_about_request(
     *,
     recipients: Sequence[User],
     amount: int = 0,
+    currency: str | None = None,
 ) -> None:
     service_type = await get_record(
         session,
@@ -77,16 +78,22 @@ async def notify_about_request(
             "engineer": engineer_name or load_catalog(locale, "common")["unnamed_engineer"],
             "day": format_day(service_request.date, locale),
             "time": format_time_range(service_request.start_time, service_request.end_time, locale),
-            "amount": format_money(amount, service_request.currency, locale),
+            "amount": format_money(amount, currency or service_request.currency, locale),
         }
         await notify_user(session, user, kind, values, request_id=request_id)
 
 
 async def notify_customer(
-    session: AsyncSession, service_request: ServiceRequest, kind: NotificationKind, amount: int = 0
+    session: AsyncSession,
+    service_request: ServiceRequest,
+    kind: NotificationKind,
+    amount: int = 0,
+    currency: str | None = None,
 ) -> None:
     customer = await get_record(session, User, service_request.customer_id)
-    await notify_about_request(session, service_request, kind, recipients=[customer], amount=amount)
+    await notify_about_request(
+        session, service_request, kind, recipients=[customer], amount=amount, currency=currency
+    )
 
 
 async def notify_engineer(

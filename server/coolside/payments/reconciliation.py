@@ -70,7 +70,9 @@ async def record_capture(
         await apply_payment(session, amount_due, payment)
         return
     session.add(build_refund(payment, amount=payment.amount, reason=refund_reason))
-    await notify_customer(session, service_request, NotificationKind.PAYMENT_RETURNED, state.amount)
+    await notify_customer(
+        session, service_request, NotificationKind.PAYMENT_RETURNED, state.amount, state.currency
+    )
     await publish_request_change(session, service_request)
 
 

@@ -136,6 +136,17 @@ async def test_second_payment_of_a_request_is_refunded(
     assert sum_balances(gateway, open_payment, second_payment) == 700
 
 
+async def test_returned_payment_is_reported_in_the_captured_currency(
+    gateway, customer_client, open_payment
+):
+    set_checkout_status(gateway, open_payment, "paid", amount=1250, currency="USD")
+
+    await post_webhook(customer_client, gateway, open_payment)
+
+    [notification] = (await get_json(customer_client, "/notifications"))["items"]
+    assert "$12.50" in notification["body"]
+
+
 @pytest.mark.parametrize("order_changes", [{"amount": 699}, {"currency": "USD"}])
 async def test_payment_of_another_amount_is_refunded_and_books_nothing(
     gateway, customer_client, service_request, open_payment, order_changes
