@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from coolside.core.pagination import PageQuery
 from coolside.core.schemas import UNSET, ApiModel, CalendarDate, PatchModel, SearchText, UnitIds
@@ -44,6 +44,14 @@ class ContractUpdate(PatchModel):
     end_date: CalendarDate = UNSET
     visits_included: VisitsIncluded = UNSET
     visits_used: VisitsUsed = UNSET
+
+    @model_validator(mode="before")
+    @classmethod
+    def refuse_cancellation(cls, body: object) -> object:
+        """Unknown fields are ignored, so this body would succeed and cancel nothing."""
+        if isinstance(body, dict) and body.get("status") == ContractStatus.CANCELLED:
+            raise ValueError("status is read-only: use POST /contracts/{id}/cancellation")
+        return body
 
 
 class ContractRead(ApiModel):

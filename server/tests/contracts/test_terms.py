@@ -78,6 +78,14 @@ async def test_edit_changes_only_the_fields_sent(manager_client, booked_contract
     assert (response.json()["visitsIncluded"], response.json()["visitsUsed"]) == (2, 1)
 
 
+async def test_edit_is_refused_when_it_sets_status_cancelled(manager_client, booked_contract):
+    response = await manager_client.patch(
+        f"/contracts/{booked_contract.id}", json={"status": "cancelled"}
+    )
+
+    assert get_error(response) == (422, "invalid_input")
+
+
 async def test_edit_is_refused_when_an_open_visit_exceeds_the_visits(
     manager_client, booked_contract
 ):
