@@ -3,6 +3,7 @@ import {
   api,
   changeStatus,
   createServiceRequest,
+  dispatchRequest,
   openTab,
   pressButton,
   test,
