@@ -51,7 +51,7 @@ test('captures Reports', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: page => openReport(page, 'Month'),
     dataPath: /^\/reports$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 

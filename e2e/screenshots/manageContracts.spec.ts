@@ -26,7 +26,7 @@ test('captures the manager’s contracts', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: openManagerList,
     dataPath: /^\/contracts$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
@@ -47,6 +47,7 @@ test('captures Contract edit', async ({firm, captureScreen}) => {
       await openEndingContract(page);
       await pressButton(page, 'Edit');
     },
+    dataPath: /^\/units$/,
   });
 });
 

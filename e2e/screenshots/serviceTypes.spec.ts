@@ -11,7 +11,7 @@ test('captures Services and prices', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: openServiceTypes,
     dataPath: /^\/service-types$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
@@ -22,6 +22,17 @@ test('captures Service edit', async ({firm, captureScreen}) => {
       await openServiceTypes(page);
       await pressButton(page, /^Gas refill/);
     },
+  });
+});
+
+test('captures New service', async ({firm, captureScreen}) => {
+  await captureScreen('service-type-new', {
+    account: await firm.signIn('manager'),
+    async open(page) {
+      await openServiceTypes(page);
+      await pressButton(page, 'Add service');
+    },
+    dataPath: /^\/service-types$/,
   });
 });
 

@@ -14,7 +14,7 @@ test('captures Time slots', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: openTimeSlots,
     dataPath: /^\/slots$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
@@ -42,7 +42,20 @@ test('captures Weekly hours', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: page => openTimeSlots(page, /^Weekly hours/),
     dataPath: /^\/slot-template$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
+  });
+});
+
+test('captures a weekday without slots', async ({firm, captureScreen}) => {
+  const account = await firm.signIn('manager');
+  const {data} = await api.getSlotTemplate({client: account.client});
+  const json = {entries: data.entries.filter(({weekday}) => weekday > 0)};
+  await captureScreen('slot-template-closed', {
+    account,
+    async open(page) {
+      await page.route('**/slot-template', route => route.fulfill({json}));
+      await openTimeSlots(page, /^Weekly hours/);
+    },
   });
 });
 
@@ -111,7 +124,7 @@ test('captures Closed dates', async ({firm, captureScreen}) => {
     account: await firm.signIn('manager'),
     open: page => openTimeSlots(page, /^Closed dates/),
     dataPath: /^\/closed-dates$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 

@@ -110,7 +110,7 @@ test("captures an engineer's open jobs", async ({firm, captureScreen}) => {
       await pressButton(page, 'See their open jobs');
     },
     dataPath: /^\/dispatch\/jobs$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
@@ -130,7 +130,7 @@ test('captures Time off', async ({firm, captureScreen}) => {
     account,
     open: openTimeOff,
     dataPath: /^\/time-off$/,
-    states: ['loading', 'error', 'empty'],
+    states: ['loading', 'error', 'empty', 'denied'],
   });
 });
 
