@@ -36,7 +36,7 @@ function getStatusTitle(
     return t('requests.timeline.paid');
   }
   if (status === 'completed' && outcome) {
-    return t(`requests.outcome.${outcome}.label`);
+    return t(`common.outcome.${outcome}`);
   }
   if (status === 'cancelled' && cancellationReason === 'payment_timeout') {
     return t('requests.timeline.expired');

@@ -38,6 +38,11 @@ export const common = {
     completed: 'Job done',
     cancelled: 'Cancelled',
   },
+  outcome: {
+    follow_up_required: 'Not finished',
+    no_access: 'Visit missed',
+    customer_cancelled: 'Called off',
+  },
   timeline: {
     done: 'Finished step',
     current: 'Current step',

@@ -126,17 +126,14 @@ export const requests = {
   },
   outcome: {
     follow_up_required: {
-      label: 'Not finished',
       customer: 'Another visit is needed',
       office: 'The work is not finished',
     },
     no_access: {
-      label: 'Visit missed',
       customer: 'We missed you',
       office: 'The engineer could not get in',
     },
     customer_cancelled: {
-      label: 'Called off',
       customer: 'You called off the visit on site',
       office: 'The customer called it off on site',
     },

@@ -40,6 +40,11 @@ export const common: typeof en = {
     completed: 'Terminada',
     cancelled: 'Cancelada',
   },
+  outcome: {
+    follow_up_required: 'Sin terminar',
+    no_access: 'Sin acceso',
+    customer_cancelled: 'Suspendida',
+  },
   timeline: {
     done: 'Paso completado',
     current: 'Paso actual',

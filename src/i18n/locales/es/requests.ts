@@ -130,17 +130,14 @@ export const requests: typeof en = {
   },
   outcome: {
     follow_up_required: {
-      label: 'Sin terminar',
       customer: 'Hace falta otra visita',
       office: 'El trabajo no está terminado',
     },
     no_access: {
-      label: 'Sin acceso',
       customer: 'No te encontramos',
       office: 'El técnico no pudo entrar',
     },
     customer_cancelled: {
-      label: 'Suspendida',
       customer: 'Suspendiste la visita en el lugar',
       office: 'El cliente la suspendió en el lugar',
     },

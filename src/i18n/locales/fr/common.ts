@@ -40,6 +40,11 @@ export const common: typeof en = {
     completed: 'Terminée',
     cancelled: 'Annulée',
   },
+  outcome: {
+    follow_up_required: 'Inachevée',
+    no_access: 'Visite manquée',
+    customer_cancelled: 'Décommandée',
+  },
   timeline: {
     done: 'Étape terminée',
     current: 'Étape en cours',

@@ -131,17 +131,14 @@ export const requests: typeof en = {
   },
   outcome: {
     follow_up_required: {
-      label: 'Inachevée',
       customer: 'Une autre visite est nécessaire',
       office: 'Le travail n’est pas terminé',
     },
     no_access: {
-      label: 'Visite manquée',
       customer: 'Nous n’avons pas pu entrer',
       office: 'Le technicien n’a pas pu entrer',
     },
     customer_cancelled: {
-      label: 'Décommandée',
       customer: 'Vous avez décommandé sur place',
       office: 'Le client a décommandé sur place',
     },

@@ -13,9 +13,7 @@ export function StatusBadge({status, outcome}: StatusBadgeProps) {
   const {t} = useTranslation();
 
   if (outcome && outcome !== 'resolved') {
-    return (
-      <Badge tone="warning" label={t(`requests.outcome.${outcome}.label`)} />
-    );
+    return <Badge tone="warning" label={t(`common.outcome.${outcome}`)} />;
   }
   return (
     <Badge label={t(`common.status.${status}`)} tone={STATUS_TONES[status]} />
