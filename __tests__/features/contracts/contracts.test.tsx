@@ -6,6 +6,7 @@ import {
 import {seedCustomer} from '../../../dev/fakes/api/handlers/customers';
 import {
   createErrorResponse,
+  emitLiveEvent,
   getApiCalls,
   mockApi,
   mockApiOnce,
@@ -185,6 +186,24 @@ describe('Schedule visit', () => {
       contractId,
       unitIds: [studioUnit.id],
     });
+  });
+
+  it('confirms the last visit when its live event precedes the response', async () => {
+    const contract = seedContract();
+    let releaseResponse = () => {};
+    const released = new Promise<void>(resolve => (releaseResponse = resolve));
+    mockApi('createRequest', () => released.then(() => seedServiceRequest()));
+    const {user} = await renderScreen('ScheduleVisit', {
+      contractId: contract.id,
+    });
+    await confirmFirstSlot(user);
+
+    Object.assign(contract, {openVisitCount: 3, nextVisitDueDate: null});
+    await emitLiveEvent({type: 'contract_changed', contractId: contract.id});
+    await screen.findByText(/visit 4 of 4/, {includeHiddenElements: true});
+    releaseResponse();
+
+    expect(await screen.findByText('You are booked')).toBeOnTheScreen();
   });
 
   it('asks only for slots inside the contract period', async () => {

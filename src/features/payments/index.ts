@@ -5,7 +5,11 @@ export {PriceBreakdown} from './components/PriceBreakdown';
 export {RecordPaymentButton} from './components/RecordPaymentButton';
 export {SharePaymentLinkButton} from './components/SharePaymentLinkButton';
 export {VisitSummaryCard} from './components/VisitSummaryCard';
-export {useCreateRequest, useServiceRequest} from './hooks/useServiceRequest';
+export {
+  useCreateRequest,
+  useIsCreatingRequest,
+  useServiceRequest,
+} from './hooks/useServiceRequest';
 export {paymentsRoutes, type PaymentsParamList} from './routes';
 export {
   calculateAmountDue,

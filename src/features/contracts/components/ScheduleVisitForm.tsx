@@ -77,7 +77,10 @@ export function ScheduleVisitForm({
           <Note
             icon="shield-checkmark-outline"
             text={t('contracts.schedule.included', {
-              number: contract.visitsUsed + contract.openVisitCount + 1,
+              number: Math.min(
+                contract.visitsUsed + contract.openVisitCount + 1,
+                contract.visitsIncluded,
+              ),
               total: contract.visitsIncluded,
             })}
           />

@@ -7,6 +7,7 @@ import {
   Screen,
 } from '../../../shared/components';
 import {useStackNavigation, type ScreenProps} from '../../../shared/navigation';
+import {useIsCreatingRequest} from '../../payments';
 import {useServiceTypes} from '../../serviceTypes';
 import {ScheduleVisitForm} from '../components/ScheduleVisitForm';
 import {useContract} from '../hooks/useContracts';
@@ -30,6 +31,8 @@ function ScheduleVisitView({contract}: {contract: ContractDetail}) {
   const navigation = useStackNavigation();
   const serviceTypesQuery = useServiceTypes();
   const blockReason = useScheduleBlockReason(contract);
+  // A live event can report the last visit as scheduled before the form receives its response.
+  const isBooking = useIsCreatingRequest();
   const header = <BackHeader title={t('contracts.schedule.title')} />;
 
   return (
@@ -38,7 +41,7 @@ function ScheduleVisitView({contract}: {contract: ContractDetail}) {
         const serviceType = serviceTypes.find(
           ({kind}) => kind === 'contract_visit',
         );
-        return serviceType && !blockReason ? (
+        return serviceType && (!blockReason || isBooking) ? (
           <ScheduleVisitForm contract={contract} serviceType={serviceType} />
         ) : (
           <Screen header={header}>

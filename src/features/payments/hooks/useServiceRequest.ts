@@ -1,9 +1,16 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   createRequestMutation,
   getRequestOptions,
   getRequestQueryKey,
 } from '../../../services/api';
+
+const CREATE_REQUEST_KEY = ['createRequest'];
 
 export function useServiceRequest(requestId: string) {
   return useQuery(getRequestOptions({path: {id: requestId}}));
@@ -13,6 +20,7 @@ export function useCreateRequest() {
   const queryClient = useQueryClient();
   return useMutation({
     ...createRequestMutation(),
+    mutationKey: CREATE_REQUEST_KEY,
     onSuccess: serviceRequest =>
       queryClient.setQueryData(
         getRequestQueryKey({path: {id: serviceRequest.id}}),
@@ -30,4 +38,8 @@ export function useCreateRequest() {
       ],
     },
   });
+}
+
+export function useIsCreatingRequest(): boolean {
+  return useIsMutating({mutationKey: CREATE_REQUEST_KEY}) > 0;
 }
