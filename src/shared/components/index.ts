@@ -42,6 +42,7 @@ export {CompactTextScope} from './ui/CompactTextScope';
 export {ContentSkeleton} from './ui/ContentSkeleton';
 export {Divider} from './ui/Divider';
 export {Grid} from './ui/Grid';
+export {GridSkeleton} from './ui/GridSkeleton';
 export {Icon, type IconName} from './ui/Icon';
 export {IconButton} from './ui/IconButton';
 export {IconTile} from './ui/IconTile';

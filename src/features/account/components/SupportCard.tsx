@@ -17,7 +17,6 @@ export function SupportCard() {
         title={t('auth.publicPages.help')}
         onPress={() => openPublicPage('help')}
       />
-
       <Row
         icon="call-outline"
         title={t('account.callFirm', {firmName: firm.name})}

@@ -4,11 +4,10 @@ import type {Report} from '../../../services/api';
 import {
   BackHeader,
   EmptyState,
-  Grid,
+  GridSkeleton,
   PillBar,
   QueryView,
   Screen,
-  Skeleton,
   SkeletonGroup,
 } from '../../../shared/components';
 import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
@@ -28,11 +27,7 @@ const SKELETON = (
   <>
     <RevenueCardSkeleton />
     <SkeletonGroup>
-      <Grid columnCount={2}>
-        {[1, 2, 3, 4].map(key => (
-          <Skeleton key={key} height={112} />
-        ))}
-      </Grid>
+      <GridSkeleton cardHeight={112} />
     </SkeletonGroup>
   </>
 );

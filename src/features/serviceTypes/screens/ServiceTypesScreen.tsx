@@ -3,7 +3,7 @@ import type {ServiceTypeRead} from '../../../services/api';
 import {
   BackHeader,
   EmptyState,
-  Grid,
+  GridSkeleton,
   Note,
   QueryView,
   Screen,
@@ -18,11 +18,7 @@ import {useServiceTypes} from '../hooks/useServiceTypes';
 const SKELETON = (
   <SkeletonGroup>
     <Skeleton width={160} height={24} />
-    <Grid columnCount={2}>
-      {[1, 2, 3, 4].map(key => (
-        <Skeleton key={key} height={152} />
-      ))}
-    </Grid>
+    <GridSkeleton cardHeight={152} />
   </SkeletonGroup>
 );
 

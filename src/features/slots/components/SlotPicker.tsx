@@ -3,6 +3,7 @@ import {useState} from 'react';
 import type {SlotRead} from '../../../services/api';
 import {
   Grid,
+  GridSkeleton,
   QueryView,
   Skeleton,
   SkeletonGroup,
@@ -10,7 +11,6 @@ import {
 import {DateStrip} from './DateStrip';
 import {NoOpenSlotsState} from './NoOpenSlotsState';
 import {SlotCard} from './SlotCard';
-import {SlotGridSkeleton} from './SlotGridSkeleton';
 
 const SKELETON = (
   <SkeletonGroup>
@@ -20,7 +20,7 @@ const SKELETON = (
         <Skeleton key={key} height={64} />
       ))}
     </Grid>
-    <SlotGridSkeleton cardHeight={67} />
+    <GridSkeleton cardHeight={67} />
   </SkeletonGroup>
 );
 

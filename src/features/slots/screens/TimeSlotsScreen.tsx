@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  GridSkeleton,
   Notice,
   QueryView,
   Screen,
@@ -13,13 +14,12 @@ import type {ScreenProps} from '../../../shared/navigation';
 import {DateStrip} from '../components/DateStrip';
 import {DaySlotsGrid} from '../components/DaySlotsGrid';
 import {ScheduleMenuCard} from '../components/ScheduleMenuCard';
-import {SlotGridSkeleton} from '../components/SlotGridSkeleton';
 import {TimeSlotsHeader} from '../components/TimeSlotsHeader';
 import {useClosedDates, useSlots} from '../hooks/useSlots';
 
 const SKELETON = (
   <SkeletonGroup>
-    <SlotGridSkeleton cardHeight={90} />
+    <GridSkeleton cardHeight={90} />
   </SkeletonGroup>
 );
 

@@ -1,10 +1,11 @@
-import {Grid, Skeleton} from '../../../shared/components';
+import {Grid} from './Grid';
+import {Skeleton} from './Skeleton';
 
-interface SlotGridSkeletonProps {
+interface GridSkeletonProps {
   cardHeight: number;
 }
 
-export function SlotGridSkeleton({cardHeight}: SlotGridSkeletonProps) {
+export function GridSkeleton({cardHeight}: GridSkeletonProps) {
   return (
     <Grid columnCount={2}>
       {[1, 2, 3, 4].map(key => (
