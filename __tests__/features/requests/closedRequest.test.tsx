@@ -92,6 +92,14 @@ describe('for the customer', () => {
     expect(screen.getByRole('button', {name: 'Call office'})).toBeEnabled();
     expect(screen.queryByRole('button', {name: 'Book again'})).toBeNull();
   });
+
+  it('has one Call office button after a missed visit', async () => {
+    await renderRequest({...MISSED_VISIT, engineerName: 'Arun'});
+
+    expect(screen.getAllByRole('button', {name: 'Call office'})).toHaveLength(
+      1,
+    );
+  });
 });
 
 describe('for the office', () => {

@@ -78,6 +78,22 @@ describe('for the customer', () => {
     ]);
   });
 
+  it.each([true, false])(
+    'has one Call office button for an assigned request with canReschedule %s',
+    async canReschedule => {
+      await renderRequest({
+        status: 'assigned',
+        engineerName: 'Arun',
+        canReschedule,
+        allowedTransitions: ['cancelled'],
+      });
+
+      expect(screen.getAllByRole('button', {name: 'Call office'})).toHaveLength(
+        1,
+      );
+    },
+  );
+
   it('shows the refusal in the sheet when the new slot has filled', async () => {
     seedSlot({date: '2027-04-14', startTime: '14:00', endTime: '16:00'});
     mockApi('rescheduleRequest', () => createErrorResponse(409, 'slot_full'));

@@ -6,9 +6,11 @@ import {
   Row,
   SectionHeader,
 } from '../../../shared/components';
+import {findDueCharge} from '../../extraCharges';
 import {LiveTrackingSection} from '../../tracking';
 import {useIsOffice} from '../hooks/useIsOffice';
 import type {ServiceRequestProps} from '../requests.types';
+import {isTooLateToReschedule} from '../utils/status.utils';
 import {CallOfficeButton} from './CallOfficeButton';
 import {RequestTimeline} from './RequestTimeline';
 import {StatusHeading} from './StatusHeading';
@@ -59,7 +61,12 @@ export function ProgressSection({serviceRequest}: ServiceRequestProps) {
 function EngineerRow({serviceRequest}: ServiceRequestProps) {
   const {t} = useTranslation();
   const isOffice = useIsOffice();
-  const {engineerName} = serviceRequest;
+  const {engineerName, needsFollowUp} = serviceRequest;
+  // A due charge replaces ClosedRequestFooter with the footer that pays it.
+  const hasCallButtonInFooter = needsFollowUp && !findDueCharge(serviceRequest);
+  const hasCallButtonInVisitSection = isTooLateToReschedule(serviceRequest);
+  const hasCallButton =
+    !isOffice && !hasCallButtonInFooter && !hasCallButtonInVisitSection;
 
   if (engineerName === null) {
     return null;
@@ -72,7 +79,7 @@ function EngineerRow({serviceRequest}: ServiceRequestProps) {
         isOffice ? 'requests.detail.engineer' : 'requests.detail.yourEngineer',
       )}
       numberOfLines={isOffice ? 2 : 1}
-      accessory={!isOffice && <CallOfficeButton />}
+      accessory={hasCallButton && <CallOfficeButton />}
     />
   );
 }

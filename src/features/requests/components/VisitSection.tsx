@@ -11,6 +11,7 @@ import {useOfflineStatus} from '../../../shared/hooks/useOfflineStatus';
 import {VisitSummaryCard} from '../../payments';
 import {useCancelRequest} from '../hooks/useCancelRequest';
 import type {ServiceRequestProps} from '../requests.types';
+import {isTooLateToReschedule} from '../utils/status.utils';
 import {CallOfficeButton} from './CallOfficeButton';
 import {RescheduleSheet} from './RescheduleSheet';
 
@@ -37,7 +38,7 @@ export function VisitSection({serviceRequest}: ServiceRequestProps) {
           onRetry={cancellation.confirmCancellation}
         />
       )}
-      {canCancel && !canReschedule && (
+      {isTooLateToReschedule(serviceRequest) && (
         <Note
           icon="information-circle-outline"
           text={t('requests.reschedule.tooLate')}

@@ -1,6 +1,7 @@
 import type {
   Outcome,
   RequestStatus,
+  ServiceRequestDetail,
   ServiceRequestSummary,
 } from '../../../services/api';
 import type {IconName} from '../../../shared/components';
@@ -47,4 +48,12 @@ export function isOverdue(
   currentDate: string,
 ): boolean {
   return (status === 'pending' || status === 'assigned') && date < currentDate;
+}
+
+/** True when the visit can still be cancelled, but only the office can move it. */
+export function isTooLateToReschedule({
+  canReschedule,
+  allowedTransitions,
+}: ServiceRequestDetail): boolean {
+  return allowedTransitions.includes('cancelled') && !canReschedule;
 }
