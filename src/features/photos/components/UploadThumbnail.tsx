@@ -30,9 +30,12 @@ export function UploadThumbnail({
       />
       {key === null && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          {error ? (
-            <Icon name="alert-circle" size={28} color="onHeader" />
-          ) : (
+          <Icon
+            name={error ? 'alert-circle' : 'cloud-upload-outline'}
+            size={28}
+            color="onHeader"
+          />
+          {!error && (
             <View
               accessible
               role="progressbar"
@@ -63,6 +66,7 @@ const useStyles = createStyleHook(({colors}) =>
     overlay: {
       alignItems: 'center',
       justifyContent: 'center',
+      gap: spacing.xs,
       padding: spacing.md,
       borderRadius: radius.control,
       backgroundColor: colors.backdrop,
