@@ -38,6 +38,10 @@ test('captures units under a contract', async ({firm, captureScreen}) => {
     async open(page) {
       await openSelectionStep(page);
       await selectWork(page, ROOM_LABELS);
+      // Pressing the service card has scrolled the content.
+      await page
+        .getByRole('heading', {name: 'What needs attention?'})
+        .evaluate(heading => heading.scrollIntoView({block: 'end'}));
     },
   });
 });

@@ -41,6 +41,17 @@ describe('step 1', () => {
     ).toBeDisabled();
   });
 
+  it('offers to call the office when no service can be booked', async () => {
+    seedProperty();
+    const {user, services} = await renderScreen('NewRequest');
+
+    await pressControl(user, 'button', 'Call');
+
+    expect(services.links.openedLinks).toEqual([
+      {type: 'dialer', phoneNumber: '+918040001234'},
+    ]);
+  });
+
   it('selects an added unit as well as the preselected one', async () => {
     seedCatalog();
     const {user} = await renderScreen('NewRequest');

@@ -180,6 +180,14 @@ it('opens Book again on step 1 when its service is no longer offered', async () 
   expect(await screen.findByText('Step 1 of 3')).toBeVisible();
 });
 
+it('tells the office that the customer approves parts', async () => {
+  await renderScheduleStep({customerId: 'customer'}, {role: 'dispatcher'});
+
+  expect(
+    screen.getByText('Parts are extra, only with the customer’s approval'),
+  ).toBeVisible();
+});
+
 it('lets the office book Pay on site for a caller', async () => {
   const {user} = await renderScheduleStep(
     {customerId: 'customer'},

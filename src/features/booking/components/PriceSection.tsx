@@ -57,8 +57,13 @@ export function PriceSection({booking}: PriceSectionProps) {
           )
         }
       </QueryView>
-      <Note icon="build-outline" text={t('booking.schedule.partsNote')} />
-      {!isFree && (
+      <Note
+        icon="build-outline"
+        text={t(
+          `booking.schedule.${booking.isForCaller ? 'officePartsNote' : 'partsNote'}`,
+        )}
+      />
+      {!isFree && !booking.isForCaller && (
         <Note icon="refresh-outline" text={t('booking.schedule.refundNote')} />
       )}
     </>

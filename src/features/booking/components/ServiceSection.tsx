@@ -1,15 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  EmptyState,
-  Grid,
-  SectionHeader,
-  SelectableCard,
-} from '../../../shared/components';
+import {Grid, SectionHeader, SelectableCard} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {spacing} from '../../../theme';
 import {ServiceSummary} from '../../serviceTypes';
 import type {Booking} from '../hooks/useBooking';
+import {NoServicesState} from './NoServicesState';
 
 interface ServiceSectionProps {
   booking: Booking;
@@ -20,14 +16,7 @@ export function ServiceSection({booking}: ServiceSectionProps) {
   const {formatMoney} = useFormatters();
 
   if (booking.offeredServiceTypes.length === 0) {
-    return (
-      <EmptyState
-        isCompact
-        illustration="jobs"
-        title={t('booking.selection.noServicesTitle')}
-        message={t('booking.selection.noServicesMessage')}
-      />
-    );
+    return <NoServicesState isForCaller={booking.isForCaller} />;
   }
   return (
     <>

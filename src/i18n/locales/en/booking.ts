@@ -7,6 +7,8 @@ export const booking = {
     noUnits: 'Add the unit that needs attention. You only do this once.',
     service: 'Service',
     noServicesTitle: 'No services to book yet',
+    officeNoServicesMessage:
+      'A manager needs to add a service before you can book.',
     noServicesMessage:
       'Nothing can be booked in the app right now. Check again later, or call the office.',
     draftRestored: 'We kept your unfinished request.',
@@ -65,6 +67,7 @@ export const booking = {
     change: 'Change',
     chooseSlot: 'Choose a time slot',
     partsNote: 'Parts are extra, only with your approval',
+    officePartsNote: 'Parts are extra, only with the customer’s approval',
     refundNote: 'Full refund until your engineer is on the way',
     confirmAndPay: 'Confirm & pay',
     confirm: 'Confirm booking',

@@ -9,13 +9,15 @@ export const booking: typeof en = {
     noUnits: 'Añade el equipo que hay que revisar. Solo lo harás una vez.',
     service: 'Servicio',
     noServicesTitle: 'Aún no hay servicios',
+    officeNoServicesMessage:
+      'Un gerente debe añadir un servicio para poder reservar.',
     noServicesMessage:
       'Ahora mismo no se puede reservar en la app. Vuelve más tarde o llama a la oficina.',
-    draftRestored: 'Hemos guardado tu solicitud sin terminar.',
-    startOver: 'Empezar de nuevo',
-    startOverTitle: '¿Empezar de nuevo?',
+    draftRestored: 'Hemos guardado tu borrador.',
+    startOver: 'Descartar',
+    startOverTitle: '¿Descartar el borrador?',
     startOverMessage:
-      'Se borrarán la descripción, las fotos y las opciones de esta solicitud sin terminar.',
+      'Se borrarán la descripción, las fotos y las opciones elegidas.',
   },
   contract: {
     covered_one: 'Un contrato cubre este equipo',
@@ -69,6 +71,8 @@ export const booking: typeof en = {
     change: 'Cambiar',
     chooseSlot: 'Elige una franja',
     partsNote: 'Las piezas se cobran aparte, solo con tu aprobación',
+    officePartsNote:
+      'Las piezas se cobran aparte, solo si el cliente las aprueba',
     refundNote: 'Reembolso completo hasta que el técnico esté en camino',
     confirmAndPay: 'Confirmar y pagar',
     confirm: 'Confirmar reserva',

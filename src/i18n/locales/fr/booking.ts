@@ -9,6 +9,8 @@ export const booking: typeof en = {
     noUnits: 'Ajoutez l’appareil à examiner. Vous ne le ferez qu’une fois.',
     service: 'Service',
     noServicesTitle: 'Aucun service à réserver',
+    officeNoServicesMessage:
+      'Un responsable doit ajouter un service avant toute réservation.',
     noServicesMessage:
       'La réservation n’est pas disponible dans l’application pour le moment. Réessayez plus tard ou appelez le bureau.',
     draftRestored: 'Nous avons gardé votre brouillon.',
@@ -68,6 +70,8 @@ export const booking: typeof en = {
     change: 'Modifier',
     chooseSlot: 'Choisissez un créneau',
     partsNote: 'Les pièces sont en supplément, uniquement avec votre accord',
+    officePartsNote:
+      'Les pièces sont en supplément, uniquement avec l’accord du client',
     refundNote:
       'Remboursement intégral tant que le technicien n’est pas en route',
     confirmAndPay: 'Confirmer et payer',
