@@ -17,7 +17,7 @@ export function Note({icon, text, color, trailing}: NoteProps) {
   const lineHeight = typography.caption.lineHeight * useFontScale();
 
   return (
-    <WrappingRow trailing={trailing}>
+    <WrappingRow isContentSized trailing={trailing}>
       <View style={styles.note}>
         <View style={[styles.icon, {height: lineHeight}]}>
           <Icon name={icon} size={16} color={color} />
@@ -33,5 +33,5 @@ export function Note({icon, text, color, trailing}: NoteProps) {
 const styles = StyleSheet.create({
   note: {flexDirection: 'row', gap: 6},
   icon: {justifyContent: 'center'},
-  text: {flex: 1, minWidth: 0},
+  text: {flexShrink: 1, minWidth: 0},
 });

@@ -20,6 +20,7 @@ export function SectionHeader({
 }: SectionHeaderProps) {
   return (
     <WrappingRow
+      isContentSized
       trailing={
         <>
           {caption ? <Text variant="caption">{caption}</Text> : null}

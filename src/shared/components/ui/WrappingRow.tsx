@@ -7,15 +7,23 @@ interface WrappingRowProps {
   children: ReactNode;
   /** With large text it wraps below `children`, unless it is as narrow as an icon button. */
   trailing: ReactNode;
+  /** Wraps `trailing` only when it does not fit beside `children`. */
+  isContentSized?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function WrappingRow({children, trailing, style}: WrappingRowProps) {
+export function WrappingRow({
+  children,
+  trailing,
+  isContentSized,
+  style,
+}: WrappingRowProps) {
   const hasLargeText = useHasLargeText();
+  const largeTextStyle = isContentSized ? styles.autoWidth : styles.wideContent;
 
   return (
     <View style={[styles.row, hasLargeText && styles.wrapping, style]}>
-      <View style={[styles.content, hasLargeText && styles.wideContent]}>
+      <View style={[styles.content, hasLargeText && largeTextStyle]}>
         {children}
       </View>
       {trailing}
@@ -32,5 +40,6 @@ const styles = StyleSheet.create({
   },
   wrapping: {flexWrap: 'wrap'},
   content: {flexGrow: 1, flexBasis: 0},
+  autoWidth: {flexBasis: 'auto', maxWidth: '100%'},
   wideContent: {flexBasis: '75%'},
 });
