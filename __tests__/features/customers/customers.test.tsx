@@ -24,6 +24,7 @@ async function submitLinkCode(text: string) {
   const {user} = await renderScreen('LinkAccount');
   await user.paste(screen.getByLabelText('Link code'), text);
   await user.press(screen.getByRole('button', {name: 'Link my bookings'}));
+  return user;
 }
 
 describe('the office', () => {
@@ -148,6 +149,17 @@ describe('a customer with a link code', () => {
 
     await screen.findByText('Enter the 8 letters and digits from our message');
     expect(getApiCalls('linkAccount')).toEqual([]);
+  });
+
+  it('makes no second API call when the return key is pressed during the first', async () => {
+    mockApi('linkAccount', () => new Promise(() => {}));
+    const user = await submitLinkCode('7KQM-2XWD');
+
+    await user.type(screen.getByLabelText('Link code'), '', {
+      submitEditing: true,
+    });
+
+    expect(getApiCalls('linkAccount')).toHaveLength(1);
   });
 
   it('keeps the typed code when the server refuses it', async () => {

@@ -80,7 +80,8 @@ export function LinkAccountScreen({navigation}: ScreenProps<'LinkAccount'>) {
         autoComplete="one-time-code"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={handleLink}
+        // A code works once, so a second call would report it as invalid.
+        onSubmitEditing={mutation.isPending ? undefined : handleLink}
       />
       <Button
         variant="link"
