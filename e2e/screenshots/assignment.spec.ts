@@ -40,6 +40,7 @@ test('captures Assign after a colleague has assigned', async ({
         status: 'assigned',
         engineerId: engineer.id,
       });
+      await page.getByText('Someone else has just assigned').waitFor();
     },
   });
 });
