@@ -96,7 +96,7 @@ it('warns before On the way when the job is not for today', async () => {
   await pressButton('On the way');
 
   expect(
-    await screen.findByText(/not for today \(Tomorrow, 9 – 11 am\)/),
+    await screen.findByText(/\(Tomorrow, 9 – 11 am\) is not for today/),
   ).toBeOnTheScreen();
 });
 

@@ -22,7 +22,7 @@ export const jobs = {
     message:
       'We will tell them you are coming. They can follow your trip until you start.',
     notToday:
-      'This job is not for today ({{slot}}). If you go now, the customer is told that you are coming, and the visit can no longer be moved or cancelled.',
+      'This job ({{slot}}) is not for today. If you go now, we will tell the customer, and the visit can no longer be moved or cancelled.',
     confirm: 'Yes, on the way',
     confirmAnyway: 'Go anyway',
     cancel: 'Not yet',

@@ -25,7 +25,7 @@ export const tracking = {
     },
     unavailable: {
       title: 'No location signal',
-      detail: 'check that location is switched on',
+      detail: 'check that location is on',
     },
     notification: {
       channelName: 'Location sharing',

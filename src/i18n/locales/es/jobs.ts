@@ -28,7 +28,7 @@ export const jobs: typeof en = {
     message:
       'Le avisaremos de que vas en camino y podrá ver tu ubicación hasta que empieces el trabajo.',
     notToday:
-      'Este trabajo no es para hoy ({{slot}}). Si sales ahora, avisaremos al cliente y la visita ya no se podrá mover ni cancelar.',
+      'Este trabajo ({{slot}}) no es para hoy. Si sales ahora, avisaremos al cliente y la visita ya no se podrá mover ni cancelar.',
     confirm: 'Sí, voy en camino',
     confirmAnyway: 'Ir de todos modos',
     cancel: 'Todavía no',
@@ -42,7 +42,7 @@ export const jobs: typeof en = {
     draftHint: 'Añádelas mientras trabajas, incluso sin conexión',
   },
   payment: {
-    paid: 'Pagado',
+    paid: 'Pagada',
     nothingDue: 'Nada que cobrar',
     toCollect: '{{amount}} por cobrar',
     reminder: 'Cobra {{amount}} antes de irte.',

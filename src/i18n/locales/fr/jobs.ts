@@ -30,7 +30,7 @@ export const jobs: typeof en = {
     message:
       'Le client sera prévenu et verra votre position jusqu’au début de l’intervention.',
     notToday:
-      'Cette intervention n’est pas prévue aujourd’hui ({{slot}}). Si vous partez maintenant, le client sera prévenu et la visite ne pourra plus être déplacée ni annulée.',
+      'Cette intervention ({{slot}}) n’est pas prévue aujourd’hui. Si vous partez maintenant, le client sera prévenu et la visite ne pourra plus être déplacée ni annulée.',
     confirm: 'Oui, je suis en route',
     confirmAnyway: 'Partir quand même',
     cancel: 'Pas encore',
