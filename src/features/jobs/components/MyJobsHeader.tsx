@@ -30,7 +30,7 @@ export function MyJobsHeader({counts}: MyJobsHeaderProps) {
         <>
           <IconButton
             variant="header"
-            icon="checkmark-done-outline"
+            icon="archive-outline"
             label={t('jobs.done.title')}
             onPress={openDoneJobs}
           />
