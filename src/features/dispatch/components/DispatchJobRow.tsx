@@ -67,12 +67,15 @@ export function DispatchJobRow({job, hasDate}: DispatchJobRowProps) {
 
 function StartTime({job, hasDate}: DispatchJobRowProps) {
   const {formatDate, formatTime} = useFormatters();
+  const hasLargeText = useHasLargeText();
   const minWidth = TIME_COLUMN_WIDTH * useFontScale();
 
   return (
-    <View style={[styles.time, {minWidth}]}>
+    <View style={[styles.time, hasLargeText ? styles.timeLine : {minWidth}]}>
       {hasDate && (
-        <Text variant="label">{formatDate(job.date, 'dayMonth')}</Text>
+        <Text variant="label" style={styles.date}>
+          {formatDate(job.date, 'dayMonth')}
+        </Text>
       )}
       <Text variant={hasDate ? 'caption' : 'label'}>
         {formatTime(job.startTime)}
@@ -90,6 +93,8 @@ const styles = StyleSheet.create({
   },
   columns: {flexDirection: 'row'},
   time: {paddingTop: 1},
+  timeLine: {flexDirection: 'row', alignItems: 'baseline'},
+  date: {marginRight: spacing.sm},
   customerLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   remainingWidth: {flex: 1},
 });

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1, gap: 2},
-  titleLine: {alignItems: 'flex-start'},
+  titleLine: {alignItems: 'flex-start', rowGap: 0},
   time: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2},
 });
