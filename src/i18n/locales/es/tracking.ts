@@ -38,7 +38,7 @@ export const tracking: typeof en = {
   map: {
     label: 'Mapa de trabajos y técnicos',
     all: {
-      label: 'Todo hoy',
+      label: 'Hoy',
       summary_one: '{{count}} trabajo en el mapa',
       summary_other: '{{count}} trabajos en el mapa',
       emptyTitle: 'Hoy no hay trabajos',
