@@ -16,6 +16,7 @@ export const passThrough: Responder = route => route.fallback();
 /** Replaces the responses to a page's GET calls, and makes the app refetch without a reload. */
 export class ApiInterceptor {
   responder = passThrough;
+  isDroppingLiveEvents = false;
   private socket?: WebSocketRoute;
   private readonly pendingRequests = new Set<Request>();
 
@@ -39,6 +40,12 @@ export class ApiInterceptor {
     );
     await page.routeWebSocket('**/events', socket => {
       const server = socket.connectToServer();
+      server.onMessage(message => {
+        const isHandshake = JSON.parse(String(message)).type === 'ready';
+        if (isHandshake || !this.isDroppingLiveEvents) {
+          socket.send(message);
+        }
+      });
       socket.onClose(() => {
         // A reconnection can open the next socket before this one reports its close.
         if (this.socket === socket) {

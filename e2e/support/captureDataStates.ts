@@ -21,6 +21,8 @@ async function captureFirstLoad(
   const {page, interceptor, recorder} = capture;
   const heldCalls: Array<[Route, string]> = [];
   await page.goto('about:blank');
+  // An event from a parallel test would refetch the failed query and hide its error.
+  interceptor.isDroppingLiveEvents = true;
   interceptor.responder = restrictToPath(dataPath, async (...call) => {
     heldCalls.push(call);
   });

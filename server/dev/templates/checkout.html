@@ -14,7 +14,7 @@
     .card b { display: block; margin: 40px 0 12px; font-size: 20px; letter-spacing: 2px; }
     button { width: 100%; height: 52px; margin-bottom: 12px; border: 0; border-radius: 12px; font: inherit; font-size: 16px; font-weight: 600; color: #ffffff; background: #0a6ebd; cursor: pointer; }
     button[value="failed"] { color: light-dark(#b3261e, #ffa39b); background: light-dark(#fde9e7, #451d1b); }
-    button[value="processing"] { color: light-dark(#0a6ebd, #62b6f7); background: none; }
+    button[value="processing"], button[value="authenticating"] { color: light-dark(#0a6ebd, #62b6f7); background: none; }
   </style>
 </head>
 <body>
@@ -23,7 +23,7 @@
   <h1>{{ amount }}</h1>
   <p>{{ checkout.order.description }}</p>
   <div class="card">Test card<b>4242 4242 4242 4242</b>12 / 34</div>
-  {% if checkout.status in ("open", "processing") %}
+  {% if checkout.status in ("open", "processing", "authenticating") %}
   <form method="post">
     <button name="status" value="paid">Pay</button>
     <button name="status" value="failed">Decline</button>
