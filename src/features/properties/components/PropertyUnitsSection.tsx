@@ -9,6 +9,8 @@ import {
   QueryView,
   SectionHeader,
 } from '../../../shared/components';
+import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {isDueForService} from '../utils/unit.utils';
 import {AddUnitRow} from './AddUnitRow';
 import {ServiceDueBadge} from './ServiceDueBadge';
 import {UnitRow} from './UnitRow';
@@ -24,6 +26,7 @@ export function PropertyUnitsSection({
 }: PropertyUnitsSectionProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {currentDate} = useFirmConfig();
 
   function renderUnits(units: UnitRead[]) {
     if (units.length === 0) {
@@ -45,6 +48,7 @@ export function PropertyUnitsSection({
             key={unit.id}
             unit={unit}
             trailing={<ServiceDueBadge unit={unit} />}
+            hasChevron={!isDueForService(unit, currentDate)}
             onPress={() => navigation.navigate('UnitDetail', {unitId: unit.id})}
           />
         ))}

@@ -8,6 +8,7 @@ interface UnitRowProps {
   /** Defaults to the brand, type and capacity. */
   subtitle?: string;
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
