@@ -1,4 +1,8 @@
-import {ContentSkeleton, Grid, Skeleton} from '../../../shared/components';
+import {
+  ContentSkeleton,
+  GridSkeleton,
+  Skeleton,
+} from '../../../shared/components';
 
 export function SelectionSkeleton() {
   return (
@@ -7,11 +11,7 @@ export function SelectionSkeleton() {
       <Skeleton width="75%" height={36} />
       <ContentSkeleton layout="rows" count={2} />
       <Skeleton width="20%" height={24} />
-      <Grid columnCount={2}>
-        {[1, 2, 3, 4].map(key => (
-          <Skeleton key={key} height={130} />
-        ))}
-      </Grid>
+      <GridSkeleton cardHeight={130} />
     </>
   );
 }
