@@ -121,7 +121,7 @@ describe('for the office', () => {
     const {pressButton} = await renderRequest(MISSED_VISIT, 'dispatcher');
 
     await pressButton('Dismiss');
-    await screen.findByText('Dismiss the follow-up?');
+    await screen.findByText('Dismiss follow-up?');
     await pressButton('Dismiss');
 
     expect(

@@ -150,7 +150,7 @@ export const requests = {
     open: 'See the follow-up visit',
     openOriginal: 'See the earlier visit',
     dismiss: 'Dismiss',
-    dismissTitle: 'Dismiss the follow-up?',
+    dismissTitle: 'Dismiss follow-up?',
     dismissMessage:
       'This job leaves the dispatch board, and no return visit is booked.',
     dismissed: 'Follow-up dismissed',

@@ -18,7 +18,8 @@ export const photos: typeof en = {
     limitReached:
       'Vous pouvez ajouter jusqu’à {{max}} photos. Retirez-en une pour en ajouter une autre.',
     tooLarge: 'Une photo n’a pas été ajoutée car elle dépasse 5 Mo.',
-    denied: 'Accès aux photos non autorisé. Vous pouvez continuer sans photo.',
+    denied:
+      'Appareil photo ou galerie non autorisés. Vous pouvez continuer sans photo.',
     unavailable:
       'L’appareil photo n’est pas disponible. Choisissez une photo dans votre galerie.',
     failed: 'Impossible de lire cette photo. Choisissez-en une autre.',

@@ -119,7 +119,7 @@ export const requests: typeof en = {
   timeline: {
     pending_payment: 'Demandée',
     pending: 'Réservée',
-    paid: 'Réservée et payée',
+    paid: 'Payée',
     assigned: 'Attribuée',
     on_the_way: 'En route',
     in_progress: 'En cours',
