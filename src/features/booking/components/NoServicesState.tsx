@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../shared/components';
-import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
-import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {useCallOfficeAction} from '../../../shared/hooks/useCallOfficeAction';
 
 interface NoServicesStateProps {
   isForCaller: boolean;
@@ -9,13 +8,7 @@ interface NoServicesStateProps {
 
 export function NoServicesState({isForCaller}: NoServicesStateProps) {
   const {t} = useTranslation();
-  const {firm} = useFirmConfig();
-  const {openDialer} = useExternalLinks();
-  const callAction = {
-    icon: 'call-outline',
-    label: t('common.call'),
-    onPress: () => openDialer(firm.phone),
-  } as const;
+  const callAction = useCallOfficeAction();
 
   return (
     <EmptyState

@@ -1,19 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../shared/components';
-import {useExternalLinks} from '../../../shared/hooks/useExternalLinks';
-import {useFirmConfig} from '../../../shared/hooks/useFirmConfig';
+import {useCallOfficeAction} from '../../../shared/hooks/useCallOfficeAction';
 import {useCurrentUser} from '../../auth';
 
 export function NoOpenSlotsState() {
   const {t} = useTranslation();
-  const {firm} = useFirmConfig();
-  const {openDialer} = useExternalLinks();
   const isCustomer = useCurrentUser().role === 'customer';
-  const callAction = {
-    icon: 'call-outline',
-    label: t('common.call'),
-    onPress: () => openDialer(firm.phone),
-  } as const;
+  const callAction = useCallOfficeAction();
 
   return (
     <EmptyState
