@@ -8,11 +8,12 @@ async function openOwnContract(page: Page) {
     .getByRole('button', {name: /^Maintenance contract/})
     .first()
     .click();
-  await page.getByText('Covered units').waitFor();
 }
 
 async function openScheduleVisit(page: Page) {
   await openOwnContract(page);
+  // The list has a button with the same name.
+  await page.getByText('Covered units').waitFor();
   await pressButton(page, 'Schedule visit');
 }
 
