@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1},
-  action: {maxWidth: '32%'},
+  action: {maxWidth: '40%'},
 });
