@@ -9,6 +9,11 @@ const chromiumPath =
     encoding: 'utf8',
   }).trim();
 
+const screenshotOptions = {
+  testDir: 'e2e/screenshots',
+  use: {deviceScaleFactor: 2},
+};
+
 export default defineConfig({
   outputDir: 'build/playwright',
   forbidOnly: Boolean(process.env.CI),
@@ -34,10 +39,8 @@ export default defineConfig({
       testDir: 'e2e',
       testIgnore: '**/e2e/{benchmark,screenshots}/**',
     },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      use: {deviceScaleFactor: 2},
-    },
+    // The office's lists are captured first, before other tests add their records to the demo firm.
+    {...screenshotOptions, name: 'screenshots-demo', grep: /@demo/},
+    {...screenshotOptions, name: 'screenshots', grepInvert: /@demo/},
   ],
 });

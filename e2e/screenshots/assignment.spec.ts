@@ -8,7 +8,7 @@ import {
 } from '../support';
 import {findDemoRequestPath} from './demoRequests';
 
-test('captures Assign', async ({firm, captureScreen}) => {
+test('captures Assign @demo', async ({firm, captureScreen}) => {
   await captureScreen('assign', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, /Priya Menon/),
@@ -45,7 +45,10 @@ test('captures Assign after a colleague has assigned', async ({
   });
 });
 
-test('captures Assign for an overdue job', async ({firm, captureScreen}) => {
+test('captures Assign for an overdue job @demo', async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('assign-overdue', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, /Ravi Iyer/),
@@ -66,7 +69,7 @@ test('captures Assign for a cancelled job', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures Auto-assign', async ({firm, captureScreen}) => {
+test('captures Auto-assign @demo', async ({firm, captureScreen}) => {
   await captureScreen('auto-assign', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Auto-assign'),
@@ -112,7 +115,7 @@ for (const [name, hasRemainingJobs] of [
   });
 }
 
-test('captures Reassign', async ({firm, captureScreen}) => {
+test('captures Reassign @demo', async ({firm, captureScreen}) => {
   const account = await firm.signIn('dispatcher');
   await captureScreen('reassign', {
     account,

@@ -98,9 +98,7 @@ test('captures Sign-in after a deletion request', async ({captureScreen}) => {
 test('captures Sign-in after a session has ended', async ({captureScreen}) => {
   await captureScreen('sign-in-session-ended', {
     async open(page) {
-      await page.route(/\/properties/, route =>
-        route.fulfill({status: 401}),
-      );
+      await page.route(/\/properties/, route => route.fulfill({status: 401}));
       await signInAsNewCustomer(page);
       await page.getByText('Your session has ended.').waitFor();
     },

@@ -16,7 +16,7 @@ async function openLinkCodeForm(page: Page) {
   await pressButton(page, 'Link phone bookings');
 }
 
-test('captures Customers', async ({firm, captureScreen}) => {
+test('captures Customers @demo', async ({firm, captureScreen}) => {
   await captureScreen('customers', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Book for a caller'),
@@ -25,7 +25,7 @@ test('captures Customers', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures a search by reference', async ({firm, captureScreen}) => {
+test('captures a search by reference @demo', async ({firm, captureScreen}) => {
   await captureScreen('customers-search', {
     account: await firm.signIn('dispatcher'),
     async open(page) {

@@ -11,7 +11,7 @@ async function selectRadio(page: Page, name: string | RegExp) {
   await page.getByRole('radio', {name}).click();
 }
 
-test('captures the dispatch board', async ({firm, captureScreen}) => {
+test('captures the dispatch board @demo', async ({firm, captureScreen}) => {
   await captureScreen('dispatch-board', {
     account: await firm.signIn('manager'),
     dataPath: /^\/dispatch\//,
@@ -19,14 +19,20 @@ test('captures the dispatch board', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures the board with assigned jobs', async ({firm, captureScreen}) => {
+test('captures the board with assigned jobs @demo', async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('dispatch-board-assigned', {
     account: await firm.signIn('dispatcher'),
     open: page => selectRadio(page, /^Assigned/),
   });
 });
 
-test('captures the board with active jobs', async ({firm, captureScreen}) => {
+test('captures the board with active jobs @demo', async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('dispatch-board-active', {
     account: await firm.signIn('dispatcher'),
     open: page => selectRadio(page, /^Active/),
@@ -43,21 +49,21 @@ test('captures the board with no matches', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures the filter sheet', async ({firm, captureScreen}) => {
+test('captures the filter sheet @demo', async ({firm, captureScreen}) => {
   await captureScreen('dispatch-filter', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Filter jobs'),
   });
 });
 
-test('captures the office tools', async ({firm, captureScreen}) => {
+test('captures the office tools @demo', async ({firm, captureScreen}) => {
   await captureScreen('dispatch-menu', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, 'Office tools'),
   });
 });
 
-test('captures the jobs to follow up', async ({firm, captureScreen}) => {
+test('captures the jobs to follow up @demo', async ({firm, captureScreen}) => {
   await captureScreen('job-queue', {
     account: await firm.signIn('dispatcher'),
     open: page => pressButton(page, /^To follow up/),

@@ -36,7 +36,7 @@ async function proposeCharge(firm: TestFirm) {
   return {customer, engineer, charge, path: `/requests/${id}`};
 }
 
-test('captures Unpaid charges', async ({firm, captureScreen}) => {
+test('captures Unpaid charges @demo', async ({firm, captureScreen}) => {
   await proposeCharge(firm);
   await captureScreen('unpaid-charges', {
     account: await firm.signIn('manager'),

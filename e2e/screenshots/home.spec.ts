@@ -1,7 +1,7 @@
 import {createServiceRequest, test} from '../support';
 import {createCustomer} from './bookingSteps';
 
-test('captures Home', async ({firm, captureScreen}) => {
+test('captures Home @demo', async ({firm, captureScreen}) => {
   await captureScreen('home', {
     account: await firm.signIn('customer'),
     dataPath: /^\/properties$/,

@@ -17,7 +17,7 @@ async function openReport(page: Page, unitName: string) {
   await page.getByRole('radio', {name: unitName}).click();
 }
 
-test('captures Manage', async ({firm, captureScreen}) => {
+test('captures Manage @demo', async ({firm, captureScreen}) => {
   await captureScreen('manage', {
     account: await firm.signIn('manager'),
     open: page => openTab(page, 'Manage'),
@@ -46,7 +46,7 @@ test('captures the figures of Manage', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures Reports', async ({firm, captureScreen}) => {
+test('captures Reports @demo', async ({firm, captureScreen}) => {
   await captureScreen('reports', {
     account: await firm.signIn('manager'),
     open: page => openReport(page, 'Month'),
@@ -55,7 +55,7 @@ test('captures Reports', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures the export sheet', async ({firm, captureScreen}) => {
+test('captures the export sheet @demo', async ({firm, captureScreen}) => {
   await captureScreen('reports-export', {
     account: await firm.signIn('manager'),
     async open(page) {
@@ -65,7 +65,7 @@ test('captures the export sheet', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures the definitions of the figures', async ({
+test('captures the definitions of the figures @demo', async ({
   firm,
   captureScreen,
 }) => {

@@ -21,7 +21,10 @@ async function openNewContract(page: Page, customerName: RegExp) {
   await pressButton(page, customerName);
 }
 
-test('captures the manager’s contracts', async ({firm, captureScreen}) => {
+test('captures the manager’s contracts @demo', async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('manage-contracts', {
     account: await firm.signIn('manager'),
     open: openManagerList,

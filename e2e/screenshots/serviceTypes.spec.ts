@@ -6,7 +6,7 @@ async function openServiceTypes(page: Page) {
   await pressButton(page, /^Services and prices/);
 }
 
-test('captures Services and prices', async ({firm, captureScreen}) => {
+test('captures Services and prices @demo', async ({firm, captureScreen}) => {
   await captureScreen('service-types', {
     account: await firm.signIn('manager'),
     open: openServiceTypes,

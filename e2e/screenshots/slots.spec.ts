@@ -9,7 +9,7 @@ async function openTimeSlots(page: Page, ...buttonNames: RegExp[]) {
   }
 }
 
-test('captures Time slots', async ({firm, captureScreen}) => {
+test('captures Time slots @demo', async ({firm, captureScreen}) => {
   await captureScreen('time-slots', {
     account: await firm.signIn('manager'),
     open: openTimeSlots,

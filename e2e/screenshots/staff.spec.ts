@@ -52,7 +52,7 @@ async function openRemovalSheet(page: Page) {
   await pressButton(page, /^Remove time off: Divya.* 5\sdays$/);
 }
 
-test('captures Staff roles', async ({firm, captureScreen}) => {
+test('captures Staff roles @demo', async ({firm, captureScreen}) => {
   await captureScreen('staff-roles', {
     account: await firm.signIn('manager'),
     open: openStaffRoles,

@@ -13,7 +13,7 @@ async function selectPin(page: Page, name: RegExp) {
   await page.getByRole('button', {name}).first().dispatchEvent('click');
 }
 
-test('captures the Map', async ({firm, captureScreen}) => {
+test('captures the Map @demo', async ({firm, captureScreen}) => {
   await captureScreen('map', {
     account: await firm.signIn('manager'),
     open: page => openTab(page, 'Map'),
@@ -22,7 +22,7 @@ test('captures the Map', async ({firm, captureScreen}) => {
   });
 });
 
-test('captures the Map with an engineer selected', async ({
+test('captures the Map with an engineer selected @demo', async ({
   firm,
   captureScreen,
 }) => {
@@ -32,7 +32,10 @@ test('captures the Map with an engineer selected', async ({
   });
 });
 
-test('captures the Map with a job selected', async ({firm, captureScreen}) => {
+test('captures the Map with a job selected @demo', async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('map-job', {
     account: await firm.signIn('dispatcher'),
     open: page => selectPin(page, /^CS-.* · Unassigned$/),
@@ -64,7 +67,10 @@ test('captures the Map with a shared pin', async ({firm, captureScreen}) => {
   });
 });
 
-test("captures the customer's live map", async ({firm, captureScreen}) => {
+test("captures the customer's live map @demo", async ({
+  firm,
+  captureScreen,
+}) => {
   await captureScreen('request-on-the-way', {
     account: await firm.signIn('customer'),
     open: page => pressButton(page, /Track Imran/),

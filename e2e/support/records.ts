@@ -26,6 +26,13 @@ const ENGINEER_STATUSES: api.RequestStatus[] = [
   'completed',
 ];
 
+const WORK_NOTES: Record<api.Outcome, string> = {
+  resolved: 'Cleared the drain line and tested the cooling.',
+  follow_up_required: 'The fan motor has failed. A new one is on order.',
+  no_access: 'Nobody answered the door or the phone.',
+  customer_cancelled: 'The customer no longer needs the work.',
+};
+
 export async function createProperty(
   {client}: Account,
   {roomLabels = ['Living room'], ...fields}: PropertyOptions = {},
@@ -120,7 +127,7 @@ export async function dispatchRequest(
   });
 
   const completion = {
-    workNotes: 'Cleared the drain line and tested the cooling.',
+    workNotes: WORK_NOTES[options.outcome ?? 'resolved'],
     outcome: options.outcome,
   };
   for (const nextStatus of ENGINEER_STATUSES.slice(
