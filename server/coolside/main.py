@@ -17,6 +17,8 @@ from coolside.core.settings import (
 
 UVICORN_OPTIONS: dict[str, Any] = {
     "access_log": False,
+    # Longer than the idle timeouts of clients and proxies, which would reuse a closing connection.
+    "timeout_keep_alive": 75,
     "log_config": None,
     "server_header": False,
     "timeout_graceful_shutdown": 20,
