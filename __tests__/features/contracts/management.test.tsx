@@ -10,8 +10,6 @@ import {
 } from '../../support';
 import {pressControl} from '../../support/pressControl';
 
-type User = Awaited<ReturnType<typeof renderScreen>>['user'];
-
 const AS_MANAGER = {role: 'manager'} as const;
 
 describe('the manager’s contracts', () => {
